@@ -1,0 +1,21 @@
+/** Leaves out 0, O, 1, I and L, which people mistake for each other. */
+export const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+export const INVITE_CODE_LENGTH = 8;
+export const RECOVERY_KEY_LENGTH = 28;
+
+const INVITE_LINK = /(?:(https?:\/\/[^\s/]+))?\/join\/([a-z\d-]+)/i;
+const SEPARATORS = /[\s\p{Pd}\p{Cf}.]/gu;
+
+/** An invite code or recovery key as typed or pasted, link and all, in its stored form. */
+export function normalizeCode(typed) {
+  const code = INVITE_LINK.exec(typed)?.[2] ?? typed;
+  return code.normalize("NFKC").replace(SEPARATORS, "").toUpperCase();
+}
+
+/** The server that a pasted or scanned invite link points at, or null for a bare code. */
+export const serverOfInviteLink = (typed) => INVITE_LINK.exec(typed)?.[1] ?? null;
+
+export const inviteLink = (serverUrl, code) => `${serverUrl}/join/${code}`;
+
+/** In groups of four, to read aloud. */
+export const formatCode = (code) => code.match(/.{1,4}/g).join("-");

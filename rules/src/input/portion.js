@@ -1,0 +1,44 @@
+import { LIMITS } from "../limits.js";
+
+const FRACTION_SIGNS = { 0.25: "¼", 0.333: "⅓", 0.5: "½", 0.667: "⅔", 0.75: "¾" };
+const DECIMAL = /^(\d+[.,]?|\d*[.,]\d+)$/;
+const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+const roundToThousandths = (amount) => Math.round(amount * 1000) / 1000;
+
+/** Spells "1½" as "1 1/2", and full-width or Arabic digits as 0 to 9. */
+function toPlainDigits(typed) {
+  return typed
+    .replace(/[¼-¾⅐-⅞]/g, " $&")
+    .normalize("NFKC")
+    .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace("٫", ".")
+    .replace("⁄", "/")
+    .replace("−", "-")
+    .trim();
+}
+
+function readNumber(plain) {
+  if (DECIMAL.test(plain)) return Number(plain.replace(",", "."));
+  const [, whole = 0, top, bottom] = FRACTION.exec(plain) ?? [];
+  return Number(whole) + top / bottom;
+}
+
+/** Reads a typed portion as `{ amount }`, or gives the `{ problem }` with it. */
+export function parsePortion(typed) {
+  const plain = toPlainDigits(typed);
+  if (THOUSANDS_OR_DECIMALS.test(plain)) return { problem: "ambiguous" };
+  const amount = roundToThousandths(readNumber(plain.replace(/^-/, "")));
+  if (!Number.isFinite(amount)) return { problem: "notANumber" };
+  if (amount === 0 || plain.startsWith("-")) return { problem: "notPositive" };
+  return amount > LIMITS.portionAmount ? { problem: "tooLarge" } : { amount };
+}
+
+/** Writes an amount as people measure it, in a form that `parsePortion` reads back. */
+export function formatPortion(amount, unit) {
+  const whole = Math.floor(amount);
+  const sign = unit !== "g" && FRACTION_SIGNS[roundToThousandths(amount - whole)];
+  if (sign) return `${whole || ""}${sign}`;
+  return THOUSANDS_OR_DECIMALS.test(amount) ? amount.toFixed(4) : String(amount);
+}

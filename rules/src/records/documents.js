@@ -1,0 +1,140 @@
+import { LIMITS } from "../limits.js";
+import { toIso } from "../time/dates.js";
+
+// Edits apply in the order in which the server receives them. Each leaves a `stamp` on the fields
+// that it set: the server's time, always above the document's last stamp. Stamps decide only when
+// a phone's copy meets a server restored from a backup.
+
+/** Each collection's editable fields, with the values of a new document. */
+const DEFAULTS = {
+  households: { name: undefined },
+  members: { displayName: undefined },
+  pets: {
+    name: undefined,
+    species: "other",
+    foodBrand: "",
+    foodName: "",
+    portionAmount: null,
+    portionUnit: "cup",
+    notes: "",
+  },
+  medications: {
+    petId: undefined,
+    name: undefined,
+    dose: undefined,
+    times: undefined,
+    startDate: undefined,
+    endDate: null,
+  },
+  reminderRules: {
+    slotId: undefined,
+    leadMinutes: 0,
+    followUpMinutes: null,
+    quietStart: null,
+    quietEnd: null,
+    recipientIds: [],
+  },
+};
+const NEW_SLOT = { windowMinutes: LIMITS.windowMinutes.default, active: true };
+
+export const editableFields = (collection) => Object.keys(DEFAULTS[collection]);
+
+const lastStampOf = (document) => Math.max(0, ...Object.values(document.stamps));
+
+/** A slot shows its latest settings, and keeps every version for judging earlier days. */
+function slotFrom(id, versions) {
+  const { label, timeOfDay, windowMinutes, active } = Object.assign({}, ...versions);
+  return { id, label, timeOfDay, windowMinutes, active, versions };
+}
+
+function editSlots(slots, edits, version) {
+  const byId = new Map(slots.map((slot) => [slot.id, slot]));
+  for (const { id, ...settings } of edits) {
+    const earlier = byId.get(id)?.versions;
+    const added = { ...(earlier ? {} : NEW_SLOT), ...settings, ...version };
+    byId.set(id, slotFrom(id, [...(earlier ?? []), added]));
+  }
+  return [...byId.values()];
+}
+
+function withZones(household, zoneVersions) {
+  return { ...household, zoneVersions, timeZone: zoneVersions[zoneVersions.length - 1].timeZone };
+}
+
+/**
+ * The document after a change: `{ id, ...changed fields, effectiveFrom?, deletedAt? }`.
+ * `held` is undefined for a new one. A deleted document comes back as it is: deleting wins.
+ */
+export function applyChange(collection, held, change, now) {
+  if (held?.deletedAt) return held;
+  const base = held ?? { id: change.id, ...DEFAULTS[collection], deletedAt: null, stamps: {} };
+  const stamp = Math.max(now, lastStampOf(base) + 1);
+  const version = { effectiveFrom: change.effectiveFrom ?? toIso(now), stamp };
+  const next = { ...base, stamps: { ...base.stamps }, updatedAt: toIso(now) };
+  const set = (field, value) => {
+    next[field] = value;
+    next.stamps[field] = stamp;
+  };
+
+  for (const field of editableFields(collection)) {
+    if (change[field] !== undefined) set(field, change[field]);
+  }
+  if (change.deletedAt) set("deletedAt", change.deletedAt);
+  if (collection === "pets") {
+    next.createdAt ??= version.effectiveFrom;
+    next.slots ??= [];
+    if (change.slots) set("slots", editSlots(next.slots, change.slots, version));
+  }
+  if (change.timeZone) {
+    set("timeZone", change.timeZone);
+    next.zoneVersions = [...(base.zoneVersions ?? []), { timeZone: change.timeZone, ...version }];
+  }
+  return next;
+}
+
+function uniteVersions(held = [], offered = []) {
+  const byStamp = new Map([...offered, ...held].map((version) => [version.stamp, version]));
+  return [...byStamp.values()].sort((a, b) => a.stamp - b.stamp);
+}
+
+function uniteSlots(held, offered) {
+  const versionsOf = (slots, id) => slots.find((slot) => slot.id === id)?.versions;
+  const ids = new Set([...held, ...offered].map((slot) => slot.id));
+  return [...ids].map((id) =>
+    slotFrom(id, uniteVersions(versionsOf(held, id), versionsOf(offered, id))),
+  );
+}
+
+/**
+ * Merges a phone's copy of a document into what a restored server holds. Gives `held` itself when
+ * the copy adds nothing.
+ */
+export function mergeCopy(collection, held, copy) {
+  const { id, createdAt, updatedAt } = copy;
+  const base = held ?? { id, ...DEFAULTS[collection], deletedAt: null, createdAt, stamps: {} };
+  let merged = { ...base, stamps: { ...base.stamps } };
+
+  for (const [field, stamp] of Object.entries(copy.stamps)) {
+    if (stamp <= (base.stamps[field] ?? -1)) continue;
+    merged.stamps[field] = stamp;
+    if (field in DEFAULTS[collection]) merged[field] = copy[field];
+  }
+  merged.deletedAt = base.deletedAt ?? copy.deletedAt ?? null;
+  if (copy.slots) merged.slots = uniteSlots(base.slots ?? [], copy.slots);
+  if (copy.zoneVersions) {
+    merged = withZones(merged, uniteVersions(base.zoneVersions, copy.zoneVersions));
+  }
+
+  if (held && JSON.stringify(merged) === JSON.stringify(held)) return held;
+  return {
+    ...merged,
+    updatedAt: lastStampOf(copy) > lastStampOf(base) ? updatedAt : base.updatedAt,
+  };
+}
+
+/** What a phone sends to the server, or lays over its own data: a change or a whole copy. */
+export function applyRecord(collection, held, record, now) {
+  return record.copy
+    ? mergeCopy(collection, held, { ...record.copy, id: record.id })
+    : applyChange(collection, held, record, now);
+}

@@ -1,0 +1,23 @@
+import { COLLECTIONS } from "./collections.js";
+
+/** The UTC month that an entry is filed under, such as `2027-03`. */
+export const monthOf = (collection, entry) => entry[COLLECTIONS[collection].time].slice(0, 7);
+
+/** A delete is final. Short of that, only a higher revision replaces what is held. */
+export function supersedes(incoming, held) {
+  if (!held) return true;
+  if (held.deletedAt) return false;
+  return Boolean(incoming.deletedAt) || incoming.revision > held.revision;
+}
+
+/**
+ * The entry that replaces `held`. It lists the other months that it has been filed under, so that
+ * a phone finds its old copy without reading the whole history.
+ */
+export function reviseEntry(collection, held, incoming) {
+  const { formerMonths: reported = [], ...entry } = incoming;
+  const known = held ? [...(held.formerMonths ?? []), monthOf(collection, held)] : [];
+  const months = new Set([...known, ...reported]);
+  months.delete(monthOf(collection, entry));
+  return months.size > 0 ? { ...entry, formerMonths: [...months].sort() } : entry;
+}
