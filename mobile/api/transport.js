@@ -1,0 +1,43 @@
+import axios from "axios";
+import { isTemporary, RefusedError, UnreachableError } from "./errors.js";
+
+const TIMEOUT_MS = 8000;
+
+/** Aborts at a deadline of our own, since iOS treats axios's timeout as an idle timer. */
+async function requestWithin(limitMs, { signal, ...config }) {
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, limitMs);
+  signal?.addEventListener("abort", abort);
+  try {
+    return await axios({ ...config, signal: controller.signal, validateStatus: null });
+  } catch (cause) {
+    throw new UnreachableError({ cause });
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}
+
+/**
+ * Returns `send(request)`, which resolves to the answer's body. `isOurs(body, status)` tells a real
+ * answer from, say, a Wi-Fi login page with status 200.
+ */
+export function createTransport({ serverUrl, token }) {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+
+  return async function send({ isOurs, holdSeconds = 0, ...request }) {
+    const config = { ...request, baseURL: serverUrl, headers };
+    const response = await requestWithin(TIMEOUT_MS + holdSeconds * 1000, config);
+    const { status, data: body } = response;
+
+    if (status < 300 && isOurs(body ?? {}, status)) return body;
+    const hasOurErrorShape = typeof body?.code === "string" && typeof body.message === "string";
+    // 501 is our server saying that it sells nothing, which no retry will change.
+    if (status >= 400 && hasOurErrorShape && (!isTemporary(status) || status === 501)) {
+      throw new RefusedError({ ...body, status });
+    }
+    const retryAfterMs = Number(response.headers["retry-after"]) * 1000 || 0;
+    throw new UnreachableError({ status, retryAfterMs });
+  };
+}

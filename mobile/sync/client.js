@@ -1,0 +1,31 @@
+import { createApi as createHttpApi } from "../api/index.js";
+import { createFeedings } from "./actions/feedings.js";
+import { createMembership } from "./actions/membership.js";
+import { createQueueing } from "./actions/queueing.js";
+import { createEngine } from "./engine.js";
+import { createSession } from "./session.js";
+import { createStore } from "./store/store.js";
+
+/**
+ * One phone, without its screens. Call `session.open()` first, then `engine.start()`.
+ * `storage` is described in `store/layout.js`; `keychain` has `read`, `write` and `clear`.
+ */
+export function createClient({
+  storage,
+  keychain,
+  newId,
+  now = Date.now,
+  createApi = createHttpApi,
+}) {
+  const store = createStore(storage);
+  const session = createSession({ store, keychain, createApi });
+  const engine = createEngine({ store, session, now, newId });
+  const queueing = createQueueing({ store, now, newId });
+  const feedings = createFeedings({ store, engine, queueing });
+  const membership = createMembership({ store, session, engine, queueing, createApi, newId });
+
+  /** The server's clock, as last heard. It decides invites and Pro. */
+  const serverNow = () => now() + store.getState().position.clockOffset;
+
+  return { store, session, engine, queueing, feedings, membership, now, serverNow, newId };
+}

@@ -1,0 +1,50 @@
+// How the phone's copy lies in its key-value storage. Every value is JSON.
+//
+// The storage itself comes from the platform:
+//   keys()          every key
+//   read(keys)      the values in that order, null where there is none
+//   write(steps)    each step is a Map of key → value (null removes it). A step is durable before
+//                   the next one starts. Throws StaleStorageError, writing nothing, when another
+//                   tab has written since this one last called keys().
+//   onOutsideWrite  optional: calls back when another tab has written
+
+export const FORMAT_VERSION = 1;
+
+export const ROOT = "log/";
+
+export const KEYS = {
+  format: `${ROOT}format`,
+  deviceId: `${ROOT}device`,
+  account: `${ROOT}account`,
+  documents: `${ROOT}documents`,
+  position: `${ROOT}position`,
+};
+
+export const OUTBOX_PREFIX = `${ROOT}outbox/`;
+
+export const outboxKey = (item) => OUTBOX_PREFIX + item.id;
+
+/** One value for each pet and month keeps a tap small, and far from Android's 2 MB row limit. */
+export const shardKey = (collection, petId, month) => `${ROOT}${collection}/${petId}/${month}`;
+
+export function parseShardKey(key) {
+  const [collection, petId, month] = key.slice(ROOT.length).split("/");
+  return month ? { collection, petId, month } : null;
+}
+
+export class StaleStorageError extends Error {
+  name = "StaleStorageError";
+}
+
+/** The phone could not write. Nothing on screen may claim that the change was made. */
+export class SaveError extends Error {
+  constructor(cause) {
+    super("This phone could not save.", { cause });
+    this.name = "SaveError";
+  }
+}
+
+export class NewerFormatError extends Error {
+  name = "NewerFormatError";
+  message = "The data on this phone is from a newer version of the app.";
+}

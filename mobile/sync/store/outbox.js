@@ -1,0 +1,100 @@
+import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { supersedes } from "@pet-feeding-log/rules/records/entries";
+
+// An outbox item is `{ id, order, collection, record, madeAt, failure? }`. It leaves the outbox
+// only when a pull shows it, never on the push's answer, so a server that forgets loses nothing.
+
+/** Not a collection: a member's removal, sent again to a server restored from before it. */
+export const REMOVALS = "removals";
+
+const MOST_RECORDS_A_PUSH = 250;
+/** Even at four bytes a character, this stays under the server's 1 MB. */
+const MOST_CHARACTERS_A_PUSH = 200_000;
+
+/** Refusals that a change to the household's pets, medications or plan can cure. */
+const CURABLE = /^(pet_limit|pro_required|unknown_)/;
+
+export const isEntryItem = (item) => COLLECTIONS[item.collection]?.type === "entry";
+
+/** An entry has one item at most, since each revision holds the whole of it. */
+export const itemIdOf = (collection, record) => `${collection}.${record.changeId ?? record.id}`;
+
+export const byOrder = (a, b) => a.order - b.order;
+
+export const withoutFailure = ({ failure, ...item }) => item;
+
+export const isCurable = (item) => CURABLE.test(item.failure?.code ?? "");
+
+/** The items that a pull has shown the server to hold. */
+export function settledBy(outbox, answer) {
+  if (outbox.length === 0) return [];
+  const changeIds = new Set(answer.changeIds);
+  const pulled = new Map([...answer.events, ...answer.doses].map((entry) => [entry.id, entry]));
+  const isRemoved = (id) => answer.members.some((member) => member.id === id && member.removedAt);
+
+  return outbox.filter((item) => {
+    const { id, changeId } = item.record;
+    if (item.collection === REMOVALS) return isRemoved(id);
+    return isEntryItem(item) ? !supersedes(item.record, pulled.get(id)) : changeIds.has(changeId);
+  });
+}
+
+const slotIdsOf = (record) => ((record.copy ?? record).slots ?? []).map((slot) => slot.id);
+
+/** The documents and slots that an item edits, or brings into being. */
+const subjectsOf = (item) => (isEntryItem(item) ? [] : [item.record.id, ...slotIdsOf(item.record)]);
+
+function parentsOf(item) {
+  const { petId, medicationId } = item.record.copy ?? item.record;
+  return [petId, medicationId].filter(Boolean);
+}
+
+/**
+ * Sorts the outbox into `ready` items, and `waiting`: item id → the failed item that it waits for.
+ * `knownIds` are the documents and slots that the server will have once the ready ones are sent.
+ */
+export function traceDependencies(outbox, documents) {
+  const knownIds = new Set(Object.values(documents).flatMap(Object.keys));
+  Object.values(documents.pets).forEach((pet) => slotIdsOf(pet).forEach((id) => knownIds.add(id)));
+  const blockers = new Map();
+  const ready = [];
+  const waiting = new Map();
+
+  for (const item of outbox) {
+    const subjects = subjectsOf(item);
+    const blocker = [...parentsOf(item), ...subjects].map((id) => blockers.get(id)).find(Boolean);
+    if (blocker) waiting.set(item.id, blocker);
+    if (blocker || item.failure) {
+      subjects.filter((id) => !knownIds.has(id)).forEach((id) => blockers.set(id, blocker ?? item));
+    } else {
+      subjects.forEach((id) => knownIds.add(id));
+      ready.push(item);
+    }
+  }
+  return { ready, waiting, knownIds };
+}
+
+/** A feeding must not wait on a refused meal slot. Sent with none, the server matches it. */
+function recordToSend({ collection, record }, knownIds) {
+  if (collection !== "events" || !record.slotId || knownIds.has(record.slotId)) return record;
+  const { slotId, mealDate, ...unmatched } = record;
+  return unmatched;
+}
+
+/** The next request's worth of the outbox, in order, or null when all is sent. */
+export function nextBatch({ outbox, documents }, wasSent) {
+  const { ready, knownIds } = traceDependencies(outbox, documents);
+  const unsent = ready.filter((item) => !wasSent(item));
+  if (unsent.length === 0) return null;
+
+  const { collection } = unsent[0];
+  const items = [];
+  let characters = 0;
+  for (const item of unsent.slice(0, MOST_RECORDS_A_PUSH)) {
+    characters += JSON.stringify(item.record).length;
+    const isFull = items.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
+    if (isFull || item.collection !== collection) break;
+    items.push(item);
+  }
+  return { collection, items, records: items.map((item) => recordToSend(item, knownIds)) };
+}

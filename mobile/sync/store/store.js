@@ -1,0 +1,160 @@
+import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { createArchive } from "./archive.js";
+import {
+  FORMAT_VERSION,
+  KEYS,
+  NewerFormatError,
+  OUTBOX_PREFIX,
+  outboxKey,
+  ROOT,
+  SaveError,
+  StaleStorageError,
+} from "./layout.js";
+import { byOrder, isEntryItem } from "./outbox.js";
+import { buildView } from "./view.js";
+
+const EMPTY = {
+  format: null,
+  deviceId: null,
+  account: null,
+  documents: Object.fromEntries(DOCUMENT_COLLECTIONS.map((collection) => [collection, {}])),
+  position: { cursor: null, isWhole: false, mustCompare: false, heardAt: null, clockOffset: 0 },
+};
+const VALUE_NAMES = Object.keys(KEYS);
+
+const encode = (entries) => new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]));
+const removing = (keys) => new Map(keys.map((key) => [key, null]));
+
+/** In this order, an app killed between two steps repeats work and loses nothing. */
+function stepsFor({ queue = [], settle = [], shards = new Map(), ...values }) {
+  const named = (...names) =>
+    encode(names.filter((name) => name in values).map((name) => [KEYS[name], values[name]]));
+  return [
+    named("format", "deviceId"),
+    encode(queue.map((item) => [outboxKey(item), item])),
+    new Map([...encode([...shards]), ...named("documents")]),
+    removing(settle.map(outboxKey)),
+    named("position"),
+    named("account"),
+  ].filter((step) => step.size > 0);
+}
+
+/**
+ * The phone's copy of the household. Its state is replaced, never changed, and only after the
+ * change is on disk: whatever a screen has shown survives the app being killed at that instant.
+ */
+export function createStore(storage) {
+  const listeners = new Set();
+  let state = null;
+  let mustReload = true;
+  let lastTurn = Promise.resolve();
+
+  function publish(next) {
+    state = next;
+    listeners.forEach((listener) => listener(state));
+  }
+
+  async function reload() {
+    const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
+    const itemKeys = keys.filter((key) => key.startsWith(OUTBOX_PREFIX));
+    const [format, ...stored] = await storage.read([...Object.values(KEYS), ...itemKeys]);
+    if (Number(format) > FORMAT_VERSION) throw new NewerFormatError();
+
+    const parsed = [format, ...stored].map((value) => JSON.parse(value ?? "null"));
+    const values = VALUE_NAMES.map((name, at) => [name, parsed[at] ?? EMPTY[name]]);
+    const next = {
+      ...Object.fromEntries(values),
+      outbox: parsed.slice(VALUE_NAMES.length).filter(Boolean).sort(byOrder),
+      archive: createArchive(storage, keys),
+      /** Rises whenever a screen could look different. */
+      revision: (state?.revision ?? 0) + 1,
+    };
+    mustReload = false;
+    publish({ ...next, view: buildView(next) });
+  }
+
+  /** Runs one job at a time, on fresh state, and again if another tab wrote first. */
+  function inTurn(job) {
+    const attempt = async () => {
+      if (mustReload) await reload();
+      return job().catch((error) => {
+        if (error instanceof StaleStorageError) return attempt();
+        throw error;
+      });
+    };
+    const turn = lastTurn.then(attempt);
+    lastTurn = turn.catch(() => {});
+    return turn;
+  }
+
+  async function write(steps) {
+    try {
+      await storage.write(steps);
+    } catch (error) {
+      // Some of the steps may have landed, so memory can no longer be trusted to match the disk.
+      mustReload = true;
+      throw error instanceof StaleStorageError ? error : new SaveError(error);
+    }
+  }
+
+  function stateAfter({ queue = [], settle = [], shards = new Map(), ...values }) {
+    const touched = [...queue, ...settle];
+    const touchedIds = new Set(touched.map((item) => item.id));
+    const next = { ...state, ...values };
+    if (touched.length > 0) {
+      next.outbox = [...state.outbox.filter(({ id }) => !touchedIds.has(id)), ...queue];
+      next.outbox.sort(byOrder);
+    }
+    const changesView =
+      "documents" in values ||
+      "account" in values ||
+      next.position.isWhole !== state.position.isWhole ||
+      !touched.every(isEntryItem);
+    if (changesView) next.view = buildView(next);
+    if (changesView || touched.length > 0 || shards.size > 0) next.revision += 1;
+    return next;
+  }
+
+  const open = () => inTurn(async () => state);
+
+  storage.onOutsideWrite?.(() => {
+    mustReload = true;
+    // A failure here shows when the next change is made, which reloads again.
+    open().catch(() => {});
+  });
+
+  return {
+    open,
+    getState: () => state,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /**
+     * Saves what `plan(state)` returns, and resolves to it. A plan may return null, or any of:
+     * `queue` and `settle` (outbox items to put and to take out), `shards` (from `archive.stage`),
+     * and new values for `documents`, `position`, `account` and `deviceId`.
+     */
+    update: (plan) =>
+      inTurn(async () => {
+        const planned = await plan(state);
+        if (!planned) return null;
+        const change = state.format ? planned : { ...planned, format: FORMAT_VERSION };
+        const next = stateAfter(change);
+        await write(stepsFor(change));
+        if (change.shards) state.archive.commit(change.shards);
+        publish(next);
+        return planned;
+      }),
+
+    clear: () =>
+      inTurn(async () => {
+        const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
+        // Without its account, whatever an interrupted clear leaves behind is never shown.
+        await write([removing([KEYS.account]), removing(keys)]);
+        await reload();
+      }),
+  };
+}
