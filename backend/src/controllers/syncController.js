@@ -1,0 +1,17 @@
+import { parse } from "../validation/check.js";
+import { recordsOf, SYNC_QUERY } from "../validation/syncValidation.js";
+
+export function createSyncController({ pulls, pushes }) {
+  return {
+    async pull(req, res) {
+      const query = parse(SYNC_QUERY, req.query);
+      const json = await pulls.pull(res.locals.caller, query, (end) => res.once("close", end));
+      res.type("json").send(json);
+    },
+
+    pushTo: (collection) => async (req, res) => {
+      const records = recordsOf(req.body, collection);
+      res.json({ results: await pushes.push(res.locals.caller, collection, records) });
+    },
+  };
+}

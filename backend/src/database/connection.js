@@ -1,0 +1,17 @@
+/**
+ * Opens and migrates the database. Both kinds give:
+ *
+ * - `db`: Kysely, for reading what has been committed.
+ * - `transact(work)`: runs `work(db)` atomically, and resolves once that is on disk.
+ * - `announce(householdId)`: has every server on this database call its `onChange(householdId)`.
+ *   A server that may have missed some announcements calls its `onGap()`.
+ * - `ping()` and `close()`.
+ */
+export async function openDatabase({ memory, databaseUrl, dataDir, onChange, onGap, logger }) {
+  if (databaseUrl && !memory) {
+    const { openPostgres } = await import("./postgres.js");
+    return openPostgres({ databaseUrl, onChange, onGap, logger });
+  }
+  const { openSqlite } = await import("./sqlite.js");
+  return openSqlite({ dataDir: memory ? null : dataDir, onChange });
+}

@@ -1,0 +1,46 @@
+/** Every reason for which the server says no: its HTTP status and its usual wording. */
+const REASONS = {
+  invalid: [400, "The request is not valid"],
+  unknown_token: [401, "This phone is not signed in to a household on this server"],
+  pet_limit: [402, "Adding another pet needs Pro"],
+  pro_required: [402, "This needs Pro"],
+  member_removed: [403, "You are no longer a member of this household"],
+  household_deleted: [403, "This household has been deleted"],
+  not_author: [403, "Only the member who made this can change it"],
+  not_found: [404, "There is nothing at this address"],
+  invite_unknown: [404, "Invite not valid. Ask for a new one."],
+  recovery_key_unknown: [404, "This recovery key is not valid"],
+  unknown_household: [404, "You are not a member of a household with this id"],
+  unknown_member: [404, "The household has no such member"],
+  unknown_pet: [404, "The household has no such pet"],
+  unknown_slot: [404, "There is no such meal slot"],
+  unknown_medication: [404, "The household has no such medication"],
+  unknown_record: [404, "The server does not hold the record that this edits"],
+  household_exists: [409, "This server already knows that household"],
+  household_full: [409, "This household has no room for another member"],
+  other_household: [409, "This invite is for another household"],
+  last_member: [409, "The last member cannot leave, but can delete the household"],
+  not_last_member: [409, "Only the last member can delete the household"],
+  limit_reached: [409, "The household has reached a limit"],
+  invite_expired: [410, "Invite not valid. Ask for a new one."],
+  too_large: [413, "The request is too large"],
+  rate_limited: [429, "Too many requests. Try again shortly."],
+  server_error: [500, "The server could not finish the request. It is safe to send it again."],
+  billing_unavailable: [501, "Purchases are not available on this server"],
+  database_unavailable: [503, "The database does not answer"],
+};
+
+/** An answer that is meant for the caller, as opposed to a fault. */
+export class Refusal extends Error {
+  constructor(code, { message, field, retryAfterSeconds, cause } = {}) {
+    const [status, usualMessage] = REASONS[code];
+    super(message ?? usualMessage, { cause });
+    Object.assign(this, { name: "Refusal", status, code, field, retryAfterSeconds });
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, field: this.field };
+  }
+}
+
+export const invalid = (field, message) => new Refusal("invalid", { field, message });

@@ -1,0 +1,37 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { isIPv6 } from "node:net";
+
+/** Longer than the minute for which proxies keep a connection, so that they close it first. */
+const KEEP_ALIVE_MS = 65_000;
+/** After a restart, every open app comes back at once. */
+const BACKLOG = 8192;
+const GRACE_MS = 5000;
+const SWEEP_MS = 10;
+
+/** `drain()` takes no new connections, and gives requests under way a few seconds to finish. */
+export async function listen(app, { host, port }) {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app);
+  const sockets = new Set();
+  server.on("connection", (socket) => {
+    sockets.add(socket);
+    socket.once("close", () => sockets.delete(socket));
+  });
+  await once(server.listen({ host, port, backlog: BACKLOG }), "listening");
+
+  function closeIdle() {
+    server.closeIdleConnections();
+    // Browsers open spare connections, which Node does not count as idle until they are used.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
+  async function drain() {
+    const sweep = setInterval(closeIdle, SWEEP_MS);
+    const cutOff = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+    await once(server.close(), "close");
+    clearInterval(sweep);
+    clearTimeout(cutOff);
+  }
+
+  return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${server.address().port}`, drain };
+}

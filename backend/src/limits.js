@@ -1,0 +1,16 @@
+/** The limits that only the server needs to know. The product's own are in the rules. */
+export const SERVER_LIMITS = {
+  bodyBytes: 1024 * 1024,
+  entriesPerPage: 4000,
+  heldSyncsPerPhone: 32,
+  openInvites: 100,
+  /** Of one kind in one household, deleted ones included. */
+  documentsEverMade: 2000,
+};
+
+export const RATE_LIMITS = {
+  perPhonePerMinute: 20_000,
+  perAddressPerMinute: 6000,
+  wrongCodes: 20,
+  wrongCodeMinutes: 15,
+};

@@ -1,0 +1,15 @@
+/** Names a request by its route's pattern. Its address can hold an invite code, so never by that. */
+export function describeRequest(req, res) {
+  return { method: req.method, route: req.route?.path, household: res.locals.caller?.householdId };
+}
+
+export function logRequests(logger) {
+  return (req, res, next) => {
+    const startedAt = performance.now();
+    res.once("finish", () => {
+      const ms = Math.round(performance.now() - startedAt);
+      logger.debug({ ...describeRequest(req, res), status: res.statusCode, ms }, "answered");
+    });
+    next();
+  };
+}

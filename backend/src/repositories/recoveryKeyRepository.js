@@ -1,0 +1,23 @@
+/** A key is how a new phone names its household, so this look-up is not scoped to one. */
+export function findByKey(db, keyHash) {
+  return db
+    .selectFrom("recovery_keys")
+    .select(["household_id as householdId", "member_id as memberId"])
+    .where("key_hash", "=", keyHash)
+    .executeTakeFirst();
+}
+
+export async function deleteOfMember(db, householdId, memberId) {
+  await db
+    .deleteFrom("recovery_keys")
+    .where("household_id", "=", householdId)
+    .where("member_id", "=", memberId)
+    .execute();
+}
+
+export async function insert(db, householdId, { memberId, keyHash }) {
+  await db
+    .insertInto("recovery_keys")
+    .values({ household_id: householdId, member_id: memberId, key_hash: keyHash })
+    .execute();
+}

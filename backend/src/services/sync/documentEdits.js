@@ -1,0 +1,95 @@
+import { isDeepStrictEqual } from "node:util";
+import { hasRoomForPet } from "@pet-feeding-log/rules/household";
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { findProblem } from "@pet-feeding-log/rules/records/consistency";
+import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
+import { invalid, Refusal } from "../../errors/refusal.js";
+import { SERVER_LIMITS } from "../../limits.js";
+import { findChangeIds } from "../../repositories/recordRepository.js";
+
+const isLive = (document) => !document.deletedAt;
+
+const limitReached = (limit, things) =>
+  new Refusal("limit_reached", { message: `A household can have at most ${limit} ${things}` });
+
+function assertOwn(collection, id, draft, caller) {
+  if (collection === "households" && id !== draft.id) throw new Refusal("unknown_record");
+  if (collection === "members" && id !== caller.memberId) throw new Refusal("not_author");
+}
+
+function checkPet(draft, held, pet) {
+  if (held || pet.deletedAt) return;
+  if (hasRoomForPet(draft.list("pets").filter(isLive).length, draft.isPro)) return;
+  throw draft.isPro ? limitReached(LIMITS.petsPerHousehold, "pets") : new Refusal("pet_limit");
+}
+
+function checkMedication(draft, held, medication) {
+  if (held && held.petId !== medication.petId) {
+    throw invalid("petId", "A medication cannot move to another pet");
+  }
+  if (!draft.get("pets", medication.petId)) throw new Refusal("unknown_pet", { field: "petId" });
+  if (medication.deletedAt) return;
+  if (!draft.isPro) throw new Refusal("pro_required");
+  if (held) return;
+
+  const isInUse = (other) => isLive(other) && isLive(draft.get("pets", other.petId));
+  if (draft.list("medications").filter(isInUse).length >= LIMITS.medicationsPerHousehold) {
+    throw limitReached(LIMITS.medicationsPerHousehold, "medications");
+  }
+}
+
+function checkReminderRule(draft, _held, rule) {
+  if (rule.slotId !== rule.id) throw invalid("slotId", "A reminder rule's id is that of its slot");
+  const hasSlot = (pet) => pet.slots.some((slot) => slot.id === rule.slotId);
+  if (!draft.list("pets").some(hasSlot)) throw new Refusal("unknown_slot", { field: "slotId" });
+  if (!draft.isPro) throw new Refusal("pro_required");
+}
+
+/** What the rest of the household has to say about a document that is sound in itself. */
+const CHECKS = { pets: checkPet, medications: checkMedication, reminderRules: checkReminderRule };
+
+function settingsOf({ stamps, updatedAt, zoneVersions, slots = [], ...fields }) {
+  return { ...fields, slots: slots.map(({ versions, ...slot }) => slot) };
+}
+
+/** The document after this record, or `held` itself if the record changes nothing. */
+function edit(collection, held, record, now) {
+  const edited = applyRecord(collection, held, record, now);
+  if (edited === held) return held;
+
+  // With no change id, a repeat is known only by its changing nothing.
+  const mayBeRepeat = held && !record.changeId && !record.copy;
+  if (mayBeRepeat && isDeepStrictEqual(settingsOf(edited), settingsOf(held))) return held;
+
+  const problem = findProblem(collection, edited);
+  if (!problem) return edited;
+  // Deleting wins, also over whatever is wrong with the rest of the record.
+  if (held && edited.deletedAt) {
+    return applyChange(collection, held, { deletedAt: edited.deletedAt }, now);
+  }
+  if (!held && record.changeId && problem.isMissing) throw new Refusal("unknown_record");
+  throw invalid(problem.field, problem.message);
+}
+
+/** Reads what a batch of documents needs, and gives the function that applies one of them. */
+export async function prepareDocumentEdits({ draft, caller, collection, records }) {
+  const changeIds = records.map((record) => record.changeId).filter(Boolean);
+  const applied = new Set(await findChangeIds(draft.db, draft.id, changeIds));
+
+  return (record) => {
+    const { id, changeId } = record;
+    assertOwn(collection, id, draft, caller);
+    if (applied.has(changeId) || draft.changeIds.has(changeId)) return;
+
+    const held = draft.get(collection, id);
+    const edited = edit(collection, held, record, draft.now);
+    if (edited !== held) {
+      CHECKS[collection]?.(draft, held, edited);
+      if (!held && draft.list(collection).length >= SERVER_LIMITS.documentsEverMade) {
+        throw limitReached(SERVER_LIMITS.documentsEverMade, "of these, deleted ones included");
+      }
+      draft.putDocument(collection, edited);
+    }
+    if (changeId) draft.changeIds.add(changeId);
+  };
+}

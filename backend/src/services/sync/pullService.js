@@ -1,0 +1,58 @@
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { SERVER_LIMITS } from "../../limits.js";
+import { findPage } from "../../repositories/syncRepository.js";
+import { formatCursor, START } from "./cursor.js";
+
+const { entriesPerPage } = SERVER_LIMITS;
+
+/** The records are stored as JSON, so the answer is joined as text and nothing is parsed. */
+function toJson({ head, lists, entryCount, lastEntrySeq, reset }, now) {
+  const hasMore = entryCount === entriesPerPage && lastEntrySeq < head.seq;
+  const entrySeq = hasMore ? lastEntrySeq : head.seq;
+  const summary = JSON.stringify({
+    cursor: formatCursor({ ...head, entrySeq }),
+    hasMore,
+    progress: entrySeq / head.seq,
+    reset,
+    serverTime: toIso(now),
+  });
+  const arrays = Object.entries(lists).map(([name, items]) => `"${name}":[${items.join(",")}]`);
+  return `${summary.slice(0, -1)},${arrays.join(",")}}`;
+}
+
+export function createPullService({ database, store, waitingRoom, now }) {
+  async function read(caller, cursor) {
+    const page = await findPage(database.db, caller.householdId, cursor, entriesPerPage);
+    await store.admitAt(caller, page.head);
+    if (page.markAtSeq === cursor.mark) return { ...page, reset: false };
+    return { ...(await read(caller, START)), reset: true };
+  }
+
+  /** Null, and not the page, so that a held request keeps nothing in memory. */
+  async function readNews(caller, cursor) {
+    const page = await read(caller, cursor);
+    return page.reset || page.head.seq > cursor.entrySeq ? page : null;
+  }
+
+  return {
+    /**
+     * What changed after the cursor, as JSON text. With nothing to tell, it waits up to `wait`
+     * seconds. `onHold` is given a function that cuts the wait short.
+     */
+    async pull(caller, { since = START, wait }, onHold) {
+      // Entered before the first read, so that a commit between the two is not missed.
+      const hold = waitingRoom.enter(caller, wait);
+      if (hold) onHold(() => hold.end());
+      try {
+        while (hold && !hold.isOver) {
+          const news = await readNews(caller, since);
+          if (news) return toJson(news, now());
+          await hold.next();
+        }
+        return toJson(await read(caller, since), now());
+      } finally {
+        hold?.end();
+      }
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { normalizeCode } from "@pet-feeding-log/rules/input/codes";
+import { displayName, id, timeZone } from "@pet-feeding-log/rules/input/fields";
+import { text } from "@pet-feeding-log/rules/input/text";
+import Joi from "joi";
+
+const deviceId = text(200).required();
+/** Long enough for a pasted link with the message around it. */
+const typedCode = text(1000).custom(normalizeCode).required();
+const newcomer = { deviceId, displayName: displayName.required(), householdId: id, memberId: id };
+
+export const NEW_HOUSEHOLD = Joi.object({ ...newcomer, timeZone: timeZone.required() });
+export const JOIN = Joi.object({ code: typedCode, ...newcomer });
+export const RECOVER = Joi.object({ recoveryKey: typedCode, deviceId });
+export const ID_IN_PATH = Joi.object({ id: id.required() });
