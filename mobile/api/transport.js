@@ -8,6 +8,7 @@ async function requestWithin(limitMs, { signal, ...config }) {
   const controller = new AbortController();
   const abort = () => controller.abort();
   const timer = setTimeout(abort, limitMs);
+  if (signal?.aborted) abort();
   signal?.addEventListener("abort", abort);
   try {
     return await axios({ ...config, signal: controller.signal, validateStatus: null });

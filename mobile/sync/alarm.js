@@ -2,6 +2,7 @@
 export function createAlarm() {
   const sleepers = new Set();
   let hasRung = false;
+  const wakeSleepers = () => sleepers.forEach((wake) => wake());
 
   return {
     /** With no `ms`, it sleeps until rung. */
@@ -23,7 +24,10 @@ export function createAlarm() {
 
     ring() {
       hasRung = sleepers.size === 0;
-      sleepers.forEach((wake) => wake());
+      wakeSleepers();
     },
+
+    /** Unlike a ring, it is not remembered. */
+    wakeSleepers,
   };
 }

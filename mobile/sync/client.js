@@ -2,6 +2,7 @@ import { createApi as createHttpApi } from "../api/index.js";
 import { createFeedings } from "./actions/feedings.js";
 import { createMembership } from "./actions/membership.js";
 import { createQueueing } from "./actions/queueing.js";
+import { backOff } from "./backoff.js";
 import { createEngine } from "./engine.js";
 import { createSession } from "./session.js";
 import { createStore } from "./store/store.js";
@@ -16,10 +17,11 @@ export function createClient({
   newId,
   now = Date.now,
   createApi = createHttpApi,
+  retryDelay = backOff,
 }) {
   const store = createStore(storage);
   const session = createSession({ store, keychain, createApi });
-  const engine = createEngine({ store, session, now, newId });
+  const engine = createEngine({ store, session, now, newId, retryDelay });
   const queueing = createQueueing({ store, now, newId });
   const feedings = createFeedings({ store, engine, queueing });
   const membership = createMembership({ store, session, engine, queueing, createApi, newId });

@@ -1,17 +1,8 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { isAccessRefusal, isEviction } from "../api/errors.js";
+import { isAccessRefusal } from "../api/errors.js";
 import { createAlarm } from "./alarm.js";
 import { createExchange } from "./exchange.js";
 import { SaveError } from "./store/layout.js";
-
-const FIRST_RETRY_MS = 1000;
-const SLOWEST_RETRY_MS = 30_000;
-
-function retryDelay(failures, error) {
-  const ceiling = Math.min(SLOWEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures);
-  // The jitter keeps every phone from coming back at once after an outage.
-  return Math.max(ceiling * (0.5 + Math.random() / 2), error.retryAfterMs ?? 0);
-}
 
 function troubleOf(error) {
   if (isAccessRefusal(error)) return "unrecognised";
@@ -24,7 +15,7 @@ function troubleOf(error) {
  * - `trouble`: null, "offline", "cannotSave", or "unrecognised" (the token was refused)
  * - `progress`: 0 to 1, while a sync of many pages is under way
  */
-export function createEngine({ store, session, now, newId }) {
+export function createEngine({ store, session, now, newId, retryDelay }) {
   const listeners = new Set();
   const troubles = { pull: null, push: null };
   let status = { isCatchingUp: false, trouble: null, progress: 0 };
@@ -45,33 +36,24 @@ export function createEngine({ store, session, now, newId }) {
   const onProgress = (progress) => report({ progress });
   const exchange = createExchange({ store, now, newId, onProgress });
 
-  async function withApi(work) {
-    try {
-      return await work(await session.connect());
-    } catch (error) {
-      if (isEviction(error)) await session.forget(error.code);
-      throw error;
-    }
-  }
-
-  /** Runs `round` again and again, backing off while it fails. */
-  async function repeat(side, round, { signal, alarms }) {
-    const otherSide = side === "pull" ? "push" : "pull";
+  /** Runs `round` again and again, with `rest` between, and backs off while it fails. */
+  async function repeat(side, { round, rest }, { signal, backOff }) {
     let failures = 0;
     while (!signal.aborted) {
       try {
-        await withApi(round);
+        await session.asMember((link) => round({ ...link, signal }));
+        if (signal.aborted) return;
         // This side's recovery is good news for the other, which may be deep in its back-off.
-        if (failures > 0) alarms[otherSide].ring();
+        if (failures > 0) backOff.wakeSleepers();
         failures = 0;
         troubles[side] = null;
         report();
-        if (side === "push") await alarms.push.sleep();
+        await rest?.();
       } catch (error) {
         if (signal.aborted) return;
         troubles[side] = troubleOf(error);
         report(side === "pull" ? { isCatchingUp: false } : {});
-        await alarms[side].sleep(retryDelay(failures++, error));
+        await backOff.sleep(retryDelay(failures++, error));
       }
     }
   }
@@ -86,16 +68,19 @@ export function createEngine({ store, session, now, newId }) {
     stop();
     const controller = new AbortController();
     const { signal } = controller;
-    const alarms = { pull: createAlarm(), push: createAlarm() };
+    const backOff = createAlarm();
+    const somethingToSend = createAlarm();
     const memberId = store.getState().account?.memberId;
-    const unsubscribe = store.subscribe(({ account, outbox }) => {
-      if (account?.memberId !== memberId) start();
-      else if (outbox.length > 0 || troubles.push) alarms.push.ring();
+    const unsubscribe = store.subscribe(({ account, outbox }, change) => {
+      if (account?.memberId !== memberId) return start();
+      if (outbox.length > 0) somethingToSend.ring();
+      // A tap is worth a try at once. A reload is not: it follows every write that fails.
+      if (change?.queue?.length || change?.settle?.length) backOff.wakeSleepers();
     });
     stopRun = () => {
       unsubscribe();
       controller.abort();
-      Object.values(alarms).forEach((alarm) => alarm.ring());
+      [backOff, somethingToSend].forEach((alarm) => alarm.ring());
     };
 
     if (!memberId) Object.assign(troubles, { pull: null, push: null });
@@ -103,16 +88,16 @@ export function createEngine({ store, session, now, newId }) {
     if (!memberId) return;
 
     let isCurrent = false;
-    const pullRound = async (api) => {
+    const pullRound = async (link) => {
       const wait = isCurrent ? LIMITS.syncWaitSeconds : 0;
       isCurrent = false;
-      isCurrent = await exchange.pull(api, { wait, signal });
+      isCurrent = await exchange.pull(link, wait);
       if (signal.aborted) return;
       if (isCurrent) report({ isCatchingUp: false, progress: 0 });
-      if (store.getState().outbox.length > 0) alarms.push.ring();
+      if (store.getState().outbox.length > 0) somethingToSend.ring();
     };
-    repeat("pull", pullRound, { signal, alarms });
-    repeat("push", (api) => exchange.push(api, signal), { signal, alarms });
+    repeat("pull", { round: pullRound }, { signal, backOff });
+    repeat("push", { round: exchange.push, rest: somethingToSend.sleep }, { signal, backOff });
   }
 
   return {
@@ -123,11 +108,7 @@ export function createEngine({ store, session, now, newId }) {
     getStatus: () => status,
 
     /** One whole exchange with no held request, for work in the background. Throws on failure. */
-    syncOnce: () =>
-      withApi(async (api) => {
-        await exchange.push(api);
-        while (store.getState().account && !(await exchange.pull(api, {})));
-      }),
+    syncOnce: () => session.asMember(exchange.whole),
 
     /** Resolves when the phone has heard from the server, has failed to, or after `limitMs`. */
     async caughtUp(limitMs) {

@@ -1,7 +1,7 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { isAccessRefusal, isTemporary, RefusedError, UnreachableError } from "../api/errors.js";
 import { planComparison } from "./store/comparing.js";
-import { nextBatch, REMOVALS } from "./store/outbox.js";
+import { isCurable, nextBatch, REMOVALS } from "./store/outbox.js";
 import { planReceipt } from "./store/receiving.js";
 
 const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
@@ -9,12 +9,18 @@ const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
 /** Names one version of an item, also across a reload of the store. */
 const versionOf = ({ id, record }) => `${id}@${record.revision ?? 0}`;
 
-/** Single rounds of pushing and pulling. When to run them is the engine's business. */
+/** A round that outlives its account must neither send nor store anything more. */
+const isOwnedBy = (state, { memberId }) => state.account?.memberId === memberId;
+
+/**
+ * Single rounds of pushing and pulling. When to run them is the engine's business.
+ * Each takes a `link`: `{ api, memberId, signal? }`.
+ */
 export function createExchange({ store, now, newId, onProgress }) {
   /** Versions that the server has accepted and that no pull has shown yet. */
   const sent = new Set();
 
-  async function send(api, { collection, records }, signal) {
+  async function send({ api, signal }, { collection, records }) {
     const refusalOf = (error) => {
       if (!(error instanceof RefusedError) || isAccessRefusal(error)) throw error;
       return error;
@@ -30,32 +36,40 @@ export function createExchange({ store, now, newId, onProgress }) {
     );
   }
 
-  function markFailed(failures) {
-    return store.update(({ outbox }) => ({
+  function markFailed(failures, documentsWhenSent) {
+    return store.update(({ outbox, documents }) => ({
       queue: outbox
         .filter((item) => failures.has(versionOf(item)))
-        .map((item) => ({ ...item, failure: failures.get(versionOf(item)) })),
+        .map((item) => ({ ...item, failure: failures.get(versionOf(item)) }))
+        // The cure may have been pulled while the refusal was on its way, and will not come twice.
+        .filter((item) => !isCurable(item) || documents === documentsWhenSent),
     }));
   }
 
+  function takeBatch(link) {
+    const state = store.getState();
+    if (link.signal?.aborted || !isOwnedBy(state, link)) return null;
+    return nextBatch(state, (item) => sent.has(versionOf(item)));
+  }
+
   /** Sends the outbox, in order, until nothing is left that can be sent. */
-  async function push(api, signal) {
-    const takeBatch = () => nextBatch(store.getState(), (item) => sent.has(versionOf(item)));
-    for (let batch = takeBatch(); batch && !signal?.aborted; batch = takeBatch()) {
-      const results = await send(api, batch, signal);
+  async function push(link) {
+    for (let batch = takeBatch(link); batch; batch = takeBatch(link)) {
+      const { documents } = store.getState();
+      const results = await send(link, batch);
       const failures = new Map();
       results.forEach(({ status, code, message }, at) => {
         const version = versionOf(batch.items[at]);
         if (status < 300) sent.add(version);
         else if (!isTemporary(status)) failures.set(version, { code, message });
       });
-      if (failures.size > 0) await markFailed(failures);
+      if (failures.size > 0) await markFailed(failures, documents);
       if (results.some(({ status }) => isTemporary(status))) throw new UnreachableError();
     }
   }
 
   /** Follows `first` to its last page, and joins the pages into one answer. */
-  async function pullRest(api, first, signal) {
+  async function pullRest({ api, signal }, first) {
     let pages = [first];
     while (pages[0].hasMore) {
       onProgress(pages[0].progress);
@@ -69,18 +83,20 @@ export function createExchange({ store, now, newId, onProgress }) {
   }
 
   /** Takes in one answer. Resolves to whether the phone is now up to date. */
-  async function pull(api, { wait = 0, signal }) {
-    const { account, position } = store.getState();
+  async function pull(link, wait = 0) {
+    const { position } = store.getState();
     const sentBefore = [...sent];
     const since = position.mustCompare ? null : position.cursor;
-    let answer = await api.pull({ since, wait, signal });
+    let answer = await link.api.pull({ since, wait, signal: link.signal });
     const mustCompare = position.mustCompare || answer.reset;
-    if (mustCompare) answer = await pullRest(api, answer, signal);
+    if (mustCompare) answer = await pullRest(link, answer);
 
     const saved = await store.update((state) => {
       // Another tab may have taken in these changes, or this phone may have left, meanwhile.
       const isOvertaken =
-        state.account?.memberId !== account.memberId || state.position.cursor !== position.cursor;
+        !isOwnedBy(state, link) ||
+        state.position.cursor !== position.cursor ||
+        (state.position.mustCompare && !mustCompare);
       if (isOvertaken) return null;
       return mustCompare
         ? planComparison(state, answer, { now: now(), newId })
@@ -95,5 +111,16 @@ export function createExchange({ store, now, newId, onProgress }) {
     return !answer.hasMore;
   }
 
-  return { push, pull };
+  async function pushAndPull(link) {
+    await push(link);
+    while (isOwnedBy(store.getState(), link) && !(await pull(link)));
+  }
+
+  async function whole(link) {
+    await pushAndPull(link);
+    // The pull may have cured a refusal, or found what a restored server lacks.
+    if (takeBatch(link)) await pushAndPull(link);
+  }
+
+  return { push, pull, whole };
 }

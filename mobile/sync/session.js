@@ -1,4 +1,4 @@
-import { RefusedError } from "../api/errors.js";
+import { isAccessRefusal, isEviction, RefusedError } from "../api/errors.js";
 
 /**
  * Who this phone is to the server. The keychain holds the credentials:
@@ -8,19 +8,20 @@ import { RefusedError } from "../api/errors.js";
 export function createSession({ store, keychain, createApi }) {
   const endListeners = new Set();
   let credentials = null;
+  let isLeaving = false;
+
+  const isMember = (memberId) =>
+    Boolean(memberId) && store.getState().account?.memberId === memberId;
 
   async function alignStore({ householdId, memberId, serverUrl }) {
     const { account } = await store.open();
-    if (account?.memberId === memberId) return;
+    if (account?.memberId === memberId && account.serverUrl === serverUrl) return;
     if (account?.householdId !== householdId) await store.clear();
-    await store.update(({ account: former }) => ({
-      account: {
-        householdId,
-        memberId,
-        serverUrl,
-        formerMemberIds: former ? [...former.formerMemberIds, former.memberId] : [],
-      },
-    }));
+    await store.update(({ account: former }) => {
+      const everyId = former ? [...former.formerMemberIds, former.memberId] : [];
+      const formerMemberIds = everyId.filter((id) => id !== memberId);
+      return { account: { householdId, memberId, serverUrl, formerMemberIds } };
+    });
   }
 
   async function save(next) {
@@ -28,13 +29,35 @@ export function createSession({ store, keychain, createApi }) {
     credentials = next;
   }
 
+  /** Never another account's, which would mix two households' data. */
   async function getCredentials() {
-    if (credentials?.memberId !== store.getState().account?.memberId) {
-      credentials = await keychain.read();
-    }
-    if (credentials) return credentials;
+    if (!isMember(credentials?.memberId)) credentials = await keychain.read();
+    if (isMember(credentials?.memberId)) return credentials;
     const message = "This phone has lost its sign-in.";
     throw new RefusedError({ status: 401, code: "unknown_token", message });
+  }
+
+  /** Clears the phone. `reason` is "member_removed", "household_deleted" or "left". */
+  async function forget(reason) {
+    endListeners.forEach((listener) => listener(reason));
+    await store.clear();
+    await keychain.clear();
+    credentials = null;
+  }
+
+  /** Runs `work({ api, memberId })`, and clears the phone if the server has let that member go. */
+  async function asMember(work) {
+    const used = await getCredentials();
+    try {
+      return await work({ api: createApi(used), memberId: used.memberId });
+    } catch (error) {
+      // Another tab may have put a newer token in the keychain.
+      if (isAccessRefusal(error) && credentials === used) credentials = null;
+      if (isEviction(error) && isMember(used.memberId)) {
+        await forget(isLeaving ? "left" : error.code);
+      }
+      throw error;
+    }
   }
 
   return {
@@ -46,6 +69,8 @@ export function createSession({ store, keychain, createApi }) {
     },
 
     getCredentials,
+    asMember,
+    forget,
 
     connect: async () => createApi(await getCredentials()),
 
@@ -60,12 +85,19 @@ export function createSession({ store, keychain, createApi }) {
       await alignStore(next);
     },
 
-    /** Clears the phone. `reason` is "member_removed", "household_deleted" or "left". */
-    async forget(reason) {
-      endListeners.forEach((listener) => listener(reason));
-      await store.clear();
-      await keychain.clear();
-      credentials = null;
+    /** Sends the request that ends this membership. A held sync may hear of it first. */
+    async leave(request) {
+      isLeaving = true;
+      try {
+        await asMember(async ({ api, memberId }) => {
+          await request(api, store.getState().account);
+          if (isMember(memberId)) await forget("left");
+        });
+      } catch (error) {
+        if (!isEviction(error)) throw error;
+      } finally {
+        isLeaving = false;
+      }
     },
 
     onEnd(listener) {

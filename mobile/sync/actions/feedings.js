@@ -18,7 +18,8 @@ export function createFeedings({ store, engine, queueing }) {
     /** The guard. Resolves to the event that should give pause for each feeding, or null. */
     async findReasonsToAsk(feedings) {
       await engine.caughtUp(CATCH_UP_LIMIT_MS);
-      const state = store.getState();
+      // Also waits for a save that is under way, and rereads the disk after one that failed.
+      const state = await store.open();
       const { pets, calendar } = state.view;
       return Promise.all(
         feedings.map(async ({ pet: shown, at, countAs }) => {

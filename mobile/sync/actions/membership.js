@@ -1,5 +1,3 @@
-import { isEviction } from "../../api/errors.js";
-
 /** Everything about belonging to a household. Unlike the log, all of it needs a connection. */
 export function createMembership({ store, session, engine, queueing, createApi, newId }) {
   /** Saved before it is used, so that a join retried after a lost answer makes one member. */
@@ -20,15 +18,6 @@ export function createMembership({ store, session, engine, queueing, createApi, 
   function formerIdentity() {
     const { account } = store.getState();
     return account ? { householdId: account.householdId, memberId: account.memberId } : {};
-  }
-
-  async function depart(request) {
-    try {
-      await request(await session.connect(), store.getState().account);
-    } catch (error) {
-      if (!isEviction(error)) throw error;
-    }
-    await session.forget("left");
   }
 
   return {
@@ -66,8 +55,9 @@ export function createMembership({ store, session, engine, queueing, createApi, 
 
     removeMember: async (memberId) => (await session.connect()).removeMember(memberId),
 
-    leave: () => depart((api, { memberId }) => api.removeMember(memberId)),
+    leave: () => session.leave((api, { memberId }) => api.removeMember(memberId)),
 
-    deleteHousehold: () => depart((api, { householdId }) => api.deleteHousehold(householdId)),
+    deleteHousehold: () =>
+      session.leave((api, { householdId }) => api.deleteHousehold(householdId)),
   };
 }

@@ -3,13 +3,16 @@ import { monthOf, reviseEntry } from "@pet-feeding-log/rules/records/entries";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { itemIdOf, traceDependencies, withoutFailure } from "../store/outbox.js";
 
-/** The entry as this phone holds it now, which may be newer than the copy that a screen showed. */
+/** The entry as this phone holds it now: maybe newer than a screen showed it, moved, or gone. */
 async function latestOf({ outbox, archive }, collection, shown) {
   const item = outbox.find(({ id }) => id === itemIdOf(collection, shown));
   if (item) return item.record;
-  const filed = await archive.readMonths(collection, [shown.petId], [monthOf(collection, shown)]);
-  const { syncState, ...entry } = shown;
-  return filed.find(({ id }) => id === shown.id) ?? entry;
+  const findIn = async (months) =>
+    (await archive.readMonths(collection, [shown.petId], months)).find(({ id }) => id === shown.id);
+  return (
+    (await findIn([monthOf(collection, shown)])) ??
+    (await findIn([...archive.monthsOf(collection, shown.petId)]))
+  );
 }
 
 /** Writes to the phone first. Each function resolves once its change is on disk. */
@@ -43,7 +46,7 @@ export function createQueueing({ store, now, newId }) {
     enqueue(collection, async (state) => {
       const latest = await Promise.all(entries.map((entry) => latestOf(state, collection, entry)));
       return latest
-        .filter((held) => !held.deletedAt)
+        .filter((held) => held && !held.deletedAt)
         .map((held) =>
           reviseEntry(collection, held, { ...held, ...changes, revision: held.revision + 1 }),
         );
@@ -55,9 +58,10 @@ export function createQueueing({ store, now, newId }) {
       changes.map((change) => ({ ...change, changeId: newId(), effectiveFrom: toIso(now()) })),
     );
 
-  /** Drops a failed item, and whatever was waiting for it. */
+  /** Drops a failed item, and whatever was waiting for it. One that is on its way again stays. */
   const discard = (itemId) =>
     store.update(({ outbox, documents }) => {
+      if (!outbox.some(({ id, failure }) => id === itemId && failure)) return null;
       const { waiting } = traceDependencies(outbox, documents);
       return { settle: outbox.filter(({ id }) => id === itemId || waiting.get(id)?.id === itemId) };
     });

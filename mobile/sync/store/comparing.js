@@ -33,21 +33,23 @@ function compareDocuments(state, collection, theirs, newId) {
 async function compareEntries(state, collection, theirs) {
   const { author } = COLLECTIONS[collection];
   const { memberId, formerMemberIds } = state.account;
-  const toFile = new Map(theirs.map((entry) => [entry.id, entry]));
+  const servedById = new Map(theirs.map((entry) => [entry.id, entry]));
+  const unheld = new Map(servedById);
+  const replacing = [];
   const resend = [];
   for (const held of await state.archive.readAll(collection)) {
-    const served = toFile.get(held.id);
-    if (!supersedes(held, served)) {
-      toFile.set(held.id, reviseEntry(collection, held, served));
-      continue;
+    const served = servedById.get(held.id);
+    unheld.delete(held.id);
+    if (supersedes(held, served)) {
+      const mayWrite = served
+        ? served[author] === memberId
+        : [memberId, ...formerMemberIds].includes(held[author]);
+      if (mayWrite) resend.push([collection, held]);
+    } else if (JSON.stringify(held) !== JSON.stringify(served)) {
+      replacing.push(reviseEntry(collection, held, served));
     }
-    toFile.delete(held.id);
-    const mayWrite = served
-      ? served[author] === memberId
-      : [memberId, ...formerMemberIds].includes(held[author]);
-    if (mayWrite) resend.push([collection, held]);
   }
-  return { toFile: [...toFile.values()], resend };
+  return { toFile: [...replacing, ...unheld.values()], resend };
 }
 
 /** The change to the store that merges it with `whole`, an answer with all the server holds. */

@@ -25,15 +25,25 @@ const VALUE_NAMES = Object.keys(KEYS);
 const encode = (entries) => new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]));
 const removing = (keys) => new Map(keys.map((key) => [key, null]));
 
-/** In this order, an app killed between two steps repeats work and loses nothing. */
-function stepsFor({ queue = [], settle = [], shards = new Map(), ...values }) {
+/**
+ * In this order, an app killed between two steps repeats work and loses nothing.
+ *
+ * Data that is ahead of its cursor would hide a restore of the server to a point between the two,
+ * so the position asks for a comparison from before the data is written until the cursor is.
+ */
+function stepsFor({ queue = [], settle = [], shards = new Map(), ...values }, position) {
   const named = (...names) =>
     encode(names.filter((name) => name in values).map((name) => [KEYS[name], values[name]]));
-  return [
-    named("format", "deviceId"),
+  const data = [
     encode(queue.map((item) => [outboxKey(item), item])),
     new Map([...encode([...shards]), ...named("documents")]),
     removing(settle.map(outboxKey)),
+  ];
+  const runsAhead = "position" in values && data.some((step) => step.size > 0);
+  return [
+    named("format", "deviceId"),
+    encode(runsAhead ? [[KEYS.position, { ...position, mustCompare: true }]] : []),
+    ...data,
     named("position"),
     named("account"),
   ].filter((step) => step.size > 0);
@@ -49,12 +59,12 @@ export function createStore(storage) {
   let mustReload = true;
   let lastTurn = Promise.resolve();
 
-  function publish(next) {
+  function publish(next, change) {
     state = next;
-    listeners.forEach((listener) => listener(state));
+    listeners.forEach((listener) => listener(state, change));
   }
 
-  async function reload() {
+  async function load() {
     const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
     const itemKeys = keys.filter((key) => key.startsWith(OUTBOX_PREFIX));
     const [format, ...stored] = await storage.read([...Object.values(KEYS), ...itemKeys]);
@@ -69,8 +79,18 @@ export function createStore(storage) {
       /** Rises whenever a screen could look different. */
       revision: (state?.revision ?? 0) + 1,
     };
+    return { ...next, view: buildView(next) };
+  }
+
+  async function reload() {
+    // Lowered first, so that another tab's write in the meantime raises it again.
     mustReload = false;
-    publish({ ...next, view: buildView(next) });
+    try {
+      publish(await load());
+    } catch (error) {
+      mustReload = true;
+      throw error;
+    }
   }
 
   /** Runs one job at a time, on fresh state, and again if another tab wrote first. */
@@ -127,6 +147,7 @@ export function createStore(storage) {
     open,
     getState: () => state,
 
+    /** Calls `listener(state, change)`. There is no `change` when all was read afresh. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -143,9 +164,9 @@ export function createStore(storage) {
         if (!planned) return null;
         const change = state.format ? planned : { ...planned, format: FORMAT_VERSION };
         const next = stateAfter(change);
-        await write(stepsFor(change));
+        await write(stepsFor(change, state.position));
         if (change.shards) state.archive.commit(change.shards);
-        publish(next);
+        publish(next, change);
         return planned;
       }),
 

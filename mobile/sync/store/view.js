@@ -40,6 +40,9 @@ export function buildView({ account, position, documents: confirmed, outbox }) {
   if (!account || !position.isWhole) return null;
   const documents = layOver(confirmed, outbox);
   const household = documents.households[account.householdId];
+  const me = documents.members[account.memberId];
+  // A phone that rejoined as a new member has its old data before it has heard of itself.
+  if (!me) return null;
   const everyMember = Object.values(documents.members).sort(bySeniority);
   const pets = living(documents.pets).sort(byCreation);
   const petIds = new Set(pets.map((pet) => pet.id));
@@ -47,7 +50,7 @@ export function buildView({ account, position, documents: confirmed, outbox }) {
   return {
     household,
     calendar: createCalendar(household),
-    me: documents.members[account.memberId],
+    me,
     members: everyMember.filter((member) => !member.removedAt && !member.isMissing),
     /** Member id → name, past members too. */
     names: distinctNames(everyMember),
