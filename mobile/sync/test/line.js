@@ -1,0 +1,38 @@
+import { UnreachableError } from "../../api/errors.js";
+import { createApi } from "../../api/index.js";
+
+export const SERVER_URL = "http://server.test";
+
+export const deliver = (call) => call.send();
+
+export const drop = () => Promise.reject(new UnreachableError());
+
+export const loseAnswer = (call) => call.send().then(drop, drop);
+
+/** Treats the calls of one name in one way, and delivers the rest. */
+export const only = (name, treat) => (call) => (call.name === name ? treat(call) : deliver(call));
+
+/**
+ * One phone's way to the server. Every call of the app's API passes through `line.carry`, as
+ * `{ name, args, send({ url?, args? }) }`, and `send` makes the real request.
+ */
+export function createLine(server) {
+  const line = {
+    calls: [],
+    carry: deliver,
+    createApi({ token }) {
+      const route = (name) => {
+        const carry = (...args) => {
+          const send = ({ url = server.getUrl(), args: sent = args } = {}) =>
+            url ? createApi({ serverUrl: url, token })[name](...sent) : drop();
+          const call = { name, args, send };
+          line.calls.push(call);
+          return line.carry(call);
+        };
+        return [name, carry];
+      };
+      return Object.fromEntries(Object.keys(createApi({})).map(route));
+    },
+  };
+  return line;
+}

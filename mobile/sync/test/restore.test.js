@@ -1,0 +1,203 @@
+import { randomUUID } from "node:crypto";
+import { loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
+import {
+  addPet,
+  editPet,
+  eventually,
+  feed,
+  join,
+  logOf,
+  outboxOf,
+  petOf,
+  setUpWorld,
+  sync,
+  viewOf,
+} from "./world.js";
+
+const world = setUpWorld();
+
+/** What the server holds, as a phone with no past sees it. */
+async function newcomerOf(host) {
+  const newcomer = await world.newPhone({ keychain: host.keychain });
+  await sync(newcomer);
+  return newcomer;
+}
+
+async function expectAllEqualToServer(...phones) {
+  const server = await newcomerOf(phones[0]);
+  const contentsOf = async (phone) => {
+    const { household, pets, members } = viewOf(phone);
+    return { household, pets, members, log: await logOf(phone), outbox: outboxOf(phone) };
+  };
+  for (const phone of phones) expect(await contentsOf(phone)).toEqual(await contentsOf(server));
+}
+
+describe("a server restored from an older backup", () => {
+  test("is sent again what was logged, edited and deleted since", async () => {
+    const { sam, alex } = await world.couple();
+    const [edited, deleted] = [await feed(sam), await feed(alex)];
+    await sync(sam, alex);
+    await world.server.backUp();
+    await sam.feedings.revise(edited, { note: "Moved", at: Date.parse("2026-01-05T07:30Z") });
+    await alex.queueing.removeEntries("events", [deleted]);
+    await addPet(sam, "Luna");
+    await sync(sam, alex);
+    const added = await feed(alex, { name: "Luna" });
+    await sync(alex, sam);
+    const before = await logOf(sam);
+
+    await world.server.restore();
+    await sync(alex);
+    expect(await logOf(alex)).toEqual(before);
+    await sync(sam, alex);
+    expect(before).toMatchObject([{ id: edited.id, note: "Moved" }, { id: added.id }]);
+    expect(await logOf(sam)).toEqual(before);
+    await expectAllEqualToServer(sam, alex);
+  });
+
+  test("is noticed even after its counter has passed the phone's", async () => {
+    const { sam, alex } = await world.couple();
+    await world.server.backUp();
+    await feed(sam);
+    await sync(sam);
+    await world.server.restore();
+    for (let count = 0; count < 5; count += 1) {
+      await feed(alex);
+      await sync(alex);
+    }
+    await sync(sam, alex);
+    expect(await logOf(alex)).toHaveLength(6);
+    await expectAllEqualToServer(sam, alex);
+  });
+
+  test("is noticed by open apps with nobody touching them", async () => {
+    const { sam, alex } = await world.couple();
+    await world.server.backUp();
+    await feed(sam);
+    await sync(sam);
+    await world.server.restore();
+    [sam, alex].forEach((phone) => phone.engine.start());
+    await eventually(async () => expect(await logOf(alex)).toHaveLength(1));
+  });
+
+  test("gets back each field and slot, under whatever was changed after the restore", async () => {
+    const { sam, alex } = await world.couple();
+    const { household, me } = viewOf(sam);
+    await world.server.backUp();
+    const lunch = { id: randomUUID(), label: "Lunch", timeOfDay: "12:00" };
+    await editPet(sam, { notes: "Lost", foodBrand: "Acme", slots: [lunch] });
+    await sam.queueing.editDocuments("members", [{ id: me.id, displayName: "Samira" }]);
+    await sam.queueing.editDocuments("households", [{ id: household.id, timeZone: "Asia/Tokyo" }]);
+    await sync(sam);
+    await world.server.restore();
+    await editPet(alex, { notes: "Newer" });
+    await sync(alex, sam, alex);
+
+    expect(petOf(alex)).toMatchObject({
+      notes: "Newer",
+      foodBrand: "Acme",
+      slots: [{}, {}, lunch],
+    });
+    expect(viewOf(alex).names.get(me.id)).toBe("Samira");
+    expect(viewOf(alex).household.timeZone).toBe("Asia/Tokyo");
+    await expectAllEqualToServer(sam, alex);
+  });
+
+  test("is told again of a deleted pet and of a removed member", async () => {
+    const { sam, alex } = await world.couple();
+    await world.server.backUp();
+    await sam.queueing.removeDocument("pets", petOf(sam).id);
+    await sam.membership.removeMember(viewOf(alex).me.id);
+    await sync(sam);
+    await world.server.restore();
+    await sync(sam);
+    await expect(sync(alex)).rejects.toMatchObject({ code: "member_removed" });
+    expect([viewOf(sam).pets, viewOf(sam).members.length]).toEqual([[], 1]);
+    await expectAllEqualToServer(sam);
+  });
+
+  test("takes a feeding of a pet that it lost, sent before the restore was noticed", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    await addPet(sam, "Luna");
+    await sync(sam);
+    await world.server.restore();
+    await feed(sam, { name: "Luna" });
+    await editPet(sam, { notes: "Shy" }, "Luna");
+    await sync(sam);
+    expect([petOf(sam, "Luna").notes, (await logOf(sam)).length]).toEqual(["Shy", 1]);
+    await expectAllEqualToServer(sam);
+  });
+
+  test("gets a feeding that it accepted and lost before any pull showed it", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    await feed(sam);
+    sam.line.carry = only("pull", loseAnswer);
+    await expect(sync(sam)).rejects.toThrow();
+    await world.server.restore();
+    const again = await world.relaunch(sam);
+    await sync(again);
+    expect(await logOf(await newcomerOf(again))).toHaveLength(1);
+  });
+
+  test("lets a member whom it lacks rejoin by invite, as the same member", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    const alex = await world.newPhone();
+    await join(alex, sam, "Alex");
+    const { memberId } = await feed(alex);
+    await sync(alex, sam);
+    await world.server.restore();
+    await feed(alex);
+    await sync(sam);
+    await expect(sync(alex)).rejects.toMatchObject({ code: "unknown_token" });
+    expect([viewOf(sam).members.length, viewOf(sam).names.get(memberId)]).toEqual([1, "Alex"]);
+    expect(await logOf(sam)).toHaveLength(1);
+
+    await join(alex, sam, "Alex");
+    await sync(sam);
+    expect(await logOf(sam)).toMatchObject([{ memberId }, { memberId }]);
+    await expectAllEqualToServer(sam, alex);
+  });
+});
+
+describe("a server that has lost the whole household", () => {
+  async function lose() {
+    const { sam, alex } = await world.couple();
+    await sam.queueing.editDocuments("households", [
+      { id: viewOf(sam).household.id, name: "Home" },
+    ]);
+    await Promise.all([feed(sam), feed(alex)]);
+    await sync(sam, alex, sam);
+    await world.server.loseEverything();
+    return { sam, alex, before: await logOf(sam) };
+  }
+
+  test("is given it again by one phone, and the others rejoin by invite", async () => {
+    const { sam, alex, before } = await lose();
+    await sam.membership.startAgain({ serverUrl });
+    await sync(sam);
+    await expect(alex.membership.startAgain({ serverUrl })).rejects.toMatchObject({
+      code: "household_exists",
+    });
+    await join(alex, sam, "Alex");
+    await sync(sam);
+    expect([viewOf(alex).household.name, await logOf(alex)]).toEqual(["Home", before]);
+    await expectAllEqualToServer(sam, alex);
+  });
+
+  test("does not strand a phone that starts again after a lost answer", async () => {
+    const { sam } = await lose();
+    sam.line.carry = only("createHousehold", loseAnswer);
+    await expect(sam.membership.startAgain({ serverUrl })).rejects.toThrow("could not be reached");
+    const again = await world.relaunch(sam);
+    again.engine.start();
+    await again.membership.startAgain({ serverUrl: "http://moved.test" });
+    await sync(again);
+    expect(again.store.getState().account.serverUrl).toBe("http://moved.test");
+    const server = await newcomerOf(again);
+    expect([viewOf(server).household.name, petOf(server).name]).toEqual(["Home", "Milo"]);
+    expect(await logOf(server)).toMatchObject([{ memberId: viewOf(sam).me.id }]);
+  });
+});
