@@ -15,12 +15,14 @@ export function findScheduleProblem(slots) {
   return { field: `slots[${repeat}].timeOfDay`, message: "Another meal is already at this time" };
 }
 
+const SLOT_SETTINGS = ["label", "timeOfDay", "windowMinutes", "active"];
+
 const missing = (field) => ({ field, message: `${field} is required`, isMissing: true });
 
 function findPetProblem({ slots }) {
   if (slots.length === 0) return missing("slots");
   for (const [index, slot] of slots.entries()) {
-    const field = ["label", "timeOfDay"].find((key) => slot.versions[0][key] === undefined);
+    const field = SLOT_SETTINGS.find((key) => slot.versions[0][key] === undefined);
     if (field) return missing(`slots[${index}].${field}`);
   }
   return findScheduleProblem(slots.filter((slot) => slot.active));

@@ -20,8 +20,8 @@ function documentSchema(own, { changeOnly = {}, copyOnly = {} }) {
   const stamped = Object.keys({ ...own, ...changeOnly }).map((field) => [field, stamp]);
   const copy = Joi.object({
     ...own,
-    ...copyOnly,
     createdAt: instant,
+    ...copyOnly,
     updatedAt: instant.required(),
     stamps: Joi.object(Object.fromEntries(stamped)).required(),
   });
@@ -64,6 +64,7 @@ export const RECORD_SCHEMAS = {
           .unique("id"),
       },
       copyOnly: {
+        createdAt: instant.required(),
         slots: listOf(
           Joi.object({ id: id.required(), versions: versionsOf(fields.slotFields) }),
         ).required(),

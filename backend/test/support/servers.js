@@ -1,0 +1,77 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { fileURLToPath } from "node:url";
+import { startServer } from "../../src/server.js";
+import { describeOnEachDatabase } from "./databases.js";
+import { waitForOutput } from "./waiting.js";
+
+const CLI = fileURLToPath(new URL("../../src/cli.js", import.meta.url));
+
+export const HOUR = 60 * 60 * 1000;
+export const DAY = 24 * HOUR;
+export const START = "2027-03-01T05:00:00.000Z";
+
+/** Gives `start(options)`. Its servers close after each test. */
+export function serversPerTest() {
+  const servers = [];
+  afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
+  return async (options) => {
+    servers.push(await startServer({ port: 0, billing: "local", ...options }));
+    return servers.at(-1);
+  };
+}
+
+/** Tests that share one server on each database. Each starts with `server.time` at `START`. */
+export function describeServer(title, define) {
+  describeOnEachDatabase(title, ({ newStorage }) => {
+    const server = { time: Date.parse(START) };
+    beforeAll(async () => {
+      server.storage = await newStorage();
+      const options = { port: 0, billing: "local", now: () => server.time };
+      Object.assign(server, await startServer({ ...options, ...server.storage.options }));
+    });
+    beforeEach(() => {
+      server.time = Date.parse(START);
+    });
+    afterAll(() => server.close?.());
+    define(server);
+  });
+}
+
+/** Only what the test sets, so that a developer's own DATABASE_URL is never touched. */
+const environmentOf = (settings) => ({ PATH: process.env.PATH, PORT: "0", ...settings });
+
+/** Runs the `pet-feeding-log` command to its end. */
+export function runCli(args, settings) {
+  return new Promise((resolve) => {
+    const options = { env: environmentOf(settings) };
+    execFile(process.execPath, [CLI, ...args], options, (error, stdout, stderr) =>
+      resolve({ status: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+}
+
+/** Gives `launch(settings)`, which runs the command as a process that ends with the test. */
+export function processesPerTest() {
+  const launched = [];
+  afterEach(() => Promise.all(launched.splice(0).map((server) => server.stop("SIGKILL"))));
+
+  return async (settings, { fileBlocks = "unlimited" } = {}) => {
+    const command = ["-c", `ulimit -f ${fileBlocks}; exec "$@"`, "sh", process.execPath, CLI];
+    const env = environmentOf(settings);
+    const child = spawn("sh", command, { env, stdio: ["ignore", "pipe", "inherit"] });
+    const closed = once(child, "close");
+    const server = {
+      log: "",
+      async stop(signal) {
+        child.kill(signal);
+        const [status] = await closed;
+        return status;
+      },
+    };
+    launched.push(server);
+    child.stdout.on("data", (chunk) => (server.log += chunk));
+    [, server.url] = await waitForOutput(child, child.stdout, /"url":"([^"]+)"/);
+    return server;
+  };
+}
