@@ -1,7 +1,9 @@
-import { addDays } from "../time/dates.js";
+import { addDays, toMinute } from "../time/dates.js";
 import { everyMealOn, mealOf } from "./schedule.js";
 
-export const isInWindow = (meal, instant) => meal.opensAt <= instant && instant <= meal.closesAt;
+export const hasClosed = (meal, instant) => toMinute(instant) > meal.closesAt;
+
+export const isInWindow = (meal, instant) => meal.opensAt <= instant && !hasClosed(meal, instant);
 
 export const belongsTo = (event, meal) =>
   event.slotId === meal.slotId && event.mealDate === meal.date;
@@ -24,7 +26,7 @@ function mealsAround(pet, instant, calendar) {
 
 /** The meal nearest in time, or null of none. A tie goes to the earlier one. */
 export function nearestOf(meals, instant) {
-  const distance = (meal) => Math.abs(meal.at - instant);
+  const distance = (meal) => Math.abs(meal.at - toMinute(instant));
   return [...meals].sort((a, b) => distance(a) - distance(b) || a.at - b.at)[0] ?? null;
 }
 

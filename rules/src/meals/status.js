@@ -1,5 +1,5 @@
 import { addDays } from "../time/dates.js";
-import { belongsTo, isInWindow } from "./matching.js";
+import { belongsTo, hasClosed, isInWindow } from "./matching.js";
 import { everyMealOn } from "./schedule.js";
 
 export const fedAtOf = (event) => Date.parse(event.fedAt);
@@ -15,7 +15,7 @@ function statusOf(meal, feedings, skip, now) {
   if (feedings.length > 1) return "fedTwice";
   if (feedings.length === 1) return "fed";
   if (skip) return "skipped";
-  if (now <= meal.closesAt) return "due";
+  if (!hasClosed(meal, now)) return "due";
   return meal.expected ? "missed" : "untracked";
 }
 

@@ -1,9 +1,13 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 // Calendar dates are `YYYY-MM-DD` strings. Their arithmetic runs in UTC, where every day has 24
 // hours, so the device's zone plays no part.
 
 export const toIso = (instant) => new Date(instant).toISOString();
+
+/** People read times to the minute, so a feeding shown as 09:00 is judged as 09:00. */
+export const toMinute = (instant) =>
+  Math.floor(instant / millisecondsInMinute) * millisecondsInMinute;
 
 export function addDays(date, days) {
   return toIso(Date.parse(date) + days * millisecondsInDay).slice(0, 10);

@@ -1,5 +1,5 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { toIso } from "./dates.js";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { toIso, toMinute } from "./dates.js";
 
 const LARGEST_OFFSET = 15 * millisecondsInHour;
 const WALL_CLOCK_PARTS = ["year", "month", "day", "hour", "minute"];
@@ -34,7 +34,7 @@ function openZone(zone) {
 }
 
 function lookUpOffset(zone, instant) {
-  const minuteStart = Math.floor(instant / millisecondsInMinute) * millisecondsInMinute;
+  const minuteStart = toMinute(instant);
   const parts = openZone(zone).format.formatToParts(minuteStart);
   const [year, month, day, hour, minute] = WALL_CLOCK_PARTS.map((type) =>
     Number(parts.find((part) => part.type === type)?.value),

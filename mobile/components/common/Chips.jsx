@@ -1,0 +1,67 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { Copy } from "./Copy";
+import { Glyph } from "./Glyph";
+import { Touchable } from "./Touchable";
+
+/** A pill to tap. With `role` "radio" or "checkbox", it announces whether it is `selected`. */
+export function Chip({ label, icon, selected = false, role = "button", ...props }) {
+  const { colors } = useTheme();
+  const tone = selected ? "onPrimary" : "text";
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === "button" ? undefined : selected}
+      style={[styles.chip, { backgroundColor: selected ? colors.primary : colors.muted }]}
+      {...props}
+    >
+      {icon && <Glyph name={icon} size={18} color={colors[tone]} />}
+      <Copy variant="strong" tone={tone} style={styles.label}>
+        {label}
+      </Copy>
+    </Touchable>
+  );
+}
+
+export const ChipRow = (props) => <View style={styles.row} {...props} />;
+
+/** One choice among `options`, each `{ value, label, icon? }`, under a small caption. */
+export function Choice({ label, options, value, onChange }) {
+  return (
+    <View style={styles.choice}>
+      <Copy variant="label" tone="secondary">
+        {label}
+      </Copy>
+      <ChipRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs + 2,
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderRadius: 22,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s },
+  choice: { gap: SPACE.s },
+});

@@ -1,0 +1,58 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { HeaderHeightContext } from "@react-navigation/elements";
+import { use } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN, SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+
+/** Room to scroll the last thing on a page clear of a toast or the add button. */
+export const SCROLL_CLEARANCE = 96;
+
+/**
+ * A scrolling, centred column that keeps clear of the keyboard and the phone's edges. `footer`
+ * stays in view below it, and `floating` above it.
+ */
+export function Page({ children, footer, floating }) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const headerHeight = use(HeaderHeightContext) ?? 0;
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const edges = {
+    paddingTop: headerHeight > 0 ? 0 : insets.top,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={headerHeight}
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <View style={[styles.fill, edges]}>
+        <View style={styles.fill}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !footer && styles.clearance]}
+          >
+            {children}
+          </ScrollView>
+          {floating && <View style={styles.floating}>{floating}</View>}
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Things that belong together on a page, closer to each other than to the rest. */
+export const Stack = ({ style, ...props }) => <View style={[styles.stack, style]} {...props} />;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...COLUMN, flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
+  clearance: { paddingBottom: SCROLL_CLEARANCE },
+  floating: { ...COLUMN, height: 0 },
+  footer: { ...COLUMN, gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  stack: { gap: SPACE.s },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { Copy } from "./Copy";
+import { Glyph } from "./Glyph";
+
+/** A status as a word, an icon and a colour. `tone` is a palette name; "secondary" is neutral. */
+export function Pill({ label, icon, tone = "secondary" }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] ?? colors.muted }]}>
+      {icon && <Glyph name={icon} size={15} color={colors[tone]} />}
+      <Copy variant="label" tone={tone} style={styles.label}>
+        {label}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.s + 2,
+    paddingVertical: SPACE.xs + 1,
+    borderRadius: 999,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,11 @@
+import { useStore } from "@tanstack/react-form";
+import { Button } from "@/components/common/Button";
+import { t } from "@/utils/translate";
+
+/** For the keyboard's return key too. A second press while saving does nothing. */
+export const submitOnce = (form) => form.state.isSubmitting || form.handleSubmit();
+
+export function SubmitButton({ form, label = t("common.save"), ...props }) {
+  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  return <Button label={label} busy={isSubmitting} onPress={() => submitOnce(form)} {...props} />;
+}

@@ -1,0 +1,45 @@
+import { Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN, SPACE } from "@/constants/theme";
+import { hideToast, useOverlays } from "@/hooks/store/overlays";
+import { Question } from "./Question";
+import { Toast } from "./Toast";
+
+/** Clears the tab bar, and a form's Save button. */
+const TOAST_LIFT = 72;
+
+// Phones announce a toast as it mounts. A browser reads out changes to a region that is always there.
+const LIVE_REGION = Platform.OS === "web" && { role: "status" };
+
+/** Draws the toast and the question above the app. */
+export function OverlayHost({ children }) {
+  const { toast, question, modalCount } = useOverlays();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <>
+      <View aria-hidden={modalCount > 0 || undefined} style={styles.app}>
+        {children}
+      </View>
+      <View style={[styles.toastLane, { bottom: bottom + TOAST_LIFT }]}>
+        <View style={styles.toastColumn} {...LIVE_REGION}>
+          {toast && (
+            <Toast
+              key={toast.key}
+              message={toast.message}
+              actions={toast.actions}
+              onHide={hideToast}
+            />
+          )}
+        </View>
+      </View>
+      {question && <Question key={question.key} {...question.content} answer={question.answer} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1 },
+  toastLane: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
+  toastColumn: { ...COLUMN, paddingHorizontal: SPACE.m },
+});

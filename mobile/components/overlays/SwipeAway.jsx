@@ -1,0 +1,26 @@
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+const FAR_ENOUGH = 32;
+
+/** Follows a finger downward, and calls `onSwipe` when let go far enough. */
+export function SwipeAway({ onSwipe, children }) {
+  const offset = useSharedValue(0);
+  const style = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const drag = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > FAR_ENOUGH) scheduleOnRN(onSwipe);
+      offset.set(withTiming(0));
+    });
+
+  return (
+    <GestureDetector gesture={drag}>
+      <Animated.View style={style}>{children}</Animated.View>
+    </GestureDetector>
+  );
+}
+
+export { GestureHandlerRootView as GestureRoot } from "react-native-gesture-handler";

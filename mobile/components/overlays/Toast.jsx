@@ -1,0 +1,64 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { Copy } from "@/components/common/Copy";
+import { FadeIn } from "@/components/common/FadeIn";
+import { Touchable } from "@/components/common/Touchable";
+import { CARD_SHADOW, RADIUS, SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { SwipeAway } from "./SwipeAway";
+
+const UNDO_MS = 10_000;
+const MESSAGE_MS = 6000;
+
+export function Toast({ message, actions, onHide }) {
+  const { colors } = useTheme();
+  const shownForMs = actions.length > 0 ? UNDO_MS : MESSAGE_MS;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onHide, shownForMs);
+    return () => clearTimeout(timer);
+  }, [message, onHide, shownForMs]);
+
+  const press = (action) => {
+    onHide();
+    action.onPress();
+  };
+
+  return (
+    <SwipeAway onSwipe={onHide}>
+      <FadeIn rises style={[styles.toast, { backgroundColor: colors.toast }]}>
+        <Copy tone="onToast" style={styles.message}>
+          {message}
+        </Copy>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Touchable key={action.label} style={styles.action} onPress={() => press(action)}>
+              <Copy variant="strong" tone="toastAction">
+                {action.label}
+              </Copy>
+            </Touchable>
+          ))}
+        </View>
+      </FadeIn>
+    </SwipeAway>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    minHeight: 60,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.s,
+    borderRadius: RADIUS.control,
+    boxShadow: CARD_SHADOW,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: "45%", paddingVertical: SPACE.s },
+  actions: { flexDirection: "row" },
+  action: { justifyContent: "center", paddingHorizontal: SPACE.s + 2 },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { Copy, Heading } from "@/components/common/Copy";
+import { SPACE } from "@/constants/theme";
+import { formatPetFood, formatPetPortion, joinDetails } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { PetAvatar } from "./PetAvatar";
+
+export function PetProfile({ pet, photo, lastFed }) {
+  return (
+    <View style={styles.profile}>
+      <PetAvatar species={pet.species} photo={photo} size={64} />
+      <View style={styles.text}>
+        <Heading variant="header">{pet.name}</Heading>
+        <Copy>{lastFed}</Copy>
+        <Copy variant="caption" tone="secondary">
+          {joinDetails(t(`pets.species.${pet.species}`), formatPetFood(pet), formatPetPortion(pet))}
+        </Copy>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  profile: { flexDirection: "row", alignItems: "center", gap: SPACE.l },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Copy } from "@/components/common/Copy";
+import { Touchable } from "@/components/common/Touchable";
+import { RADIUS, SPACE, TYPE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { formatPetFood, formatPetPortion } from "@/utils/format";
+import { t } from "@/utils/translate";
+
+function describeTarget(openMeal) {
+  if (!openMeal) return t("today.logs.extra");
+  const isDone = openMeal.feedings.length > 0;
+  return t(isDone ? "today.logs.again" : "today.logs.meal", { meal: openMeal.label });
+}
+
+/** Filled only while a meal is waiting, so that a fed pet's button does not invite a tap. */
+function FedButton({ pet, openMeal, onPress }) {
+  const { colors } = useTheme();
+  const isWaiting = openMeal?.status === "due";
+  const tone = isWaiting ? "onPrimary" : "primary";
+  const target = describeTarget(openMeal);
+  return (
+    <Touchable
+      aria-label={t("today.fedPet", { pet: pet.name })}
+      accessibilityHint={target}
+      style={[styles.fed, { backgroundColor: isWaiting ? colors.primary : colors.primaryTint }]}
+      onPress={onPress}
+    >
+      <Copy variant="header" tone={tone} style={styles.bold}>
+        {t("today.fed")}
+      </Copy>
+      <Copy variant="caption" tone={tone} centered>
+        {target}
+      </Copy>
+    </Touchable>
+  );
+}
+
+/** The portion sits beside the button, so that a sitter needs no other screen. */
+export function FeedControls({ pet, openMeal, onFed, onFedEarlier }) {
+  const portion = formatPetPortion(pet);
+  const food = formatPetFood(pet);
+  return (
+    <View style={styles.controls}>
+      <View style={styles.pair}>
+        {Boolean(portion || food) && (
+          <View style={styles.portion}>
+            {Boolean(portion) && <Copy variant="section">{portion}</Copy>}
+            <Copy variant="caption" tone="secondary" numberOfLines={3}>
+              {food || t("today.portion")}
+            </Copy>
+          </View>
+        )}
+        <FedButton pet={pet} openMeal={openMeal} onPress={onFed} />
+      </View>
+      <Button label={t("today.earlier.action")} kind="plain" onPress={onFedEarlier} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: 2, gap: 2 },
+  pair: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.m },
+  portion: { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 5 },
+  fed: {
+    flexGrow: 2,
+    flexShrink: 1,
+    flexBasis: TYPE.body.fontSize * 10,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: 64,
+    padding: SPACE.s,
+    borderRadius: RADIUS.control,
+  },
+  bold: { fontWeight: "700" },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { Copy } from "@/components/common/Copy";
+import { FadeIn } from "@/components/common/FadeIn";
+import { Glyph } from "@/components/common/Glyph";
+import { Touchable } from "@/components/common/Touchable";
+import { PetAvatar } from "@/components/pets/PetAvatar";
+import { SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { joinDetails } from "@/utils/format";
+import { describeLastFeeding, describeSyncState } from "./wording";
+
+/** The top of a pet's card, which opens its details. */
+export function PetHeadline({ day: { pet, lastFeeding }, photo, context, onPress }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable style={styles.headline} onPress={onPress}>
+      <PetAvatar species={pet.species} photo={photo} />
+      <View style={styles.text}>
+        <Copy variant="section" style={styles.name}>
+          {pet.name}
+          {pet.syncState && (
+            <Copy variant="caption" tone="secondary">
+              {joinDetails(" ", describeSyncState(pet))}
+            </Copy>
+          )}
+        </Copy>
+        <FadeIn key={lastFeeding?.id}>
+          <Copy tone={lastFeeding ? "text" : "secondary"}>
+            {describeLastFeeding(lastFeeding, context)}
+          </Copy>
+        </FadeIn>
+      </View>
+      <Glyph name="chevron-right" color={colors.secondary} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: "row", alignItems: "center", gap: SPACE.m, padding: SPACE.l },
+  text: { flex: 1, gap: 2 },
+  name: { fontWeight: "700" },
+});

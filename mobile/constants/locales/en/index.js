@@ -1,0 +1,17 @@
+import common from "./common.json";
+
+import onboarding from "./onboarding.json";
+
+import pets from "./pets.json";
+
+import today from "./today.json";
+
+export default {
+  common,
+
+  onboarding,
+
+  pets,
+
+  today,
+};

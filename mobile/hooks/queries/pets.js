@@ -1,0 +1,26 @@
+import { editsOf } from "@pet-feeding-log/rules/records/edits";
+import { useQuery } from "@tanstack/react-query";
+import { readPhoto, writePhoto } from "@/platform/photos";
+import { client } from "@/runtime/client";
+import { useAction, useSubmit } from "./action";
+import { queryClient } from "./queryClient";
+
+const { queueing } = client;
+
+const photoKey = (petId) => ["photo", petId];
+
+/** The address of the pet's photo on this device, or null. */
+export const usePetPhoto = (petId) =>
+  useQuery({ queryKey: photoKey(petId), queryFn: () => readPhoto(petId) }).data ?? null;
+
+/** `original` is the pet as the editor first showed it. `newPhoto` is undefined when unchanged. */
+export const useSavePet = () =>
+  useSubmit(async ({ original, values: { newPhoto, ...values } }) => {
+    if (newPhoto !== undefined) {
+      await writePhoto(values.id, newPhoto);
+      await queryClient.invalidateQueries({ queryKey: photoKey(values.id) });
+    }
+    await queueing.editDocuments("pets", editsOf("pets", original, values));
+  });
+
+export const useDeletePet = () => useAction((petId) => queueing.removeDocument("pets", petId));

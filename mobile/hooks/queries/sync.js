@@ -1,0 +1,35 @@
+import { useSyncExternalStore } from "react";
+import { client } from "@/runtime/client";
+import { useAction } from "./action";
+import { useStored } from "./household";
+
+const { engine, queueing } = client;
+
+/** `{ isCatchingUp, trouble, progress }` */
+export const useSyncStatus = () => useSyncExternalStore(engine.subscribe, engine.getStatus);
+
+export const syncNow = () => engine.restart();
+
+export const useLastHeardAt = () => useStored(({ position }) => position.heardAt);
+
+/** How far the server's clock is ahead of this phone's, in whole minutes. */
+export const useClockGapMinutes = () =>
+  useStored(({ position }) => Math.round(position.clockOffset / 60_000));
+
+export const useUnsentCount = () => useStored(({ outbox }) => outbox.length);
+
+/** The records that the server refused, as `{ id, collection, petId, failure }`. */
+export function useRefusals() {
+  const outbox = useStored((state) => state.outbox);
+  return outbox
+    .filter((item) => item.failure)
+    .map(({ id, collection, record, failure }) => {
+      const petId = collection === "pets" ? record.id : record.petId;
+      return { id, collection, petId, failure };
+    });
+}
+
+export const useRefusalActions = () => ({
+  retry: useAction((itemId) => queueing.retry(itemId)).mutate,
+  discard: useAction((itemId) => queueing.discard(itemId)).mutate,
+});

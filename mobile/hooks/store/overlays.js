@@ -1,0 +1,43 @@
+import { create } from "zustand";
+
+const NOTHING_OPEN = { toast: null, question: null, sheet: null };
+
+/** What floats above the screens: at most one toast, one question and one sheet. */
+export const useOverlays = create(() => ({ ...NOTHING_OPEN, modalCount: 0 }));
+
+let lastKey = 0;
+
+/** `actions` are `{ label, onPress }`. Pressing one also closes the toast. */
+export function showToast(message, actions = []) {
+  useOverlays.setState({ toast: { key: ++lastKey, message, actions } });
+}
+
+export const hideToast = () => useOverlays.setState({ toast: null });
+
+/**
+ * Asks `{ title, message, confirmLabel, cancelLabel?, icon?, tone? }`, and resolves to whether the
+ * person confirmed. Every other way out of the dialog is a no.
+ */
+export function ask(content) {
+  useOverlays.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed) => {
+      useOverlays.setState({ question: null });
+      resolve(isConfirmed);
+    };
+    useOverlays.setState({ question: { key: ++lastKey, content, answer } });
+  });
+}
+
+/** Opens one of the sheets that `screens/sheets/SheetHost.jsx` lists. */
+export function openSheet(name, props) {
+  useOverlays.setState({ sheet: { key: ++lastKey, name, props } });
+}
+
+export const closeSheet = () => useOverlays.setState({ sheet: null });
+
+/** For when the screen beneath them has gone. */
+export function closeModals() {
+  useOverlays.getState().question?.answer(false);
+  closeSheet();
+}

@@ -1,0 +1,18 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+const DEFAULTS = {
+  /** "system", "light" or "dark" */
+  theme: "system",
+  remindersOn: true,
+};
+
+/** This phone's own choices. They are never synced. Change them with `usePreferences.setState`. */
+export const usePreferences = create(
+  persist(() => DEFAULTS, {
+    name: "preferences",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);

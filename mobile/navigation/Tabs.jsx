@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Glyph } from "@/components/common/Glyph";
+import { useTheme } from "@/contexts/ThemeContext";
+import { useArrival } from "@/hooks/store/arrival";
+import { t } from "@/utils/translate";
+import { TABS } from "./routes";
+import { HEADER_OPTIONS, screenLayout } from "./screenLayout";
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 58;
+
+export function Tabs({ navigation }) {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const startsWithPet = useArrival((arrival) => arrival.startsWithPet);
+
+  useEffect(() => {
+    if (!startsWithPet) return;
+    useArrival.setState({ startsWithPet: false });
+    navigation.navigate("PetEditor");
+  }, [startsWithPet, navigation]);
+
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={screenLayout}
+      screenOptions={{
+        ...HEADER_OPTIONS,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, fontWeight: "600" },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      {Object.entries(TABS).map(([name, { screen, title, icon }]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={{
+            title: t(title),
+            tabBarIcon: ({ color }) => <Glyph name={icon} color={color} size={24} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,8 @@
+export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+// expo-localization reads this from Intl.Locale, which leaves it unset for most languages.
+const { hour12 } = new Intl.DateTimeFormat(navigator.language, {
+  hour: "numeric",
+}).resolvedOptions();
+
+export const uses24HourClock = () => !hour12;

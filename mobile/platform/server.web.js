@@ -1,0 +1,6 @@
+/** The web app talks only to the server that served it. */
+export const defaultServerUrl = window.location.origin;
+
+export const canChooseServer = false;
+
+export const linkPrefixes = [defaultServerUrl];

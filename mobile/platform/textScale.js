@@ -1,0 +1,2 @@
+/** Phones apply the system font size by themselves. */
+export const textScale = 1;

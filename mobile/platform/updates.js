@@ -1,0 +1,2 @@
+/** Phones are updated by their app store. */
+export async function watchForUpdates() {}

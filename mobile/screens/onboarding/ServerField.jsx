@@ -1,0 +1,35 @@
+import Joi from "joi";
+import { TextField } from "@/components/forms/TextField";
+import { canChooseServer } from "@/platform/server";
+import { t } from "@/utils/translate";
+
+const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)([/?#]\S*)?$/i;
+
+/** Takes "pets.example.org" or any link on that server, and gives "https://pets.example.org". */
+export const serverUrlSchema = Joi.string()
+  .trim()
+  .label(t("onboarding.server.label"))
+  .custom((typed, helpers) => {
+    const [, scheme = "https://", host] = ADDRESS.exec(typed) ?? [];
+    return host ? `${scheme}${host}`.toLowerCase() : helpers.error("string.empty");
+  })
+  .messages({ "string.empty": t("onboarding.server.invalid") });
+
+/** For a form with a `serverUrl`. The web app has no choice of server, so there it is left out. */
+export function ServerField({ form }) {
+  if (!canChooseServer) return null;
+  return (
+    <form.Field name="serverUrl">
+      {(field) => (
+        <TextField
+          field={field}
+          label={t("onboarding.server.label")}
+          hint={t("onboarding.server.hint")}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      )}
+    </form.Field>
+  );
+}

@@ -1,0 +1,45 @@
+import { PORTION_UNITS } from "@pet-feeding-log/rules/input/fields";
+import { Platform } from "react-native";
+import { Heading } from "@/components/common/Copy";
+import { Stack } from "@/components/common/Page";
+import { ChoiceField } from "@/components/forms/ChoiceField";
+import { TextField } from "@/components/forms/TextField";
+import { t } from "@/utils/translate";
+
+const UNITS = PORTION_UNITS.map((value) => ({ value, label: t(`pets.unit.${value}`) }));
+
+/** A decimal keypad has no "/", which "1/2" needs. */
+export const PORTION_KEYBOARD = Platform.select({
+  ios: "numbers-and-punctuation",
+  default: "default",
+});
+
+export function FoodEditor({ form }) {
+  return (
+    <Stack>
+      <Heading>{t("pets.editor.food")}</Heading>
+      {["foodBrand", "foodName"].map((name) => (
+        <form.Field key={name} name={name}>
+          {(field) => (
+            <TextField field={field} label={t(`pets.editor.${name}`)} autoCapitalize="words" />
+          )}
+        </form.Field>
+      ))}
+      <form.Field name="portionAmount">
+        {(field) => (
+          <TextField
+            field={field}
+            label={t("pets.editor.portionAmount")}
+            hint={t("pets.editor.portionHint")}
+            keyboardType={PORTION_KEYBOARD}
+          />
+        )}
+      </form.Field>
+      <form.Field name="portionUnit">
+        {(field) => (
+          <ChoiceField field={field} label={t("pets.editor.portionUnit")} options={UNITS} />
+        )}
+      </form.Field>
+    </Stack>
+  );
+}

@@ -1,0 +1,72 @@
+import { useLayoutEffect } from "react";
+import { IconButton } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Heading } from "@/components/common/Copy";
+import { Notice } from "@/components/common/Notice";
+import { Page, Stack } from "@/components/common/Page";
+import { PetProfile } from "@/components/pets/PetProfile";
+import { MealRow } from "@/components/today/MealRow";
+import { describeLastFeeding } from "@/components/today/wording";
+import { usePetDay, useRemoveEvent } from "@/hooks/queries/feedings";
+import { usePet } from "@/hooks/queries/household";
+import { useMealContext } from "@/hooks/queries/mealContext";
+import { usePetPhoto } from "@/hooks/queries/pets";
+import { MealCard, openMealSheet } from "@/screens/today/MealCard";
+import { SyncNotice } from "@/screens/today/SyncNotice";
+import { t } from "@/utils/translate";
+import { PetGone } from "./PetGone";
+
+export default function PetDetailScreen({ navigation, route }) {
+  const { petId } = route.params;
+  const pet = usePet(petId);
+  const day = usePetDay(petId);
+  const photo = usePetPhoto(petId);
+  const context = useMealContext();
+  const removeEvent = useRemoveEvent();
+  const exists = Boolean(pet);
+
+  useLayoutEffect(() => {
+    const edit = () => navigation.navigate("PetEditor", { petId });
+    const editButton = () => (
+      <IconButton label={t("pets.detail.edit")} icon="pencil" tone="primary" onPress={edit} />
+    );
+    navigation.setOptions({ headerRight: exists ? editButton : undefined });
+  }, [navigation, petId, exists]);
+
+  if (!pet) return <PetGone />;
+  if (!day) return null;
+
+  return (
+    <Page>
+      <PetProfile pet={pet} photo={photo} lastFed={describeLastFeeding(day.lastFeeding, context)} />
+      <SyncNotice />
+      {Boolean(pet.notes) && (
+        <Notice
+          icon="note-text"
+          tone="primary"
+          title={t("pets.detail.notes")}
+          message={pet.notes}
+        />
+      )}
+      <Stack>
+        <Heading>{t("pets.detail.today")}</Heading>
+        <MealCard day={day} />
+      </Stack>
+      <Stack>
+        <Heading>{t("pets.detail.tomorrow")}</Heading>
+        <Card>
+          {day.tomorrow.map((meal) => (
+            <MealRow
+              key={meal.slotId}
+              meal={meal}
+              context={context}
+              namesDay={false}
+              onPress={openMealSheet}
+              onRemove={removeEvent}
+            />
+          ))}
+        </Card>
+      </Stack>
+    </Page>
+  );
+}

@@ -1,0 +1,23 @@
+import { Suspense } from "react";
+import { closeSheet, useOverlays } from "@/hooks/store/overlays";
+import FedEarlierSheet from "./FedEarlierSheet";
+import MealSheet from "./MealSheet";
+import SkipSheet from "./SkipSheet";
+
+/** The sheets that any screen or toast can open by name with `openSheet`. */
+const SHEETS = {
+  meal: MealSheet,
+  fedEarlier: FedEarlierSheet,
+  skip: SkipSheet,
+};
+
+export function SheetHost() {
+  const sheet = useOverlays((overlays) => overlays.sheet);
+  if (!sheet) return null;
+  const Shown = SHEETS[sheet.name];
+  return (
+    <Suspense>
+      <Shown key={sheet.key} {...sheet.props} onClose={closeSheet} />
+    </Suspense>
+  );
+}

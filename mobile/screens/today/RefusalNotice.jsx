@@ -1,0 +1,31 @@
+import { Notice } from "@/components/common/Notice";
+import { useRefusalActions } from "@/hooks/queries/sync";
+import { ask } from "@/hooks/store/overlays";
+import { describeError } from "@/utils/describeError";
+import { t } from "@/utils/translate";
+
+/** A record of any kind that the server refused: why, and what can be done about it. */
+export function RefusalNotice({ refusal: { id, collection, failure }, style }) {
+  const { retry, discard } = useRefusalActions();
+
+  const confirmDiscard = async () => {
+    const title = t("today.refused.discardTitle");
+    const message = t("today.refused.discardMessage");
+    if (await ask({ title, message, confirmLabel: t("common.discard"), icon: "delete" }))
+      discard(id);
+  };
+
+  return (
+    <Notice
+      icon="alert-circle"
+      tone="error"
+      title={t(`today.refused.${collection}`)}
+      message={describeError(failure)}
+      actions={[
+        { label: t("common.retry"), onPress: () => retry(id) },
+        { label: t("common.discard"), onPress: confirmDiscard },
+      ]}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import { AddButton } from "@/components/common/AddButton";
+import { Button } from "@/components/common/Button";
+import { Page } from "@/components/common/Page";
+import { Placeholder } from "@/components/common/Placeholder";
+import { PetHeadline } from "@/components/today/PetHeadline";
+import { useLogFeedings, usePetDays } from "@/hooks/queries/feedings";
+import { useMealContext } from "@/hooks/queries/mealContext";
+import { usePetPhoto } from "@/hooks/queries/pets";
+import { useRefusals } from "@/hooks/queries/sync";
+import { useAddPet } from "@/screens/pets/useAddPet";
+import { t } from "@/utils/translate";
+import { DayLine } from "./DayLine";
+import { MealCard } from "./MealCard";
+import { RefusalNotice } from "./RefusalNotice";
+import { SyncNotice } from "./SyncNotice";
+
+const PetCard = memo(function PetCard({ day, refusals = [] }) {
+  const navigation = useNavigation();
+  const petId = day.pet.id;
+  return (
+    <MealCard day={day}>
+      <PetHeadline
+        day={day}
+        photo={usePetPhoto(petId)}
+        context={useMealContext()}
+        onPress={() => navigation.navigate("PetDetail", { petId })}
+      />
+      {refusals.map((refusal) => (
+        <RefusalNotice key={refusal.id} refusal={refusal} style={styles.inCard} />
+      ))}
+    </MealCard>
+  );
+});
+
+function FedAllButton({ days }) {
+  const logFeedings = useLogFeedings();
+  const waiting = days.filter((day) => day.openMeal?.status === "due").map((day) => day.pet);
+  if (waiting.length < 2) return null;
+  return (
+    <Button
+      label={t("today.fedAll")}
+      accessibilityHint={t("today.fedAllHint", { pets: waiting.map((pet) => pet.name).join(", ") })}
+      icon="check-all"
+      kind="tinted"
+      onPress={() => logFeedings(waiting.map((pet) => ({ pet, at: Date.now() })))}
+    />
+  );
+}
+
+export default function TodayScreen() {
+  const days = usePetDays();
+  const refusals = useRefusals();
+  const addPet = useAddPet();
+  if (!days) return null;
+
+  const refusalsOf = ({ pet }) => {
+    const own = refusals.filter((refusal) => refusal.petId === pet.id);
+    return own.length > 0 ? own : undefined;
+  };
+  const hasNoCard = (refusal) => !days.some(({ pet }) => pet.id === refusal.petId);
+
+  return (
+    <Page floating={days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}>
+      <DayLine />
+      <SyncNotice />
+      {refusals.filter(hasNoCard).map((refusal) => (
+        <RefusalNotice key={refusal.id} refusal={refusal} />
+      ))}
+      <FedAllButton days={days} />
+      {days.map((day) => (
+        <PetCard key={day.pet.id} day={day} refusals={refusalsOf(day)} />
+      ))}
+      {days.length === 0 && (
+        <Placeholder
+          icon="paw"
+          title={t("today.empty.title")}
+          message={t("today.empty.message")}
+          action={{ label: t("today.empty.action"), onPress: addPet }}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ inCard: { borderRadius: 0 } });
