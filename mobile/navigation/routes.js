@@ -37,7 +37,11 @@ export const INSIDE = {
 
   // Household and scanning
 
-  // Pro
+  Paywall: {
+    screen: lazy(() => import("@/screens/pro/PaywallScreen")),
+    title: "pro.title",
+    path: "pro",
+  },
 
   // Reminders
 };

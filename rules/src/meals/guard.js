@@ -5,9 +5,16 @@ import { byFedAt, fedAtOf, isFeeding, judgeMeal } from "./status.js";
 const OFF_SCHEDULE_GAP = 3 * millisecondsInHour;
 const SMALLEST_GAP = 30 * millisecondsInMinute;
 
-/** Whether two feedings (or doses) are so close that the second is probably an accident. */
-export function isTooSoon(gap, eitherIsOffSchedule) {
-  return gap < (eitherIsOffSchedule ? OFF_SCHEDULE_GAP : SMALLEST_GAP);
+/**
+ * The closest of some feedings (or doses), given oldest first, that a new one may double: it is of
+ * the same meal, or so near in time that the new one is probably an accident.
+ */
+export function findClosestDouble(entries, { gapTo, isSame, eitherIsOffSchedule }) {
+  const isTooSoon = (entry) =>
+    gapTo(entry) < SMALLEST_GAP || (gapTo(entry) < OFF_SCHEDULE_GAP && eitherIsOffSchedule(entry));
+  return entries
+    .filter((entry) => isSame(entry) || isTooSoon(entry))
+    .sort((a, b) => gapTo(a) - gapTo(b))[0];
 }
 
 /**
@@ -19,16 +26,10 @@ export function findReasonToAsk({ pet, events, at, calendar, countAs }) {
   const matched = matchMeal(pet, at, calendar);
   const meal = countAs ?? matched ?? nearestMeal(pet, at, calendar);
   const own = events.filter((event) => event.petId === pet.id);
-  const gapTo = (event) => Math.abs(fedAtOf(event) - at);
-
-  const mayBeDoubled = (event) => {
-    if (meal && belongsTo(event, meal)) return true;
-    if (gapTo(event) >= OFF_SCHEDULE_GAP) return false;
-    return isTooSoon(gapTo(event), !matched || !matchMeal(pet, fedAtOf(event), calendar));
-  };
-  const [closest] = own
-    .filter((event) => isFeeding(event) && mayBeDoubled(event))
-    .sort((a, b) => gapTo(a) - gapTo(b) || byFedAt(a, b));
-
+  const closest = findClosestDouble(own.filter(isFeeding).sort(byFedAt), {
+    gapTo: (event) => Math.abs(fedAtOf(event) - at),
+    isSame: (event) => meal && belongsTo(event, meal),
+    eitherIsOffSchedule: (event) => !matched || !matchMeal(pet, fedAtOf(event), calendar),
+  });
   return closest ?? (meal && judgeMeal(meal, own, at).skip);
 }

@@ -49,9 +49,10 @@ export function findProblem(collection, document) {
   const unset = editableFields(collection).find((field) => document[field] === undefined);
   if (unset) return missing(unset);
 
-  const versions = document.zoneVersions ?? document.slots?.flatMap((slot) => slot.versions) ?? [];
+  const { slots, zoneVersions, timeVersions } = document;
+  const versions = zoneVersions ?? timeVersions ?? slots?.flatMap((slot) => slot.versions) ?? [];
   if (versions.length > LIMITS.versionsPerRecord) {
-    const field = document.slots ? "slots" : "timeZone";
+    const field = slots ? "slots" : timeVersions ? "times" : "timeZone";
     return { field, message: `${field} can be changed at most ${LIMITS.versionsPerRecord} times` };
   }
   return CHECKS[collection]?.(document) ?? null;

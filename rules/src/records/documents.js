@@ -85,6 +85,9 @@ export function applyChange(collection, held, change, now) {
     next.slots ??= [];
     if (change.slots) set("slots", editSlots(next.slots, change.slots, version));
   }
+  if (change.times) {
+    next.timeVersions = [...(base.timeVersions ?? []), { times: change.times, ...version }];
+  }
   if (change.timeZone) {
     set("timeZone", change.timeZone);
     next.zoneVersions = [...(base.zoneVersions ?? []), { timeZone: change.timeZone, ...version }];
@@ -121,6 +124,7 @@ export function mergeCopy(collection, held, copy) {
   }
   merged.deletedAt = base.deletedAt ?? copy.deletedAt ?? null;
   if (copy.slots) merged.slots = uniteSlots(base.slots ?? [], copy.slots);
+  if (copy.timeVersions) merged.timeVersions = uniteVersions(base.timeVersions, copy.timeVersions);
   if (copy.zoneVersions) {
     merged = withZones(merged, uniteVersions(base.zoneVersions, copy.zoneVersions));
   }

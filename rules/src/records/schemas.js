@@ -71,7 +71,10 @@ export const RECORD_SCHEMAS = {
       },
     },
   ),
-  medications: documentSchema({ ...fields.medicationFields, deletedAt }, {}),
+  medications: documentSchema(
+    { ...fields.medicationFields, deletedAt },
+    { copyOnly: { timeVersions: versionsOf({ times: fields.medicationFields.times.required() }) } },
+  ),
   reminderRules: documentSchema(fields.reminderRuleFields, {}),
   events: Joi.object({
     ...entryFields,

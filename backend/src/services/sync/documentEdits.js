@@ -48,7 +48,7 @@ function checkReminderRule(draft, _held, rule) {
 /** What the rest of the household has to say about a document that is sound in itself. */
 const CHECKS = { pets: checkPet, medications: checkMedication, reminderRules: checkReminderRule };
 
-function settingsOf({ stamps, updatedAt, zoneVersions, slots = [], ...fields }) {
+function settingsOf({ stamps, updatedAt, zoneVersions, timeVersions, slots = [], ...fields }) {
   return { ...fields, slots: slots.map(({ versions, ...slot }) => slot) };
 }
 

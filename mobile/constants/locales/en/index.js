@@ -4,6 +4,8 @@ import onboarding from "./onboarding.json";
 
 import pets from "./pets.json";
 
+import pro from "./pro.json";
+
 import today from "./today.json";
 
 export default {
@@ -12,6 +14,8 @@ export default {
   onboarding,
 
   pets,
+
+  pro,
 
   today,
 };

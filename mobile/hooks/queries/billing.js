@@ -1,0 +1,53 @@
+import { useQuery } from "@tanstack/react-query";
+import { ask, showToast } from "@/hooks/store/overlays";
+import { createLocalBilling } from "@/platform/billing";
+import { client } from "@/runtime/client";
+import { t } from "@/utils/translate";
+import { useAction } from "./action";
+import { SERVER_KEY } from "./queryClient";
+
+const billing = createLocalBilling({
+  client,
+  confirm: () =>
+    ask({
+      title: t("pro.confirm.title"),
+      message: t("pro.confirm.message"),
+      confirmLabel: t("pro.confirm.action"),
+      icon: "crown",
+      tone: "primary",
+    }),
+});
+
+/** A query of `{ price }`, which is null where nothing is sold. Offline, it has the last one heard. */
+export const useOffer = () =>
+  useQuery({
+    queryKey: [SERVER_KEY, "offer"],
+    queryFn: async () => ({ price: await billing.getPrice() }),
+  });
+
+/** Its result is whether Pro was bought. */
+export const usePurchase = () =>
+  useAction(async () => {
+    const wasPro = billing.isPro();
+    const isBought = await billing.purchase();
+    if (isBought) showToast(t(wasPro ? "pro.renewed" : "pro.bought"));
+    return isBought;
+  });
+
+export const useRestorePurchase = () =>
+  useAction(async () => {
+    showToast(t((await billing.restore()) ? "pro.restored" : "pro.nothingToRestore"));
+  });
+
+export const useEndTestPurchase = () =>
+  useAction(async () => {
+    const isConfirmed = await ask({
+      title: t("pro.end.title"),
+      message: t("pro.end.message"),
+      confirmLabel: t("pro.end.confirm"),
+      icon: "crown",
+    });
+    if (!isConfirmed) return;
+    await billing.endTestPurchase();
+    showToast(t("pro.end.done"));
+  });

@@ -1,0 +1,100 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+import { ActivityIndicator } from "react-native";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Copy, Heading } from "@/components/common/Copy";
+import { Notice } from "@/components/common/Notice";
+import { Page, Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { useOffer, usePurchase, useRestorePurchase } from "@/hooks/queries/billing";
+import { useIsPro } from "@/hooks/queries/household";
+import { useSyncStatus } from "@/hooks/queries/sync";
+import { describeError } from "@/utils/describeError";
+import { t } from "@/utils/translate";
+import { useProEnd } from "./useProEnd";
+
+const FEATURE_ICONS = {
+  pets: "paw",
+  medications: "pill",
+  reminders: "bell-ring",
+  export: "file-delimited",
+};
+
+function Purchase({ price }) {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const purchase = usePurchase();
+  const restore = useRestorePurchase();
+  const leaveIfBought = (isBought) => isBought && navigation.goBack();
+
+  return (
+    <Stack>
+      <Copy variant="header" centered>
+        {t("pro.price", { price })}
+      </Copy>
+      <Copy tone="secondary" centered>
+        {t("pro.testPurchase")}
+      </Copy>
+      <Button
+        label={t(isPro ? "pro.renew" : "pro.buy")}
+        busy={purchase.isPending}
+        onPress={() => purchase.mutate(undefined, { onSuccess: leaveIfBought })}
+      />
+      <Button
+        label={t("pro.restore")}
+        kind="plain"
+        busy={restore.isPending}
+        onPress={() => restore.mutate()}
+      />
+    </Stack>
+  );
+}
+
+function Offer() {
+  const { data: offer, error, refetch } = useOffer();
+  const isOffline = useSyncStatus().trouble === "offline";
+
+  useEffect(() => {
+    if (!isOffline) refetch({ cancelRefetch: false });
+  }, [isOffline, refetch]);
+
+  if (offer?.price === null) return <Notice icon="information" {...t("pro.unavailable")} />;
+  const retry = [{ label: t("common.retry"), onPress: () => refetch() }];
+  return (
+    <>
+      {isOffline && <Notice icon="cloud-off-outline" {...t("pro.offline")} />}
+      {!isOffline && error && (
+        <Notice icon="alert" tone="attention" message={describeError(error)} actions={retry} />
+      )}
+      {offer && <Purchase price={offer.price} />}
+      {!offer && !error && !isOffline && <ActivityIndicator aria-label={t("common.loading")} />}
+    </>
+  );
+}
+
+export default function PaywallScreen() {
+  const isPro = useIsPro();
+  const time = useProEnd();
+
+  return (
+    <Page>
+      <Stack>
+        <Heading variant="header" centered>
+          {t(isPro ? "pro.status.pro" : "pro.headline")}
+        </Heading>
+        <Copy tone="secondary" centered>
+          {isPro ? t("pro.status.until", { time }) : t("pro.freePlan", { count: LIMITS.freePets })}
+        </Copy>
+      </Stack>
+      {!isPro && time && <Notice icon="information" message={t("pro.status.ended", { time })} />}
+      <Card>
+        {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
+          <Row key={feature} icon={icon} {...t(`pro.features.${feature}`)} />
+        ))}
+      </Card>
+      <Offer />
+    </Page>
+  );
+}
