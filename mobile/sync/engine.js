@@ -20,6 +20,7 @@ export function createEngine({ store, session, now, newId, retryDelay }) {
   const troubles = { pull: null, push: null };
   let status = { isCatchingUp: false, trouble: null, progress: 0 };
   let stopRun = null;
+  const forgetTroubles = () => Object.assign(troubles, { pull: null, push: null });
 
   function report(changes) {
     const next = { ...status, ...changes, trouble: troubles.pull ?? troubles.push };
@@ -83,7 +84,7 @@ export function createEngine({ store, session, now, newId, retryDelay }) {
       [backOff, somethingToSend].forEach((alarm) => alarm.ring());
     };
 
-    if (!memberId) Object.assign(troubles, { pull: null, push: null });
+    if (!memberId) forgetTroubles();
     report({ isCatchingUp: Boolean(memberId), progress: 0 });
     if (!memberId) return;
 
@@ -104,6 +105,14 @@ export function createEngine({ store, session, now, newId, retryDelay }) {
     start,
     stop,
     restart: () => stopRun && start(),
+
+    /** For a new token, which the troubles of the old one say nothing about. */
+    reset() {
+      forgetTroubles();
+      if (stopRun) start();
+      else report();
+    },
+
     subscribe,
     getStatus: () => status,
 

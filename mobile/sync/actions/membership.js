@@ -11,7 +11,7 @@ export function createMembership({ store, session, engine, queueing, createApi, 
     const granted = await createApi({ serverUrl })[route]({ ...details, deviceId });
     const { token, householdId, memberId } = granted;
     await session.begin({ serverUrl, token, householdId, memberId, ...extras });
-    engine.restart();
+    engine.reset();
   }
 
   /** Set when the phone still holds a household's data, so that it comes back as the same person. */

@@ -1,6 +1,7 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { monthOf, reviseEntry } from "@pet-feeding-log/rules/records/entries";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { SaveError } from "../store/layout.js";
 import { itemIdOf, traceDependencies, withoutFailure } from "../store/outbox.js";
 
 /** The entry as this phone holds it now: maybe newer than a screen showed it, moved, or gone. */
@@ -19,6 +20,7 @@ async function latestOf({ outbox, archive }, collection, shown) {
 export function createQueueing({ store, now, newId }) {
   async function enqueue(collection, makeRecords) {
     const { queue } = await store.update(async (state) => {
+      if (!state.account) throw new SaveError(new Error("This phone has left its household."));
       const nextOrder = (state.outbox[state.outbox.length - 1]?.order ?? 0) + 1;
       const items = (await makeRecords(state)).map((record, at) => {
         const id = itemIdOf(collection, record);

@@ -10,6 +10,7 @@ export const REMOVALS = "removals";
 const MOST_RECORDS_A_PUSH = 250;
 /** Even at four bytes a character, this stays under the server's 1 MB. */
 const MOST_CHARACTERS_A_PUSH = 200_000;
+const MOST_EDITS_REPEATED = 10;
 
 /** Refusals that a change to the household's pets, medications or plan can cure. */
 const CURABLE = /^(pet_limit|pro_required|unknown_)/;
@@ -44,6 +45,12 @@ const slotIdsOf = (record) => ((record.copy ?? record).slots ?? []).map((slot) =
 /** The documents and slots that an item edits, or brings into being. */
 const subjectsOf = (item) => (isEntryItem(item) ? [] : [item.record.id, ...slotIdsOf(item.record)]);
 
+/** The document whose edits must apply in order. Deletes and copies merge in any order. */
+function sequenceOf({ collection, record }) {
+  const isEdit = record.changeId && !record.copy && !record.deletedAt;
+  return isEdit ? `${collection}.${record.id}` : null;
+}
+
 function parentsOf(item) {
   const { petId, medicationId } = item.record.copy ?? item.record;
   return [petId, medicationId].filter(Boolean);
@@ -62,8 +69,12 @@ export function traceDependencies(outbox, documents) {
 
   for (const item of outbox) {
     const subjects = subjectsOf(item);
-    const blocker = [...parentsOf(item), ...subjects].map((id) => blockers.get(id)).find(Boolean);
+    const sequence = sequenceOf(item);
+    const needs = [...parentsOf(item), ...subjects, sequence];
+    const blocker = needs.map((id) => blockers.get(id)).find(Boolean);
     if (blocker) waiting.set(item.id, blocker);
+    // It will go again by itself, and would then undo a later edit that had got ahead of it.
+    else if (sequence && isCurable(item)) blockers.set(sequence, item);
     if (blocker || item.failure) {
       subjects.filter((id) => !knownIds.has(id)).forEach((id) => blockers.set(id, blocker ?? item));
     } else {
@@ -88,13 +99,19 @@ export function nextBatch({ outbox, documents }, wasSent) {
   if (unsent.length === 0) return null;
 
   const { collection } = unsent[0];
-  const items = [];
+  const fresh = [];
   let characters = 0;
   for (const item of unsent.slice(0, MOST_RECORDS_A_PUSH)) {
     characters += JSON.stringify(item.record).length;
-    const isFull = items.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
+    const isFull = fresh.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
     if (isFull || item.collection !== collection) break;
-    items.push(item);
+    fresh.push(item);
   }
+
+  // A restored server may have lost an edit that no pull has shown yet. Sent again only later, it
+  // would undo these, so it goes with them. A server that has it applies nothing twice.
+  const sequences = new Set(fresh.map(sequenceOf).filter(Boolean));
+  const unconfirmed = ready.filter((item) => wasSent(item) && sequences.has(sequenceOf(item)));
+  const items = [...unconfirmed.slice(-MOST_EDITS_REPEATED), ...fresh].sort(byOrder);
   return { collection, items, records: items.map((item) => recordToSend(item, knownIds)) };
 }

@@ -159,6 +159,24 @@ test("an edit of somebody else's entry fails, and discarding it shows theirs aga
   expect(await logOf(sam)).toHaveLength(2);
 });
 
+test("an edit that waits for Pro is not overtaken by a later one", async () => {
+  const { sam, alex } = await world.couple();
+  const [{ id }] = petOf(sam).slots;
+  const setLead = (leadMinutes) =>
+    sam.queueing.editDocuments("reminderRules", [{ id, slotId: id, leadMinutes }]);
+  await buyPro(alex);
+  await setLead(5);
+  await sync(sam);
+  await (await alex.session.connect()).endPurchase();
+  await setLead(10);
+  await sync(sam);
+  expect(failuresOf(sam)).toEqual(["pro_required"]);
+  await buyPro(alex);
+  await setLead(20);
+  await sync(sam, alex);
+  expect([viewOf(alex).reminderRules[0].leadMinutes, outboxOf(sam)]).toEqual([20, []]);
+});
+
 test("a refused entry goes through once it is corrected", async () => {
   const sam = await world.founder();
   const event = await feed(sam, { at: Date.parse("1999-06-01T07:30Z") });

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
+import { deliver, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
 import {
   addPet,
   editPet,
@@ -139,6 +139,20 @@ describe("a server restored from an older backup", () => {
     const again = await world.relaunch(sam);
     await sync(again);
     expect(await logOf(await newcomerOf(again))).toHaveLength(1);
+  });
+
+  test("never applies a lost edit after a later one from the same phone", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    sam.line.carry = only("pull", loseAnswer);
+    await editPet(sam, { notes: "First", foodBrand: "Acme" });
+    await expect(sync(sam)).rejects.toThrow();
+    await world.server.restore();
+    sam.line.carry = deliver;
+    await editPet(sam, { notes: "Second" });
+    await sync(sam);
+    expect(petOf(sam)).toMatchObject({ notes: "Second", foodBrand: "Acme" });
+    await expectAllEqualToServer(sam);
   });
 
   test("lets a member whom it lacks rejoin by invite, as the same member", async () => {
