@@ -1,0 +1,92 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { millisecondsInDay } from "date-fns/constants";
+import { readNewest, readRecent } from "../store/reading.js";
+import { createMemoryKeychain } from "./device.js";
+import { fillHousehold, LARGE_HOUSEHOLD } from "./history.js";
+import { deliver, drop } from "./line.js";
+import { feed, logOf, petOf, setUpWorld, sync, viewOf } from "./world.js";
+
+const world = setUpWorld();
+const MEGABYTE = 1024 * 1024;
+const now = Date.parse("2027-03-02T08:00:00Z");
+const idsOf = (entries) => entries.map(({ id }) => id);
+
+async function phoneOf(size) {
+  const { credentials, events } = await fillHousehold(world.server.getUrl(), { ...size, now });
+  return { phone: await world.newPhone({ keychain: createMemoryKeychain(credentials) }), events };
+}
+
+test("a first sync shows nothing until it is whole, and resumes where it was cut off", async () => {
+  const { phone, events } = await phoneOf(LARGE_HOUSEHOLD);
+  const outcomes = [deliver];
+  phone.line.carry = (call) => (outcomes.shift() ?? drop)(call);
+  await expect(sync(phone)).rejects.toThrow("could not be reached");
+  expect(viewOf(phone)).toBeNull();
+  expect(phone.engine.getStatus().progress).toBeGreaterThan(0);
+
+  const again = await world.relaunch(phone);
+  await sync(again);
+  expect(again.line.calls[0].args[0].since).toBeTruthy();
+  expect(idsOf(await logOf(again)).sort()).toEqual(idsOf(events).sort());
+});
+
+test("a long history is sent whole to a server that has lost it", async () => {
+  const { phone, events } = await phoneOf({ ...LARGE_HOUSEHOLD, feedings: 4500 });
+  await sync(phone);
+  await world.server.loseEverything();
+  await phone.membership.startAgain({ serverUrl: world.server.getUrl() });
+  await sync(phone);
+  const server = await world.newPhone({ keychain: phone.keychain });
+  await sync(server);
+  const own = events.filter(({ memberId }) => memberId === viewOf(phone).me.id);
+  expect(idsOf(await logOf(server)).sort()).toEqual(idsOf(own).sort());
+  expect(await logOf(phone)).toHaveLength(4500);
+});
+
+test("pages of History hold each entry once, newest first, also at one instant", async () => {
+  const { phone } = await phoneOf({ ...LARGE_HOUSEHOLD, feedings: 400 });
+  await sync(phone);
+  const at = now - 400 * millisecondsInDay;
+  await phone.feedings.log(Array(120).fill({ pet: petOf(phone), at }));
+  const state = phone.store.getState();
+  const pages = [];
+  do {
+    const before = pages.at(-1)?.at(-1);
+    pages.push(await readNewest(state, "events", { limit: LIMITS.historyPage, before }));
+  } while (pages.at(-1).length > 0);
+  expect(pages.map((page) => page.length)).toEqual([...Array(10).fill(50), 20, 0]);
+  expect(pages.flat()).toEqual((await logOf(phone)).reverse());
+});
+
+test("a pet not fed for months still has its last feeding at hand", async () => {
+  const sam = await world.founder();
+  await feed(sam, { at: now - 300 * millisecondsInDay });
+  const { id } = await feed(sam, { at: now - 200 * millisecondsInDay });
+  await sync(sam);
+  expect((await readRecent(sam.store.getState(), now)).events).toMatchObject([{ id }]);
+});
+
+test("110,000 feedings of one pet fit Android's limits, and little of them is read", async () => {
+  const { phone } = await phoneOf({ feedings: 110_000, petCount: 1, mealsADay: 6 });
+  await sync(phone);
+  const sizes = [...phone.disk.values.values()].map((value) => Buffer.byteLength(value));
+  expect(Math.max(...sizes)).toBeLessThan(MEGABYTE);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(64 * MEGABYTE);
+
+  const { keysRead, keysWritten } = phone.disk;
+  const monthsRead = () => keysRead.splice(0).flatMap((key) => key.match(/\d{4}-\d\d$/) ?? []);
+  monthsRead();
+  const again = await world.relaunch(phone);
+  const { events } = await readRecent(again.store.getState(), now);
+  expect(events.at(-1).fedAt > toIso(now - millisecondsInDay)).toBe(true);
+  expect(monthsRead()).toEqual(["2027-02", "2027-03"]);
+
+  await readNewest(again.store.getState(), "events", { limit: 50, to: Date.parse("2024-06-15") });
+  expect(monthsRead()).toEqual(["2024-06"]);
+
+  keysWritten.length = 0;
+  await feed(again, { at: now });
+  expect([keysWritten.length, monthsRead()]).toEqual([1, []]);
+  expect(await logOf(again)).toHaveLength(110_001);
+}, 180_000);

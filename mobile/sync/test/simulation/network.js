@@ -1,0 +1,67 @@
+import { UnreachableError } from "../../../api/errors.js";
+
+const ignore = () => {};
+
+/**
+ * Holds every request and every answer until the simulation says what becomes of it, so that a seed
+ * decides the whole order of events. `onPush(collection, records, results)` sees what the server did.
+ */
+export function createNetwork({ random, onPush }) {
+  let packets = [];
+
+  const take = (packet) => (packets = packets.filter((other) => other !== packet));
+  const fail = (packet) => packet.reject(new UnreachableError());
+  const echo = ({ call }) => packets.push({ call, resolve: ignore, reject: ignore });
+
+  /** A pull is answered as if its wait had just run out, and no signal reaches the real request. */
+  async function send({ name, args: [first, second], send: sendForReal }) {
+    const args = name === "pull" ? [{ since: first.since }] : [first, second];
+    const answer = await sendForReal({ args });
+    if (name === "push") onPush(first, second, answer);
+    return answer;
+  }
+
+  /** Takes a request to the server, or an answer back to its phone. */
+  async function advance(packet) {
+    if (packet.handOver) {
+      take(packet);
+      return packet.handOver();
+    }
+    packet.handOver = await send(packet.call).then(
+      (answer) => () => packet.resolve(answer),
+      (error) => () => packet.reject(error),
+    );
+  }
+
+  function lose(packet) {
+    take(packet);
+    fail(packet);
+  }
+
+  /** The phone gives up, but the request may still arrive, however late. */
+  function timeOut(packet) {
+    echo(packet);
+    lose(packet);
+  }
+
+  return {
+    carry: (call) => new Promise((resolve, reject) => packets.push({ call, resolve, reject })),
+
+    async step() {
+      const fate = random.weighted([
+        [22, advance],
+        [1, lose],
+        [1, timeOut],
+        [1, echo],
+      ]);
+      if (packets.length > 0) await fate(random.pick(packets));
+    },
+
+    /** No request outlasts the restore of its server, though an answer may. */
+    cutRequests: () => packets.filter((packet) => !packet.handOver).forEach(lose),
+
+    async advanceAll() {
+      for (const packet of [...packets]) await advance(packet);
+    },
+  };
+}

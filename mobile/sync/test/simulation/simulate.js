@@ -1,0 +1,150 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { SaveError } from "../../store/layout.js";
+import { deliver, loseAnswer, SERVER_URL as serverUrl } from "../line.js";
+import { createRandom } from "../random.js";
+import { buyPro, sync, viewOf } from "../world.js";
+import { createActions } from "./actions.js";
+import { createLedger } from "./ledger.js";
+import { createNetwork } from "./network.js";
+
+const STEPS = 400;
+const MOST_ROUNDS_TO_SETTLE = 60;
+
+const stateOf = (phone) => phone.store.getState();
+const ignore = () => {};
+
+function unlessDiskIsFull(error) {
+  if (!(error instanceof SaveError)) throw error;
+}
+
+/**
+ * One household's bad day, decided by `seed`: Sam, Alex with two tabs, and a sitter who comes and
+ * goes, all running the app's own sync loop. Then everything mends, and the outcome is checked.
+ */
+export async function simulate(seed, world, clock) {
+  const random = createRandom(seed);
+  const ledger = createLedger();
+  const network = createNetwork({ random, onPush: ledger.notePush });
+  const actions = createActions({ random, ledger });
+
+  function deviceOptions() {
+    const offBy = (random.below(25) - 12) * millisecondsInHour;
+    // A back-off lasts until the simulation ends it, so no real timer has a say.
+    return { now: () => clock.now + offBy, newId: random.id, retryDelay: ignore };
+  }
+
+  function goLive(phone) {
+    phone.line.carry = network.carry;
+    phone.engine.start();
+    return phone;
+  }
+
+  /** Through Sam's token, with no network trouble. */
+  const asSam = () => world.newPhone({ keychain: phones.sam.keychain });
+
+  /** Sometimes the first answer is lost, and the user tries again. */
+  async function join(phone, displayName) {
+    const { code } = await samsApi.createInvite();
+    for (const treat of random.pick([[deliver], [loseAnswer, deliver]])) {
+      phone.line.carry = (call) => (call.name === "join" ? treat : network.carry)(call);
+      await phone.membership.join({ serverUrl, displayName, code }).catch(ignore);
+    }
+    ledger.noteJoin(stateOf(phone).account.memberId);
+  }
+
+  const phones = { sam: await world.newPhone(deviceOptions()) };
+  await phones.sam.membership.create({ serverUrl, displayName: "Sam", timeZone: "Europe/Berlin" });
+  await sync(phones.sam);
+  await actions.addPet(phones.sam);
+  const samsApi = await (await asSam()).session.connect();
+  phones.alex = await world.newPhone(deviceOptions());
+  await join(phones.alex, "Alex");
+  const { disk, keychain } = phones.alex;
+  phones.alexTab = await world.newPhone({ ...deviceOptions(), disk, keychain });
+  phones.sitter = await world.newPhone(deviceOptions());
+  const everyPhone = () => Object.values(phones);
+  const somePhone = () => random.pick(everyPhone());
+  everyPhone().forEach(goLive);
+
+  async function useApp() {
+    const phone = somePhone();
+    const action = random.weighted(phone === phones.sitter ? actions.ofSitter : actions.ofOwner);
+    if (viewOf(phone)) await Promise.resolve(action(phone)).catch(unlessDiskIsFull);
+  }
+
+  async function killApp() {
+    const name = random.pick(Object.keys(phones));
+    phones[name] = goLive(await world.relaunch(phones[name], deviceOptions()));
+  }
+
+  const sitterIsShutOut = () => phones.sitter.engine.getStatus().trouble === "unrecognised";
+
+  async function letSitterIn() {
+    phones.sitter.disk.keysLeft = Infinity;
+    if (!stateOf(phones.sitter).account || sitterIsShutOut()) await join(phones.sitter, "Kim");
+  }
+
+  function removeSitter() {
+    const { account } = stateOf(phones.sitter);
+    if (account) phones.alex.membership.removeMember(account.memberId).catch(ignore);
+  }
+
+  async function backUp() {
+    await world.server.backUp();
+    ledger.noteBackup();
+  }
+
+  async function restore() {
+    if (!ledger.hasBackup()) return backUp();
+    network.cutRequests();
+    await world.server.restore();
+    ledger.noteRestore();
+  }
+
+  const restoreWeight = random.pick([0, 1, 2]);
+  const happenings = [
+    [220, network.step],
+    [50, useApp],
+    [14, () => somePhone().engine.restart()],
+    [3, () => somePhone().engine.syncOnce().catch(ignore) && null],
+    [4, () => (somePhone().disk.keysLeft = random.below(6))],
+    [8, () => (somePhone().disk.keysLeft = Infinity)],
+    [5, killApp],
+    [5, letSitterIn],
+    [1, removeSitter],
+    [1, () => random.pick([samsApi.purchase, samsApi.endPurchase])()],
+    [1, world.server.restart],
+    [Math.sign(restoreWeight), backUp],
+    [restoreWeight, restore],
+  ];
+  for (let step = 0; step < STEPS; step += 1) {
+    clock.now += millisecondsInMinute;
+    await random.weighted(happenings)();
+    await nextTurn();
+  }
+
+  // With Pro, no pet has a reason left to stay refused.
+  const server = await asSam();
+  await buyPro(server);
+  everyPhone().forEach((phone) => {
+    phone.disk.keysLeft = Infinity;
+    phone.engine.restart();
+  });
+  const remaining = () =>
+    everyPhone()
+      .map(stateOf)
+      .filter(({ account }) => account);
+  let quietRounds = 0;
+  for (let round = 0; round < MOST_ROUNDS_TO_SETTLE && quietRounds < 4; round += 1) {
+    clock.now += millisecondsInMinute;
+    await nextTurn();
+    await network.advanceAll();
+    if (sitterIsShutOut() && round % 10 === 2) await letSitterIn();
+    await sync(server);
+    const isQuiet = ({ outbox, position }) =>
+      outbox.length === 0 && position.cursor === stateOf(server).position.cursor;
+    quietRounds = remaining().every(isQuiet) ? quietRounds + 1 : 0;
+  }
+  await ledger.expectOutcome(stateOf(server), remaining());
+}

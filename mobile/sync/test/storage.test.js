@@ -1,0 +1,203 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { readRecent } from "../store/reading.js";
+import { createMemoryKeychain } from "./device.js";
+import { createDisk } from "./disk.js";
+import { SERVER_URL as serverUrl } from "./line.js";
+import {
+  addPet,
+  editPet,
+  eventually,
+  feed,
+  logOf,
+  outboxOf,
+  petOf,
+  setUpWorld,
+  sync,
+  viewOf,
+} from "./world.js";
+
+const world = setUpWorld();
+
+/** A second phone with all that this one has on disk and in its keychain. */
+async function copyOf(phone) {
+  const keychain = createMemoryKeychain(await phone.keychain.read());
+  return world.newPhone({ disk: createDisk(new Map(phone.disk.values)), keychain });
+}
+
+/** Runs `work` on copies of a phone, killed after 0, 1, 2… keys. Gives each one, relaunched. */
+async function killedAtEveryKey(phone, work) {
+  const survivors = [];
+  for (let keys = 0, isDone = false; !isDone; keys += 1) {
+    const copy = await copyOf(phone);
+    copy.disk.keysLeft = keys;
+    isDone = await work(copy).then(
+      () => true,
+      (error) => error.name !== "SaveError",
+    );
+    survivors.push(await world.relaunch(copy));
+  }
+  expect(survivors.length).toBeGreaterThan(3);
+  return survivors;
+}
+
+describe("a tap", () => {
+  test("writes one key, and survives the app being killed as soon as it shows", async () => {
+    const sam = await world.founder();
+    sam.disk.keysWritten.length = 0;
+    let diskWhenShown;
+    sam.store.subscribe(() => (diskWhenShown ??= new Map(sam.disk.values)));
+    const { id } = await feed(sam);
+    expect(sam.disk.keysWritten).toEqual([`log/outbox/events.${id}`]);
+
+    const again = await world.newPhone({ disk: createDisk(diskWhenShown), keychain: sam.keychain });
+    expect(await logOf(again)).toMatchObject([{ id, syncState: "pending" }]);
+  });
+
+  test("that cannot be saved says so, never shows as fed, and can be made again", async () => {
+    const sam = await world.founder();
+    sam.disk.keysLeft = 0;
+    await expect(feed(sam)).rejects.toThrow("This phone could not save.");
+    expect((await readRecent(sam.store.getState(), Date.now())).events).toEqual([]);
+    sam.disk.keysLeft = Infinity;
+    await feed(sam);
+    await sync(sam);
+    expect(await logOf(sam)).toHaveLength(1);
+  });
+
+  test("for two pets that is half saved makes the guard ask about that one", async () => {
+    const sam = await world.founder();
+    await addPet(sam, "Luna");
+    const feedings = viewOf(sam).pets.map((pet) => ({ pet, at: Date.now() }));
+    sam.disk.keysLeft = 1;
+    await expect(sam.feedings.log(feedings)).rejects.toThrow("could not save");
+    expect(await sam.feedings.findReasonsToAsk(feedings)).toMatchObject([{ kind: "fed" }, null]);
+  });
+});
+
+describe("an app killed between any two keys", () => {
+  test("of a sync ends equal to the server", async () => {
+    const { sam, alex } = await world.couple();
+    const moved = await feed(alex, { at: Date.now() - 90 * millisecondsInDay });
+    await sync(alex, sam);
+    await alex.feedings.revise(moved, { at: Date.now() });
+    await addPet(alex, "Luna");
+    await feed(alex, { name: "Luna" });
+    await editPet(sam, { notes: "No chicken" });
+    await feed(sam);
+    await sync(await copyOf(sam), alex);
+
+    for (const survivor of await killedAtEveryKey(sam, sync)) {
+      await sync(survivor);
+      expect([viewOf(survivor).pets, outboxOf(survivor)]).toEqual([viewOf(alex).pets, []]);
+      expect(await logOf(survivor)).toEqual(await logOf(alex));
+    }
+    expect(await logOf(alex)).toHaveLength(3);
+  });
+
+  test("of a sync still notices a restore to just before it", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    await feed(sam);
+    for (const survivor of await killedAtEveryKey(sam, sync)) {
+      await world.server.restore();
+      await sync(survivor);
+      const server = await world.newPhone({ keychain: sam.keychain });
+      await sync(server);
+      expect(await logOf(server)).toHaveLength(1);
+    }
+  });
+
+  test("of mending a restored server still mends it", async () => {
+    const sam = await world.founder();
+    await world.server.backUp();
+    await addPet(sam, "Luna");
+    await feed(sam, { name: "Luna" });
+    await sync(sam);
+    const restoreAndSync = (phone) => world.server.restore().then(() => sync(phone));
+
+    for (const survivor of await killedAtEveryKey(sam, restoreAndSync)) {
+      await restoreAndSync(survivor);
+      const server = await world.newPhone({ keychain: sam.keychain });
+      await sync(server);
+      expect(await logOf(server)).toMatchObject([{ petId: petOf(sam, "Luna").id }]);
+    }
+  });
+
+  test("of clearing itself finishes that, and takes nothing to its next household", async () => {
+    const { sam, alex } = await world.couple();
+    await feed(alex);
+    await sam.membership.removeMember(viewOf(alex).me.id);
+    for (const survivor of await killedAtEveryKey(alex, sync)) {
+      await expect(sync(survivor)).rejects.toThrow();
+      expect([...survivor.disk.values.keys()]).toEqual([]);
+      await survivor.membership.create({ serverUrl, displayName: "Alex", timeZone: "UTC" });
+      await sync(survivor);
+      expect([viewOf(survivor).pets, outboxOf(survivor)]).toEqual([[], []]);
+    }
+  });
+});
+
+describe.each([
+  ["that hear of each other's writes", true],
+  ["that do not", false],
+])("two tabs %s", (_name, tellsTabs) => {
+  async function openTabs() {
+    const { sam, alex } = await world.couple();
+    sam.disk.tellsTabs = tellsTabs;
+    const tabs = [sam, await world.newPhone({ disk: sam.disk, keychain: sam.keychain })];
+    return { tabs, alex };
+  }
+
+  test("lose and double nothing while both log and sync", async () => {
+    const { tabs, alex } = await openTabs();
+    tabs.forEach((tab) => tab.engine.start());
+    for (let turn = 0; turn < 10; turn += 1) {
+      await Promise.all([...tabs, alex].map((phone) => feed(phone)));
+      await sync(alex);
+    }
+    await eventually(async () => {
+      await sync(alex);
+      const log = await logOf(alex);
+      expect(log).toHaveLength(30);
+      for (const tab of tabs) expect(await logOf(tab)).toEqual(log);
+    });
+  });
+
+  test("build on each other's edits of one entry", async () => {
+    const { tabs, alex } = await openTabs();
+    const event = await feed(tabs[0]);
+    await tabs[1].feedings.revise(event, { note: "From the other tab" });
+    await tabs[0].feedings.revise(event, { appetite: "some" });
+    await sync(...tabs, alex);
+    expect(await logOf(alex)).toMatchObject([{ note: "From the other tab", appetite: "some" }]);
+  });
+
+  test("both go on after one of them takes a new token", async () => {
+    const { tabs, alex } = await openTabs();
+    const recoveryKey = await tabs[0].membership.getRecoveryKey();
+    await tabs[0].membership.recover({ serverUrl, recoveryKey });
+    tabs[1].engine.start();
+    await feed(tabs[1]);
+    await eventually(() => expect(outboxOf(tabs[1])).toEqual([]));
+    await sync(alex);
+    expect(await logOf(alex)).toHaveLength(1);
+  });
+});
+
+test("a tab shows what another logged offline, even one in the middle of reading", async () => {
+  const sam = await world.founder();
+  const storage = sam.disk.open();
+  let interruption = null;
+  const read = async (keys) => {
+    const values = await storage.read(keys);
+    await interruption?.();
+    return values;
+  };
+  const tab = await world.newPhone({ storage: { ...storage, read }, keychain: sam.keychain });
+  interruption = () => {
+    interruption = null;
+    return feed(sam);
+  };
+  await feed(sam);
+  await eventually(async () => expect(await logOf(tab)).toHaveLength(2));
+});
