@@ -1,6 +1,6 @@
 // Builds the web app into mobile/dist: the bundle, the service worker, and compressed copies.
 import { execFileSync } from "node:child_process";
-import { readdir, readFile, writeFile } from "node:fs/promises";
+import { copyFile, mkdir, readdir, readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
@@ -19,6 +19,23 @@ function exportBundle() {
     env: { ...process.env, ...settings },
     stdio: ["ignore", "ignore", "inherit"],
   });
+}
+
+/** What the QR and label readers would otherwise fetch from a CDN. Fetched only for a scan. */
+const READER_FILES = [
+  "zxing-wasm/reader/zxing_reader.wasm",
+  "tesseract.js/dist/worker.min.js",
+  "tesseract.js-core/tesseract-core-simd-lstm.js",
+  "tesseract.js-core/tesseract-core-simd-lstm.wasm",
+  "@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz",
+];
+
+async function copyReaders() {
+  const folder = path.join(dist, "readers");
+  await mkdir(folder);
+  for (const file of READER_FILES) {
+    await copyFile(require.resolve(file), path.join(folder, path.basename(file)));
+  }
 }
 
 const writeServiceWorker = () =>
@@ -45,6 +62,7 @@ async function compress(file) {
 
 console.log("Building the web app…");
 exportBundle();
+await copyReaders();
 await writeServiceWorker();
 const files = await readdir(dist, { recursive: true });
 const compressible = files.filter((file) => /\.(html|js|css|ttf|ico)$/.test(file));

@@ -10,14 +10,26 @@ export const TABS = {
 
   // History
 
-  // Household
+  Household: {
+    screen: lazy(() => import("@/screens/household/HouseholdScreen")),
+    title: "household.title",
+    path: "household",
+    icon: "account-group",
+  },
 
   // Settings
+};
+
+const Join = {
+  screen: lazy(() => import("@/screens/onboarding/JoinScreen")),
+  title: "onboarding.join",
+  path: "join/:code?",
 };
 
 /** Before this phone belongs to a household. */
 export const OUTSIDE = {
   Onboarding: { screen: OnboardingScreen, title: "common.appName", path: "", isBare: true },
+  Join,
 };
 
 /** Pushed above the tabs. */
@@ -35,7 +47,22 @@ export const INSIDE = {
 
   // History and export
 
-  // Household and scanning
+  Join,
+  Invite: {
+    screen: lazy(() => import("@/screens/household/InviteScreen")),
+    title: "household.invite.title",
+    path: "invite",
+  },
+  RecoveryKey: {
+    screen: lazy(() => import("@/screens/household/RecoveryKeyScreen")),
+    title: "household.recovery.title",
+    path: "recovery-key",
+  },
+  TimeZone: {
+    screen: lazy(() => import("@/screens/household/TimeZoneScreen")),
+    title: "household.zone.title",
+    path: "time-zone",
+  },
 
   Paywall: {
     screen: lazy(() => import("@/screens/pro/PaywallScreen")),

@@ -10,5 +10,5 @@ const newcomer = { deviceId, displayName: displayName.required(), householdId: i
 
 export const NEW_HOUSEHOLD = Joi.object({ ...newcomer, timeZone: timeZone.required() });
 export const JOIN = Joi.object({ code: typedCode, ...newcomer });
-export const RECOVER = Joi.object({ recoveryKey: typedCode, deviceId });
+export const RECOVER = Joi.object({ recoveryKey: typedCode, deviceId, householdId: id });
 export const ID_IN_PATH = Joi.object({ id: id.required() });

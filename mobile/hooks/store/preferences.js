@@ -6,6 +6,8 @@ const DEFAULTS = {
   /** "system", "light" or "dark" */
   theme: "system",
   remindersOn: true,
+  /** The member who has seen their recovery key, or waved the prompt for it away. */
+  recoveryPromptedFor: null,
 };
 
 /** This phone's own choices. They are never synced. Change them with `usePreferences.setState`. */

@@ -7,13 +7,13 @@ import { Copy, Heading } from "@/components/common/Copy";
 import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
-import { TextField } from "@/components/forms/TextField";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useCreateHousehold } from "@/hooks/queries/membership";
 import { useArrival } from "@/hooks/store/arrival";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { defaultServerUrl } from "@/platform/server";
 import { t } from "@/utils/translate";
+import { NameField } from "./NameField";
 import { ServerField, serverUrlSchema } from "./ServerField";
 
 const schema = Joi.object({
@@ -30,7 +30,7 @@ export default function OnboardingScreen({ navigation }) {
   });
 
   const goToJoin = () => {
-    useArrival.setState({ displayName: form.state.values.displayName });
+    useArrival.setState(form.state.values);
     navigation.navigate("Join");
   };
 
@@ -47,17 +47,7 @@ export default function OnboardingScreen({ navigation }) {
       </View>
       {endReason && <Notice icon="information" message={t(`onboarding.ended.${endReason}`)} />}
       <Stack>
-        <form.Field name="displayName">
-          {(field) => (
-            <TextField
-              field={field}
-              label={t("onboarding.yourName")}
-              hint={t("onboarding.yourNameHint")}
-              autoComplete="given-name"
-              autoCapitalize="words"
-            />
-          )}
-        </form.Field>
+        <NameField form={form} />
         <ServerField form={form} />
       </Stack>
       <Stack>

@@ -10,6 +10,7 @@ import { useLogFeedings, usePetDays } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
+import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { useAddPet } from "@/screens/pets/useAddPet";
 import { t } from "@/utils/translate";
 import { DayLine } from "./DayLine";
@@ -73,6 +74,7 @@ export default function TodayScreen() {
       {days.map((day) => (
         <PetCard key={day.pet.id} day={day} refusals={refusalsOf(day)} />
       ))}
+      {days.length > 0 && <SoloPrompts />}
       {days.length === 0 && (
         <Placeholder
           icon="paw"

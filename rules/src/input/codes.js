@@ -4,6 +4,7 @@ export const INVITE_CODE_LENGTH = 8;
 export const RECOVERY_KEY_LENGTH = 28;
 
 const INVITE_LINK = /(?:(https?:\/\/[^\s/]+))?\/join\/([a-z\d-]+)/i;
+const APP_LINK_SERVER = /\/join\/[a-z\d-]+\?server=(https?:\/\/[^\s/&]+)/i;
 const SEPARATORS = /[\s\p{Pd}\p{Cf}.]/gu;
 
 /** An invite code or recovery key as typed or pasted, link and all, in its stored form. */
@@ -13,9 +14,14 @@ export function normalizeCode(typed) {
 }
 
 /** The server that a pasted or scanned invite link points at, or null for a bare code. */
-export const serverOfInviteLink = (typed) => INVITE_LINK.exec(typed)?.[1] ?? null;
+export const serverOfInviteLink = (typed) =>
+  INVITE_LINK.exec(typed)?.[1] ?? APP_LINK_SERVER.exec(typed)?.[1] ?? null;
 
 export const inviteLink = (serverUrl, code) => `${serverUrl}/join/${code}`;
+
+/** Opens the installed app, which unlike the web app must be told the server. */
+export const appInviteLink = (serverUrl, code) =>
+  `petfeedinglog://join/${code}?server=${serverUrl}`;
 
 /** In groups of four, to read aloud. */
 export const formatCode = (code) => code.match(/.{1,4}/g).join("-");

@@ -17,11 +17,16 @@ export function createRecoveryService({ database, store, guesses }) {
         return { recoveryKey };
       }),
 
-    async recover({ recoveryKey, deviceId }, address) {
+    async recover({ recoveryKey, deviceId, householdId }, address) {
       const keyHash = hashOf(recoveryKey);
       const key = await recoveryKeys.findByKey(database.db, keyHash);
       guesses.count(address, { isRight: Boolean(key) });
       if (!key) throw unknownKey();
+      // A phone that still holds a log would lose it by signing in to another household.
+      if (householdId && householdId !== key.householdId) {
+        const message = "This recovery key is for another household";
+        throw new Refusal("other_household", { field: "recoveryKey", message });
+      }
 
       return store.changeAsNewcomer(key.householdId, async (draft) => {
         // Read again under the household's lock: the member may have been removed meanwhile.

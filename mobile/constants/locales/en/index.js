@@ -1,6 +1,9 @@
 import common from "./common.json";
 
+import household from "./household.json";
+import joining from "./joining.json";
 import onboarding from "./onboarding.json";
+import scanning from "./scanning.json";
 
 import pets from "./pets.json";
 
@@ -11,7 +14,10 @@ import today from "./today.json";
 export default {
   common,
 
+  household,
+  joining,
   onboarding,
+  scanning,
 
   pets,
 

@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Heading } from "@/components/common/Copy";
+import { Page, Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { useHousehold } from "@/hooks/queries/household";
+import { useDeleteHousehold, useLeaveHousehold } from "@/hooks/queries/membership";
+import { useAskToGiveUpLog } from "@/hooks/useAskToGiveUpLog";
+import { formatZone } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { MemberList } from "./MemberList";
+import { RenameSheet } from "./RenameSheet";
+
+/** The last member cannot leave a household, only delete it. */
+function WayOut() {
+  const { household, members } = useHousehold();
+  const askToGiveUpLog = useAskToGiveUpLog();
+  const ways = {
+    leave: { icon: "logout", action: useLeaveHousehold() },
+    delete: { icon: "delete", action: useDeleteHousehold() },
+  };
+  const way = members.length > 1 ? "leave" : "delete";
+  const { icon, action } = ways[way];
+
+  async function confirm() {
+    const isConfirmed = await askToGiveUpLog({
+      title: t(`household.${way}.title`, { household: household.name }),
+      message: t(`household.${way}.message`),
+      confirmLabel: t(`household.${way}.confirm`),
+      icon,
+    });
+    if (isConfirmed) action.mutate();
+  }
+
+  return (
+    <Button
+      label={t(`household.${way}.action`)}
+      icon={icon}
+      kind="tinted"
+      tone="error"
+      busy={action.isPending}
+      onPress={confirm}
+    />
+  );
+}
+
+export default function HouseholdScreen({ navigation }) {
+  const { household } = useHousehold();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <Page>
+      <MemberList />
+      <Stack>
+        <Heading>{t("household.details")}</Heading>
+        <Card>
+          <Row
+            icon="home"
+            title={t("household.name.label")}
+            detail={household.name}
+            onPress={() => setIsRenaming(true)}
+          />
+          <Row
+            icon="earth"
+            title={t("household.zone.title")}
+            detail={formatZone(household.timeZone)}
+            onPress={() => navigation.navigate("TimeZone")}
+          />
+          <Row
+            icon="key"
+            title={t("household.recovery.title")}
+            detail={t("household.recovery.detail")}
+            onPress={() => navigation.navigate("RecoveryKey")}
+          />
+        </Card>
+      </Stack>
+      <WayOut />
+      {isRenaming && <RenameSheet onClose={() => setIsRenaming(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,55 @@
+import { INVITE_CODE_LENGTH, normalizeCode } from "@pet-feeding-log/rules/input/codes";
+import { useEffect, useRef, useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Copy } from "@/components/common/Copy";
+import { Stack } from "@/components/common/Page";
+import { CameraDenied } from "@/components/scanning/CameraDenied";
+import { Viewfinder } from "@/components/scanning/Viewfinder";
+import { useCameraAccess } from "@/hooks/useCameraAccess";
+import { t } from "@/utils/translate";
+
+function LiveScanner({ onInvite }) {
+  const [sawOtherCode, setSawOtherCode] = useState(false);
+  const [invite, setInvite] = useState(null);
+  const isDelivered = useRef(false);
+
+  // The camera reports a code again and again, and on the web to the first handler it was given.
+  useEffect(() => {
+    if (!invite || isDelivered.current) return;
+    isDelivered.current = true;
+    onInvite(invite);
+  }, [invite, onInvite]);
+
+  const onQrCode = (text) =>
+    normalizeCode(text).length === INVITE_CODE_LENGTH ? setInvite(text) : setSawOtherCode(true);
+
+  return (
+    <Stack>
+      <Viewfinder label={t("joining.scan")} onQrCode={onQrCode} />
+      <Copy variant="caption" tone="secondary" aria-live="polite" centered>
+        {t(sawOtherCode ? "joining.notAnInvite" : "joining.scanHint")}
+      </Copy>
+    </Stack>
+  );
+}
+
+/** Calls `onInvite` once for each scan. With `startsOpen`, an allowed camera needs no tap. */
+export function InviteScanner({ startsOpen, onInvite }) {
+  const { access, request } = useCameraAccess();
+  const [isOpen, setIsOpen] = useState(startsOpen);
+
+  if (!access || access === "absent") return null;
+  if (access === "denied") return <CameraDenied message={t("joining.cameraDenied")} />;
+
+  function finish(invite) {
+    setIsOpen(false);
+    onInvite(invite);
+  }
+  if (isOpen && access === "granted") return <LiveScanner onInvite={finish} />;
+
+  function open() {
+    setIsOpen(true);
+    if (access === "askable") request();
+  }
+  return <Button label={t("joining.scan")} icon="qrcode-scan" kind="tinted" onPress={open} />;
+}

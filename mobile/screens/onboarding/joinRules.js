@@ -1,0 +1,50 @@
+import {
+  CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  normalizeCode,
+  RECOVERY_KEY_LENGTH,
+  serverOfInviteLink,
+} from "@pet-feeding-log/rules/input/codes";
+import { displayName } from "@pet-feeding-log/rules/input/fields";
+import Joi from "joi";
+import { canChooseServer, defaultServerUrl } from "@/platform/server";
+import { describeError } from "@/utils/describeError";
+import { t } from "@/utils/translate";
+import { serverUrlSchema } from "./ServerField";
+
+export const isRecoveryKey = (typed) => normalizeCode(typed).length === RECOVERY_KEY_LENGTH;
+
+function checkCode(typed, helpers) {
+  const code = normalizeCode(typed);
+  const { length } = code;
+  const fits = [INVITE_CODE_LENGTH, RECOVERY_KEY_LENGTH].includes(length);
+  return fits ? code : helpers.error("code.length", { length });
+}
+
+export const joinSchema = Joi.object({
+  code: Joi.string()
+    .trim()
+    .custom(checkCode)
+    .messages({ "string.empty": t("joining.codeMissing"), "code.length": t("joining.codeLength") }),
+  displayName: Joi.when("code", {
+    is: Joi.string().length(RECOVERY_KEY_LENGTH),
+    then: Joi.any().strip(),
+    otherwise: displayName.label(t("onboarding.yourName")),
+  }),
+  serverUrl: serverUrlSchema,
+});
+
+function adviceOn(typed) {
+  const server = serverOfInviteLink(typed);
+  if (server && !canChooseServer && server !== defaultServerUrl) {
+    return t("joining.otherServer", { server });
+  }
+  const isMisread = [...normalizeCode(typed)].some((sign) => !CODE_ALPHABET.includes(sign));
+  return isMisread ? t("joining.lookalikes") : "";
+}
+
+/** Why a join failed, with the likely cause when the server did not know what was `typed`. */
+export function describeJoinError(error, typed) {
+  if (error.status === 429) return t("joining.tooManyTries");
+  return `${describeError(error)} ${error.status === 404 ? adviceOn(typed) : ""}`.trim();
+}
