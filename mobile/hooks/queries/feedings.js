@@ -2,7 +2,7 @@ import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
 import { fedAtOf, isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { ask, showToast } from "@/hooks/store/overlays";
+import { ask, openSheet, showToast } from "@/hooks/store/overlays";
 import { useNow } from "@/hooks/useNow";
 import { buzzSuccess, buzzWarning } from "@/platform/haptics";
 import { client } from "@/runtime/client";
@@ -47,6 +47,11 @@ export const undoAction = (undo) => ({
   onPress: () => undo().catch((error) => showToast(describeError(error))),
 });
 
+const detailsAction = (event) => ({
+  label: t("history.entry.details"),
+  onPress: () => openSheet("entry", { event }),
+});
+
 function askAbout(pet, reason) {
   const { names, calendar } = store.getState().view;
   const name = nameOf(names, reason.memberId);
@@ -78,7 +83,8 @@ async function guardAndLog(wanted) {
     time: formatMoment(confirmed[0].at, calendar, Date.now()),
   });
   buzzSuccess();
-  showToast(message, [undoAction(() => queueing.removeEntries("events", events))]);
+  const undo = undoAction(() => queueing.removeEntries("events", events));
+  showToast(message, events.length === 1 ? [detailsAction(events[0]), undo] : [undo]);
   return true;
 }
 
@@ -106,6 +112,12 @@ export const useCountAs = () =>
     const undo = undoAction(() => feedings.revise(event, { countAs: null }));
     showToast(t("today.counted", { meal: meal.label }), [undo]);
   }).mutate;
+
+export const useReviseEvent = () =>
+  useSubmit(async ({ event, changes }) => {
+    await feedings.revise(event, changes);
+    showToast(t("history.entry.saved"));
+  });
 
 export const useRemoveEvent = () =>
   useAction(async (event) => {

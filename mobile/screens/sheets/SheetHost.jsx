@@ -1,11 +1,13 @@
 import { Suspense } from "react";
 import { closeSheet, useOverlays } from "@/hooks/store/overlays";
+import EntrySheet from "@/screens/history/EntrySheet";
 import FedEarlierSheet from "./FedEarlierSheet";
 import MealSheet from "./MealSheet";
 import SkipSheet from "./SkipSheet";
 
 /** The sheets that any screen or toast can open by name with `openSheet`. */
 const SHEETS = {
+  entry: EntrySheet,
   meal: MealSheet,
   fedEarlier: FedEarlierSheet,
   skip: SkipSheet,

@@ -1,5 +1,7 @@
 import common from "./common.json";
 
+import history from "./history.json";
+
 import household from "./household.json";
 import joining from "./joining.json";
 import onboarding from "./onboarding.json";
@@ -13,6 +15,8 @@ import today from "./today.json";
 
 export default {
   common,
+
+  history,
 
   household,
   joining,

@@ -1,0 +1,26 @@
+import { PRESET_PERIODS, rangeOf } from "@pet-feeding-log/rules/history/ranges";
+import { format } from "date-fns/format";
+import { formatDate, toLocalDate } from "@/utils/format";
+import { t } from "@/utils/translate";
+
+/** `pattern` is a key of `history.date`. */
+export const formatAs = (pattern, date) => format(toLocalDate(date), t(`history.date.${pattern}`));
+
+/** "3 Jan – 9 Jan", with the years unless both are this one. */
+export function formatSpan({ from, to }, today) {
+  const isThisYear = [from, to].every((date) => date.slice(0, 4) === today?.slice(0, 4));
+  const show = (date) => formatAs(isThisYear ? "day" : "dayOfYear", date);
+  return from === to ? show(from) : t("history.date.span", { from: show(from), to: show(to) });
+}
+
+export const formatPeriod = (period, today) =>
+  PRESET_PERIODS.includes(period)
+    ? t(`history.filter.periods.${period}`)
+    : formatSpan(rangeOf(period, today), today);
+
+/** A meal's label, with its day when that is not the `date` that it is shown under. */
+export function nameMeal(meal, date) {
+  if (!meal) return t("today.extra");
+  if (meal.date === date) return meal.label;
+  return t("history.row.mealOfDay", { meal: meal.label, day: formatDate(meal.date, date) });
+}
