@@ -1,30 +1,44 @@
 import { sql } from "kysely";
+import { LRUCache } from "lru-cache";
+
+const LENGTHS_KEPT = 16;
 
 class Placeholder {
-  constructor(name) {
-    this.name = name;
+  constructor(read) {
+    this.read = read;
   }
 }
 
-const placeholders = new Proxy({}, { get: (_, name) => sql.val(new Placeholder(name)) });
+/** Any property of this stands for that property of what `pick(values, rows)` gives at run time. */
+function placeholdersFor(pick) {
+  const get = (_, name) => sql.val(new Placeholder((values, rows) => pick(values, rows)[name]));
+  return new Proxy({}, { get });
+}
 
 /**
  * A query for a busy path, built once for each database instead of once a call.
- * `build(db, $)` writes `$.name` for a value. The result, `run(db, { name })`, gives the rows.
+ *
+ * `build(db, $, $rows)` writes `$.name` for a value, and `$rows[0].name` for one from a list.
+ * The result, `run(db, values, rows)`, gives the rows that the query selects.
  */
 export function prepared(build) {
-  const compiledByDatabase = new WeakMap();
+  const queriesByDatabase = new WeakMap();
 
-  return async (db, values) => {
+  function compile(length, _stale, { context: db }) {
+    const $ = placeholdersFor((values) => values);
+    const $rows = Array.from({ length }, (_, at) => placeholdersFor((_values, rows) => rows[at]));
+    return build(db, $, $rows).compile(db);
+  }
+
+  return async (db, values, rows = []) => {
     const { adapter } = db.getExecutor();
-    if (!compiledByDatabase.has(adapter)) {
-      compiledByDatabase.set(adapter, build(db, placeholders).compile(db));
+    if (!queriesByDatabase.has(adapter)) {
+      queriesByDatabase.set(adapter, new LRUCache({ max: LENGTHS_KEPT, memoMethod: compile }));
     }
-    const query = compiledByDatabase.get(adapter);
+    const query = queriesByDatabase.get(adapter).memo(rows.length, { context: db });
     const parameters = query.parameters.map((parameter) =>
-      parameter instanceof Placeholder ? values[parameter.name] : parameter,
+      parameter instanceof Placeholder ? parameter.read(values, rows) : parameter,
     );
-    const { rows } = await db.executeQuery({ ...query, parameters });
-    return rows;
+    return (await db.executeQuery({ ...query, parameters })).rows;
   };
 }

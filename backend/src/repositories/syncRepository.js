@@ -1,49 +1,55 @@
-import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 
-// One statement, so that all its parts are of one moment. Each part is a range of one index.
+// One statement, so that all its parts are of one moment. Each part is a range of one index. The
+// database joins each list into one text, which costs half as much as handing over its rows. The
+// entries are filtered into two columns, since grouping them would sort the whole page.
 const readPage = prepared(
   (_, $) => sql`
-    select 'head' as kind, seq, mark || ' ' || state_mark as body
+    select 'head' as kind, seq, 1 as count, mark || ' ' || state_mark as body, null as doses
       from households where id = ${$.householdId}
     union all
-    select 'commit', seq, mark from commits where household_id = ${$.householdId} and seq = ${$.seq}
+    select 'commit', seq, 1, mark, null
+      from commits where household_id = ${$.householdId} and seq = ${$.seq}
     union all
-    select 'changeIds', seq, '"' || id || '"'
+    select 'changeIds', max(seq), count(*), string_agg('"' || id || '"', ','), null
       from changes where household_id = ${$.householdId} and seq > ${$.seq}
     union all
-    select collection, seq, body
-      from documents where household_id = ${$.householdId} and seq > ${$.seq}
+    select collection, max(seq), count(*), string_agg(body, ','), null
+      from (
+        select collection, seq, body
+          from documents where household_id = ${$.householdId} and seq > ${$.seq}
+          order by seq
+      ) as changed
+      group by collection
     union all
-    select * from (
-      select collection, seq, body
-        from entries where household_id = ${$.householdId} and seq > ${$.entrySeq}
-        order by seq limit ${$.limit}
-    ) as page
+    select 'entries', max(seq), count(*),
+           string_agg(body, ',') filter (where collection = 'events'),
+           string_agg(body, ',') filter (where collection = 'doses')
+      from (
+        select collection, seq, body
+          from entries where household_id = ${$.householdId} and seq > ${$.entrySeq}
+          order by seq limit ${$.limit}
+      ) as page
   `,
 );
 
 /**
- * The documents and change ids after `seq`, and the first `limit` entries after `entrySeq`, as
- * `lists` of JSON text. `markAtSeq` is the mark of the commit at `seq`, if there is one.
+ * The documents and change ids after `seq`, and the first `limit` entries after `entrySeq`.
+ * `lists` has each kind's JSON, joined by commas. `markAtSeq` is that of the commit at `seq`.
  */
 export async function findPage(db, householdId, { seq, entrySeq }, limit) {
-  const names = [...Object.keys(COLLECTIONS), "changeIds"];
-  const lists = Object.fromEntries(names.map((name) => [name, []]));
-  const page = { head: undefined, markAtSeq: null, lists, entryCount: 0, lastEntrySeq: entrySeq };
+  const rows = await readPage(db, { householdId, seq, entrySeq, limit });
+  const { head, commit, entries, ...others } = Object.fromEntries(rows.map((r) => [r.kind, r]));
+  const lists = { events: entries.body, doses: entries.doses };
+  for (const { kind, body } of Object.values(others)) lists[kind] = body;
+  const [mark, stateMark] = head?.body.split(" ") ?? [];
 
-  for (const row of await readPage(db, { householdId, seq, entrySeq, limit })) {
-    if (row.kind === "head") {
-      const [mark, stateMark] = row.body.split(" ");
-      page.head = { seq: row.seq, mark, stateMark };
-    } else if (row.kind === "commit") page.markAtSeq = row.body;
-    else lists[row.kind].push(row.body);
-
-    if (ENTRY_COLLECTIONS.includes(row.kind)) {
-      page.entryCount += 1;
-      page.lastEntrySeq = Math.max(page.lastEntrySeq, row.seq);
-    }
-  }
-  return page;
+  return {
+    head: head && { seq: head.seq, mark, stateMark },
+    markAtSeq: commit?.body ?? null,
+    lists,
+    entryCount: entries.count,
+    lastEntrySeq: entries.seq,
+  };
 }

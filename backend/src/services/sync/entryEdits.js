@@ -54,8 +54,7 @@ const OWN_FIELDS = { events: eventFields, doses: doseFields };
 /** Reads what a batch of entries needs, and gives the function that applies one of them. */
 export async function prepareEntryEdits({ draft, caller, collection, records }) {
   const { author } = COLLECTIONS[collection];
-  const ids = records.map((record) => record.id);
-  const stored = await findEntries(draft.db, draft.id, collection, ids);
+  const stored = await findEntries(draft.db, draft.id, collection, records);
   const heldById = new Map(stored.map((entry) => [entry.id, entry]));
 
   return (record) => {

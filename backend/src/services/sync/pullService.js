@@ -1,9 +1,11 @@
+import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { SERVER_LIMITS } from "../../limits.js";
 import { findPage } from "../../repositories/syncRepository.js";
 import { formatCursor, START } from "./cursor.js";
 
 const { entriesPerPage } = SERVER_LIMITS;
+const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
 
 /** The records are stored as JSON, so the answer is joined as text and nothing is parsed. */
 function toJson({ head, lists, entryCount, lastEntrySeq, reset }, now) {
@@ -16,7 +18,7 @@ function toJson({ head, lists, entryCount, lastEntrySeq, reset }, now) {
     reset,
     serverTime: toIso(now),
   });
-  const arrays = Object.entries(lists).map(([name, items]) => `"${name}":[${items.join(",")}]`);
+  const arrays = LISTS.map((name) => `"${name}":[${lists[name] ?? ""}]`);
   return `${summary.slice(0, -1)},${arrays.join(",")}}`;
 }
 
