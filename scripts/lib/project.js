@@ -37,7 +37,8 @@ export function installIfStale(options) {
 }
 
 export function buildWebIfStale(options) {
-  const builtAt = changedAt("mobile/dist/index.html");
+  // Compressing is the build's last step, so one that failed halfway does not count.
+  const builtAt = changedAt("mobile/dist/index.html.gz");
   if (WEB_SOURCES.every((source) => changedAt(source) <= builtAt)) return;
   npm(["run", "build"], options);
 }
