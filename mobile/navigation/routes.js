@@ -69,6 +69,21 @@ export const INSIDE = {
     title: "pro.title",
     path: "pro",
   },
+  Medications: {
+    screen: lazy(() => import("@/screens/medications/MedicationsScreen")),
+    title: "medications.title",
+    path: "medications/:petId",
+  },
+  Medication: {
+    screen: lazy(() => import("@/screens/medications/MedicationScreen")),
+    title: "medications.detail.title",
+    path: "medication/:petId/:medicationId",
+  },
+  MedicationEditor: {
+    screen: lazy(() => import("@/screens/medications/MedicationEditorScreen")),
+    title: "medications.add",
+    path: "edit-medication/:petId/:medicationId?",
+  },
 
   // Reminders
 };

@@ -1,4 +1,5 @@
 import { createApi as createHttpApi } from "../api/index.js";
+import { createDoses } from "./actions/doses.js";
 import { createFeedings } from "./actions/feedings.js";
 import { createMembership } from "./actions/membership.js";
 import { createQueueing } from "./actions/queueing.js";
@@ -24,10 +25,11 @@ export function createClient({
   const engine = createEngine({ store, session, now, newId, retryDelay });
   const queueing = createQueueing({ store, now, newId });
   const feedings = createFeedings({ store, engine, queueing });
+  const doses = createDoses({ store, engine, queueing, now });
   const membership = createMembership({ store, session, engine, queueing, createApi, newId });
 
   /** The server's clock, as last heard. It decides invites and Pro. */
   const serverNow = () => now() + store.getState().position.clockOffset;
 
-  return { store, session, engine, queueing, feedings, membership, now, serverNow, newId };
+  return { store, session, engine, queueing, feedings, doses, membership, now, serverNow, newId };
 }

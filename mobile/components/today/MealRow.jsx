@@ -8,7 +8,7 @@ import { formatDay, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { describeEvent, eventsOf, mealLook } from "./wording";
 
-function FollowUp(props) {
+export function FollowUp(props) {
   return <Button kind="plain" style={styles.followUp} {...props} />;
 }
 

@@ -2,16 +2,14 @@ import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
 import { fedAtOf, isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
-import { ask, openSheet, showToast } from "@/hooks/store/overlays";
+import { openSheet, showToast } from "@/hooks/store/overlays";
 import { useNow } from "@/hooks/useNow";
-import { buzzSuccess, buzzWarning } from "@/platform/haptics";
 import { client } from "@/runtime/client";
 import { readRecent } from "@/sync/store/reading";
-import { describeError } from "@/utils/describeError";
 import { formatMoment, nameOf } from "@/utils/format";
-import { createTapLatch } from "@/utils/tapLatch";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
+import { undoAction, useGuardedLog, useRemoveEntry } from "./entries";
 import { useHousehold } from "./household";
 import { LOG_KEY } from "./queryClient";
 
@@ -41,63 +39,34 @@ export function usePetDays() {
 
 export const usePetDay = (petId) => usePetDays()?.find((day) => day.pet.id === petId);
 
-/** A toast's "Undo". It outlives the screen that showed it, so it cannot be a hook's mutation. */
-export const undoAction = (undo) => ({
-  label: t("common.undo"),
-  onPress: () => undo().catch((error) => showToast(describeError(error))),
-});
-
 const detailsAction = (event) => ({
   label: t("history.entry.details"),
   onPress: () => openSheet("entry", { event }),
 });
 
-function askAbout(pet, reason) {
+function questionAbout({ pet }, reason) {
   const { names, calendar } = store.getState().view;
   const name = nameOf(names, reason.memberId);
   const time = formatMoment(fedAtOf(reason), calendar, Date.now());
   const skipped = reason.note ? "today.guard.skippedWithReason" : "today.guard.skipped";
-  buzzWarning();
-  return ask({
+  return {
     title: pet.name,
     message: t(isFeeding(reason) ? "today.guard.fed" : skipped, { name, time, why: reason.note }),
     confirmLabel: t(isFeeding(reason) ? "today.guard.logAgain" : "today.guard.logAnyway"),
     icon: "bowl-mix",
-    tone: "attention",
-  });
+  };
 }
 
-async function guardAndLog(wanted) {
-  const reasons = await feedings.findReasonsToAsk(wanted);
-  const confirmed = [];
-  for (const [at, feeding] of wanted.entries()) {
-    if (!reasons[at] || (await askAbout(feeding.pet, reasons[at]))) confirmed.push(feeding);
-  }
-  if (confirmed.length === 0) return false;
-
-  const events = await feedings.log(confirmed);
-  const { calendar } = store.getState().view;
-  const message = t("today.logged", {
-    count: events.length,
-    pet: confirmed[0].pet.name,
-    time: formatMoment(confirmed[0].at, calendar, Date.now()),
-  });
-  buzzSuccess();
-  const undo = undoAction(() => queueing.removeEntries("events", events));
-  showToast(message, events.length === 1 ? [detailsAction(events[0]), undo] : [undo]);
-  return true;
-}
-
-const oncePerTap = createTapLatch();
-
-/** The one way to log feedings, each `{ pet, at, countAs? }`: guard, store, then offer undo. */
+/** The one way to log feedings, each `{ pet, at, countAs? }`. */
 export const useLogFeedings = () =>
-  useAction((wanted) =>
-    oncePerTap(
-      wanted.map(({ pet }) => pet.id),
-      () => guardAndLog(wanted),
-    ),
-  ).mutate;
+  useGuardedLog({
+    collection: "events",
+    actions: feedings,
+    subjectOf: ({ pet }) => pet,
+    questionAbout,
+    describeLogged: ({ pet }, values) => t("today.logged", { pet: pet.name, ...values }),
+    offersFor: (events) => (events.length === 1 ? [detailsAction(events[0])] : []),
+  });
 
 export const useSkipMeal = () =>
   useSubmit(async ({ meal, reason }) => {
@@ -119,8 +88,4 @@ export const useReviseEvent = () =>
     showToast(t("history.entry.saved"));
   });
 
-export const useRemoveEvent = () =>
-  useAction(async (event) => {
-    await queueing.removeEntries("events", [event]);
-    showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry("events", event))]);
-  }).mutate;
+export const useRemoveEvent = () => useRemoveEntry("events");

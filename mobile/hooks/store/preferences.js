@@ -8,6 +8,8 @@ const DEFAULTS = {
   remindersOn: true,
   /** The member who has seen their recovery key, or waved the prompt for it away. */
   recoveryPromptedFor: null,
+  /** The `proUntil` whose passing this phone no longer needs to be told about. */
+  dismissedLapse: null,
 };
 
 /** This phone's own choices. They are never synced. Change them with `usePreferences.setState`. */

@@ -11,6 +11,7 @@ import { usePetDay, useRemoveEvent } from "@/hooks/queries/feedings";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
+import { MedicationsLink } from "@/screens/medications/MedicationsLink";
 import { MealCard, openMealSheet } from "@/screens/today/MealCard";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
@@ -52,6 +53,7 @@ export default function PetDetailScreen({ navigation, route }) {
         <Heading>{t("pets.detail.today")}</Heading>
         <MealCard day={day} />
       </Stack>
+      <MedicationsLink petId={petId} />
       <Stack>
         <Heading>{t("pets.detail.tomorrow")}</Heading>
         <Card>

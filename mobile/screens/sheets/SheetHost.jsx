@@ -1,6 +1,7 @@
 import { Suspense } from "react";
 import { closeSheet, useOverlays } from "@/hooks/store/overlays";
 import EntrySheet from "@/screens/history/EntrySheet";
+import DoseSheet from "@/screens/medications/DoseSheet";
 import FedEarlierSheet from "./FedEarlierSheet";
 import MealSheet from "./MealSheet";
 import SkipSheet from "./SkipSheet";
@@ -11,6 +12,7 @@ const SHEETS = {
   meal: MealSheet,
   fedEarlier: FedEarlierSheet,
   skip: SkipSheet,
+  dose: DoseSheet,
 };
 
 export function SheetHost() {

@@ -5,6 +5,7 @@ import { ExtraRow, MealRow } from "@/components/today/MealRow";
 import { useCountAs, useLogFeedings, useRemoveEvent } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet } from "@/hooks/store/overlays";
+import { TodaysDoses } from "@/screens/medications/TodaysDoses";
 
 export const openMealSheet = ({ petId, slotId, date }) =>
   openSheet("meal", { petId, slotId, date });
@@ -43,12 +44,15 @@ export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
           />
         ),
       )}
-      <FeedControls
-        pet={pet}
-        openMeal={openMeal}
-        onFed={() => logFeedings([{ pet, at: Date.now() }])}
-        onFedEarlier={() => openSheet("fedEarlier", { petId: pet.id })}
-      />
+      <>
+        <FeedControls
+          pet={pet}
+          openMeal={openMeal}
+          onFed={() => logFeedings([{ pet, at: Date.now() }])}
+          onFedEarlier={() => openSheet("fedEarlier", { petId: pet.id })}
+        />
+        <TodaysDoses petId={pet.id} />
+      </>
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { useAddPet } from "@/screens/pets/useAddPet";
+import { LapseNotice } from "@/screens/pro/LapseNotice";
 import { t } from "@/utils/translate";
 import { DayLine } from "./DayLine";
 import { MealCard } from "./MealCard";
@@ -67,6 +68,7 @@ export default function TodayScreen() {
     <Page floating={days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}>
       <DayLine />
       <SyncNotice />
+      <LapseNotice />
       {refusals.filter(hasNoCard).map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}

@@ -6,6 +6,12 @@ import { NEARBY_MS, readEntries } from "../store/reading.js";
 /** How long a tap waits to hear from the other phones before it decides on what it has. */
 export const CATCH_UP_LIMIT_MS = 1000;
 
+export async function stateToGuardOn({ store, engine }) {
+  await engine.caughtUp(CATCH_UP_LIMIT_MS);
+  // Also waits for a save that is under way, and rereads the disk after one that failed.
+  return store.open();
+}
+
 /** A feeding to log is `{ pet, at, countAs? }`, where `countAs` is a meal chosen by hand. */
 export function createFeedings({ store, engine, queueing }) {
   function fieldsOf({ pet, at, countAs }) {
@@ -17,9 +23,7 @@ export function createFeedings({ store, engine, queueing }) {
   return {
     /** The guard. Resolves to the event that should give pause for each feeding, or null. */
     async findReasonsToAsk(feedings) {
-      await engine.caughtUp(CATCH_UP_LIMIT_MS);
-      // Also waits for a save that is under way, and rereads the disk after one that failed.
-      const state = await store.open();
+      const state = await stateToGuardOn({ store, engine });
       const { pets, calendar } = state.view;
       return Promise.all(
         feedings.map(async ({ pet: shown, at, countAs }) => {

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { datesAround, hasClosed } from "../meals/matching.js";
+import { addDays, datesBetween } from "../time/dates.js";
 import { byGivenAt, givingsOf, isSameDose, matchDose } from "./matching.js";
 import { scheduledDosesOn } from "./schedule.js";
 
@@ -16,13 +17,16 @@ function statusOf(dose, givings, now) {
 const byDoseTime = (a, b) => a.at - b.at;
 
 /**
- * A medication's doses on some dates, in order of time: those of its schedule, and any other that
+ * A medication's doses on a run of dates, in order of time: those of its schedule, and any other that
  * was given. Each has its `givings` (oldest first) and a `status`: due, given, givenTwice, overdue,
  * or untracked when its window had ended before it was set up.
  */
 export function judgeDoses({ medication, dates, givings, now, calendar }) {
   const doses = dates.flatMap((date) => scheduledDosesOn(medication, date, calendar));
+  // No zone is a day from UTC. This spares a long course the matching of every giving.
+  const [from, to] = [addDays(dates[0], -1), addDays(dates[dates.length - 1], 2)];
   const matches = givingsOf(medication, givings)
+    .filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < to)
     .sort(byGivenAt)
     .map((giving) => ({ giving, dose: matchDose(medication, giving, calendar) }));
   for (const { dose } of matches) {
@@ -36,12 +40,41 @@ export function judgeDoses({ medication, dates, givings, now, calendar }) {
   });
 }
 
-/** Today's doses of some medications, with last night's and any of tomorrow's that is open. */
+/** Today's doses show, with last night's and any of tomorrow's that is open. */
+export const isDoseShownAt = (dose, now, calendar) =>
+  dose.date === calendar.dateOf(now) ||
+  (dose.opensAt <= now && now < dose.at + YESTERDAYS_DOSE_STAYS);
+
 export function dosesShownAt({ medications, givings, now, calendar }) {
   const dates = datesAround(now, calendar);
-  const isNear = (dose) => dose.opensAt <= now && now < dose.at + YESTERDAYS_DOSE_STAYS;
   return medications
     .flatMap((medication) => judgeDoses({ medication, dates, givings, now, calendar }))
-    .filter((dose) => dose.date === calendar.dateOf(now) || isNear(dose))
+    .filter((dose) => isDoseShownAt(dose, now, calendar))
     .sort(byDoseTime);
+}
+
+/** `{ doses, hasEarlier }`: the last `days` days of a course up to now, newest first. */
+export function pastDoses({ medication, givings, days, now, calendar }) {
+  const { startDate, endDate, timeVersions } = medication;
+  const dateOf = (iso) => calendar.dateOf(Date.parse(iso));
+  const today = calendar.dateOf(now);
+  const firstTracked = [startDate, dateOf(timeVersions[0].effectiveFrom)].sort()[1];
+  const lastTracked = [endDate ?? today, today].sort()[0];
+  const tracked = firstTracked <= lastTracked ? [firstTracked, lastTracked] : [];
+  // What was given stays on the list, also when the course's dates have been changed since.
+  const given = givingsOf(medication, givings).map((giving) => dateOf(giving.scheduledAt));
+  const known = [...tracked, ...given].sort();
+  if (known.length === 0) return { doses: [], hasEarlier: false };
+
+  const last = known[known.length - 1];
+  const first = [known[0], addDays(last, 1 - days)].sort()[1];
+  const doses = judgeDoses({
+    medication,
+    dates: datesBetween(first, last),
+    givings,
+    now,
+    calendar,
+  });
+  const isPast = ({ status }) => status !== "due" && status !== "untracked";
+  return { doses: doses.filter(isPast).reverse(), hasEarlier: first > known[0] };
 }

@@ -4,6 +4,8 @@ import history from "./history.json";
 
 import household from "./household.json";
 import joining from "./joining.json";
+import medications from "./medications.json";
+
 import onboarding from "./onboarding.json";
 import scanning from "./scanning.json";
 
@@ -20,6 +22,8 @@ export default {
 
   household,
   joining,
+  medications,
+
   onboarding,
   scanning,
 

@@ -1,0 +1,75 @@
+import { findLapse } from "@pet-feeding-log/rules/medications/lapse";
+import { givenAtOf } from "@pet-feeding-log/rules/medications/matching";
+import { editsOf } from "@pet-feeding-log/rules/records/edits";
+import { useQuery } from "@tanstack/react-query";
+import { openSheet } from "@/hooks/store/overlays";
+import { useNow } from "@/hooks/useNow";
+import { client } from "@/runtime/client";
+import { readEntries } from "@/sync/store/reading";
+import { formatMoment, nameOf } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { useAction, useSubmit } from "./action";
+import { oncePerTap, useGuardedLog, useRemoveEntry } from "./entries";
+import { useHousehold } from "./household";
+import { LOG_KEY } from "./queryClient";
+
+const { store, doses, queueing } = client;
+
+/** Kept through a lapse of Pro, so a screen asks `useIsPro` before it shows them. */
+export const useMedications = (petId) =>
+  useHousehold().medications.filter((medication) => medication.petId === petId);
+
+/** Undefined once it has been deleted, here or on another phone. */
+export const useMedication = (medicationId) =>
+  useHousehold().medications.find((medication) => medication.id === medicationId);
+
+/** Every dose that a pet has been given, or undefined for the instant before they are read. */
+export const useGivings = (petId) =>
+  useQuery({
+    queryKey: [LOG_KEY, "givings", petId],
+    queryFn: () => readEntries(store.getState(), "doses", { petIds: [petId] }),
+  }).data;
+
+/** See `findLapse`. */
+export function useLapse() {
+  useNow();
+  return findLapse({ ...useHousehold(), serverNow: client.serverNow() });
+}
+
+/** `original` is the medication as the editor first showed it. */
+export const useSaveMedication = () =>
+  useSubmit(({ original, values }) =>
+    queueing.editDocuments("medications", editsOf("medications", original, values)),
+  );
+
+export const useDeleteMedication = () =>
+  useAction((medicationId) => queueing.removeDocument("medications", medicationId)).mutate;
+
+function questionAbout({ medication }, { giving, dueAt }) {
+  const { names, calendar } = store.getState().view;
+  const time = formatMoment(giving ? givenAtOf(giving) : dueAt, calendar, Date.now());
+  const name = giving && nameOf(names, giving.givenBy);
+  return {
+    title: medication.name,
+    message: t(giving ? "medications.guard.given" : "medications.guard.early", { name, time }),
+    confirmLabel: t(giving ? "today.guard.logAgain" : "today.guard.logAnyway"),
+    icon: "pill",
+  };
+}
+
+/** The one way to log doses as given, each `{ medication, dose, at }`. */
+export const useLogDoses = () =>
+  useGuardedLog({
+    collection: "doses",
+    actions: doses,
+    subjectOf: ({ medication }) => medication,
+    questionAbout,
+    describeLogged: ({ medication }, { time }) =>
+      t("medications.logged", { medication: medication.name, time }),
+  });
+
+export const useRemoveGiving = () => useRemoveEntry("doses");
+
+/** Latched, because a dose's row takes the place of its button under a finger's second tap. */
+export const openDoseSheet = ({ medicationId, petId, date, timeOfDay }) =>
+  oncePerTap([medicationId], () => openSheet("dose", { medicationId, petId, date, timeOfDay }));

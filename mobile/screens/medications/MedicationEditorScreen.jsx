@@ -1,0 +1,130 @@
+import { useNavigation } from "@react-navigation/native";
+import { useStore } from "@tanstack/react-form";
+import { useLayoutEffect, useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Heading } from "@/components/common/Copy";
+import { Page, Stack } from "@/components/common/Page";
+import { FieldPair, HALF } from "@/components/forms/FieldFrame";
+import { PickerField } from "@/components/forms/PickerField";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { TextField } from "@/components/forms/TextField";
+import { useMealContext } from "@/hooks/queries/mealContext";
+import { useDeleteMedication, useSaveMedication } from "@/hooks/queries/medications";
+import { ask } from "@/hooks/store/overlays";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { t } from "@/utils/translate";
+import { medicationSchema, newMedicationValues, valuesOfMedication } from "./medicationForm";
+import { MedicationGate } from "./MedicationGate";
+import { TimesEditor } from "./TimesEditor";
+
+function CourseEditor({ form }) {
+  const hasEnd = useStore(form.store, ({ values }) => values.endDate !== "");
+  return (
+    <Stack>
+      <Heading>{t("medications.editor.course")}</Heading>
+      <FieldPair>
+        {["startDate", "endDate"].map((name) => (
+          <form.Field key={name} name={name}>
+            {(field) => (
+              <PickerField
+                field={field}
+                mode="date"
+                label={t(`medications.editor.${name}`)}
+                hint={name === "endDate" ? t("medications.editor.endHint") : undefined}
+                style={HALF}
+              />
+            )}
+          </form.Field>
+        ))}
+      </FieldPair>
+      {hasEnd && (
+        <Button
+          label={t("medications.editor.clearEnd")}
+          kind="plain"
+          onPress={() => form.setFieldValue("endDate", "")}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function MedicationEditor({ pet, medication }) {
+  const navigation = useNavigation();
+  const { calendar, now } = useMealContext();
+  // Edits are measured against the medication as it was shown, so they never undo another phone's.
+  const [original] = useState(medication);
+  const saveMedication = useSaveMedication();
+  const deleteMedication = useDeleteMedication();
+
+  const form = useValidatedForm({
+    schema: medicationSchema,
+    defaultValues: () =>
+      original ? valuesOfMedication(original) : newMedicationValues(pet.id, calendar.dateOf(now)),
+    async onSubmit(values) {
+      await saveMedication({ original, values });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(form);
+
+  async function confirmDelete() {
+    const isConfirmed = await ask({
+      title: t("medications.editor.deleteTitle", { medication: medication.name }),
+      message: t("medications.editor.deleteMessage"),
+      confirmLabel: t("common.delete"),
+      icon: "delete",
+    });
+    if (!isConfirmed) return;
+    deleteMedication(medication.id);
+    leave(() => navigation.popTo("Medications", { petId: pet.id }));
+  }
+
+  return (
+    <Page footer={<SubmitButton form={form} />}>
+      <Stack>
+        <form.Field name="name">
+          {(field) => (
+            <TextField field={field} label={t("medications.editor.name")} autoCorrect={false} />
+          )}
+        </form.Field>
+        <form.Field name="dose">
+          {(field) => (
+            <TextField
+              field={field}
+              label={t("medications.editor.dose")}
+              hint={t("medications.editor.doseHint")}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          )}
+        </form.Field>
+      </Stack>
+      <TimesEditor form={form} hint={original && t("medications.editor.timesHint")} />
+      <CourseEditor form={form} />
+      {original && (
+        <Button
+          label={t("medications.editor.delete")}
+          icon="delete"
+          kind="tinted"
+          tone="error"
+          onPress={confirmDelete}
+        />
+      )}
+    </Page>
+  );
+}
+
+export default function MedicationEditorScreen({ navigation, route }) {
+  const { medicationId } = route.params;
+
+  useLayoutEffect(() => {
+    if (medicationId) navigation.setOptions({ title: t("medications.detail.edit") });
+  }, [navigation, medicationId]);
+
+  return (
+    <MedicationGate {...route.params}>
+      {(found) => <MedicationEditor key={medicationId} {...found} />}
+    </MedicationGate>
+  );
+}

@@ -1,0 +1,81 @@
+import { pastDoses } from "@pet-feeding-log/rules/medications/status";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Copy, Heading } from "@/components/common/Copy";
+import { Page, Stack } from "@/components/common/Page";
+import { Pill } from "@/components/common/Pill";
+import { Row } from "@/components/common/Row";
+import { describeGiving, describeMedication, doseLook } from "@/components/medications/wording";
+import { useMealContext } from "@/hooks/queries/mealContext";
+import { openDoseSheet, useGivings } from "@/hooks/queries/medications";
+import { formatDay, formatTime, joinDetails } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { MedicationGate } from "./MedicationGate";
+
+const DAYS_A_PAGE = 14;
+
+function PastDoses({ medication }) {
+  const context = useMealContext();
+  const givings = useGivings(medication.petId);
+  const [days, setDays] = useState(DAYS_A_PAGE);
+  if (!givings) return null;
+
+  const { doses, hasEarlier } = pastDoses({ medication, givings, days, ...context });
+  const today = context.calendar.dateOf(context.now);
+
+  return (
+    <Stack>
+      <Heading>{t("medications.detail.past")}</Heading>
+      {doses.length === 0 ? (
+        <Copy tone="secondary">{t("medications.detail.noDoses")}</Copy>
+      ) : (
+        <Card>
+          {doses.map((dose) => (
+            <Row
+              key={dose.date + dose.timeOfDay}
+              title={joinDetails(formatDay(dose.date, today), formatTime(dose.timeOfDay))}
+              detail={dose.givings.map((giving) => describeGiving(giving, context))}
+              trailing={<Pill {...doseLook(dose, context.now)} />}
+              onPress={() => openDoseSheet(dose)}
+            />
+          ))}
+        </Card>
+      )}
+      {hasEarlier && (
+        <Button
+          label={t("medications.detail.earlier")}
+          kind="plain"
+          onPress={() => setDays(days + DAYS_A_PAGE)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function Medication({ pet, medication }) {
+  const navigation = useNavigation();
+  const { calendar, now } = useMealContext();
+  const [amounts, course] = describeMedication(medication, calendar.dateOf(now));
+  const edit = () =>
+    navigation.navigate("MedicationEditor", { petId: pet.id, medicationId: medication.id });
+
+  return (
+    <Page>
+      <Stack>
+        <Heading variant="header">
+          {t("medications.sheet.title", { medication: medication.name, pet: pet.name })}
+        </Heading>
+        <Copy>{amounts}</Copy>
+        <Copy tone="secondary">{course}</Copy>
+      </Stack>
+      <Button label={t("medications.detail.edit")} icon="pencil" kind="tinted" onPress={edit} />
+      <PastDoses medication={medication} />
+    </Page>
+  );
+}
+
+export default function MedicationScreen({ route }) {
+  return <MedicationGate {...route.params}>{(found) => <Medication {...found} />}</MedicationGate>;
+}
