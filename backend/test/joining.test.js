@@ -144,6 +144,13 @@ describeServer("Joining", (server) => {
       expect(outcome(await recover(server, newer))).toBe("201");
     });
 
+    test("it signs nobody out for a phone that holds another household's log", async () => {
+      const sam = await newSam(server);
+      const answer = await recover(server, await sam.recoveryKey(), { householdId: randomUUID() });
+      expect(outcome(answer)).toBe("409 other_household");
+      expect(outcome(await sam.send("GET", "/sync"))).toBe("200");
+    });
+
     test("it dies with the member's removal", async () => {
       const { sam, alex } = await newFamily(server);
       const [samsKey, alexsKey] = [await sam.recoveryKey(), await alex.recoveryKey()];

@@ -126,8 +126,9 @@ export function join(server, code, fields) {
   return request(server, "POST", "/join", { body });
 }
 
-export function recover(server, recoveryKey) {
-  return request(server, "POST", "/recover", { body: { recoveryKey, deviceId: randomUUID() } });
+export function recover(server, recoveryKey, fields) {
+  const body = { recoveryKey, deviceId: randomUUID(), ...fields };
+  return request(server, "POST", "/recover", { body });
 }
 
 /** Sam, alone in a new household in London. */
