@@ -1,5 +1,9 @@
 module.exports = {
   presets: ["babel-preset-expo"],
-  // Bundles only the parts of react-native-paper that are used.
-  env: { production: { plugins: ["react-native-paper/babel"] } },
+  env: {
+    // Bundles only the parts of react-native-paper that are used.
+    production: { plugins: ["react-native-paper/babel"] },
+    // Metro handles the lazy screens' `import()` by itself, and Jest does not.
+    test: { plugins: ["@babel/plugin-transform-dynamic-import"] },
+  },
 };

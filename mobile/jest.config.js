@@ -20,7 +20,13 @@ export default {
     testMatch: ["<rootDir>/test/**/*.test.{js,jsx}"],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/device/setup.js"],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      // The build that Metro gives a phone.
+      "^joi$": "joi/dist/joi-browser.min.js",
+      // Jest's React Native has no XMLHttpRequest, and these tests talk to a real server.
+      "^axios$": "axios/dist/node/axios.cjs",
+    },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
   })),
 };

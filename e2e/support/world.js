@@ -111,6 +111,7 @@ export async function createWorld(browser, serverOptions = {}) {
 
   return {
     url: server.url,
+    now,
     faults,
     newPhone,
 

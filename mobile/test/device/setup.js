@@ -1,0 +1,40 @@
+// Puts a fake at the edge of each device library. Where a library ships its own, that one is used:
+// jest-expo brings expo-file-system's, which is a whole file system in memory.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-safe-area-context", () => ({
+  ...require("react-native-safe-area-context/jest/mock").default,
+}));
+jest.mock("expo-crypto", () => ({
+  getRandomValues: (bytes) => require("node:crypto").randomFillSync(bytes),
+}));
+
+jest.mock("react-native/Libraries/AppState/AppState", () => require("./appState"));
+jest.mock("react-native-keychain", () => require("./keychain"));
+jest.mock("expo-localization", () => require("./localization"));
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("expo-image-picker", () => require("./pictures"));
+jest.mock("expo-image-manipulator", () => require("./pictures"));
+
+// Android's dialogs. `pick` in `support/app.jsx` answers for them.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
+
+// React Native defines this as it starts, and its Jest preset does not.
+globalThis.self = globalThis;
+
+// A phone's timers end with its process. Here they would keep Jest from ending.
+for (const name of ["setTimeout", "setInterval"]) {
+  const start = globalThis[name];
+  globalThis[name] = (...details) => start(...details).unref();
+}

@@ -1,0 +1,37 @@
+import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
+import App from "@/App";
+import { setAppState } from "../device/appState";
+import { signIn } from "./world";
+
+/** Renders the whole app: at Onboarding, or with a `member` of the world at their Today. */
+export async function openApp(member) {
+  if (member) await signIn(member);
+  setAppState("active");
+  render(<App />);
+  await screen.findAllByText(member ? "Today" : "Create household");
+}
+
+export const findButton = (name) => screen.findByRole("button", { name });
+
+export const tap = async (name) => fireEvent.press(await findButton(name));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Picks a local `Date` in a field's native picker: a dialog on Android, a wheel on iOS. */
+export async function pick(label, local) {
+  if (Platform.OS === "android") mockAndroidDialogDateChange(local);
+  await tap(label);
+  if (Platform.OS === "android") return act(async () => {});
+  const wheel = screen.UNSAFE_getByProps({ displayIOS: "spinner" });
+  fireEvent(wheel, "change", { nativeEvent: { timestamp: local.getTime() } });
+  await tap("Done");
+}
+
+/** Android's Back button. iOS has none, so there it is VoiceOver's escape gesture. */
+export function goBack() {
+  if (Platform.OS === "android") return act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+  fireEvent(screen.UNSAFE_getByProps({ "aria-modal": true }), "accessibilityEscape");
+}

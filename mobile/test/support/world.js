@@ -1,0 +1,47 @@
+import { cleanup, configure } from "@testing-library/react-native";
+import { useArrival } from "@/hooks/store/arrival";
+import { usePreferences } from "@/hooks/store/preferences";
+import { client, openClient } from "@/runtime/client";
+import { setAppState } from "../device/appState";
+import { resetRegion } from "../device/localization";
+
+// The server and the other phones run as plain Node, outside the React Native that Jest sets up.
+const requireInNode = process.getBuiltinModule("node:module").createRequire(module.filename);
+const { at, createWorld } = requireInNode("../../../e2e/support/world.js");
+
+export { at };
+
+configure({ asyncUtilTimeout: 10_000 });
+
+/**
+ * Gives each test of a file the browser tests' `world`: a real server, members to set a scene
+ * with, and `setTime`, which here moves this phone's clock too. The phone starts each test empty.
+ */
+export function setUpWorld(serverOptions) {
+  const world = {};
+
+  beforeEach(async () => {
+    Object.assign(world, await createWorld(null, serverOptions));
+    Date.now = world.now;
+    // Answers from a real server arrive when they do, not inside React's `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    await openClient();
+  });
+
+  afterEach(async () => {
+    cleanup();
+    setAppState("background");
+    await client.session.forget(null);
+    [useArrival, usePreferences].forEach((store) => store.setState(store.getInitialState()));
+    resetRegion();
+    await world.close();
+  });
+
+  return world;
+}
+
+/** Makes this phone a member's, with the log already synced. */
+export async function signIn(member) {
+  await client.session.begin(await member.client.session.getCredentials());
+  await client.engine.syncOnce();
+}
