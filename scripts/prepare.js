@@ -6,7 +6,7 @@ const isPacking = ["pack", "publish"].includes(process.env.npm_command);
 // npm sets this while it installs a git clone's own dependencies, just before it packs the clone.
 const isInstallingFromGit = Boolean(process.env._PACOTE_NO_PREPARE_);
 
-// The output goes to stderr, since scripts read the tarball's name from `npm pack`'s stdout.
+// Standard output is kept for the result, which scripts read from `npm pack --json`.
 const quietly = { stdio: ["ignore", process.stderr, process.stderr] };
 
 if (isPacking) installIfStale(quietly);
