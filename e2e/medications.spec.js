@@ -1,4 +1,12 @@
-import { buyPro, doseRow, editMedication, givingsOf, markButton, onMedication, viewOf } from "./support/pro.js";
+import {
+  buyPro,
+  doseRow,
+  editMedication,
+  givingsOf,
+  markButton,
+  onMedication,
+  viewOf,
+} from "./support/pro.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, shown, test } from "./support/test.js";
 
@@ -64,6 +72,9 @@ test("a dose is marked with one tap, undone, and asked about a second time", asy
   await expect(markButton(other, "08:00")).toBeVisible();
 
   await markButton(other, "08:00").click();
+  await expect(doseRow(page, "08:00")).toContainText("Given by Alex");
+  // Past the moment in which Sam's next tap would count as the second half of the first.
+  await page.clock.fastForward(1000);
   await doseRow(page, "08:00").click();
   await button(page, "It was given again just now").click();
   await expect(dialog(page)).toContainText("Already given by Alex at 08:02. Log again?");
@@ -86,7 +97,9 @@ test("a double tap marks once and opens nothing", async ({ world }) => {
   await expect(dialog(page)).toBeHidden();
 });
 
-test("a tap the moment the app opens waits to hear of a dose given meanwhile", async ({ world }) => {
+test("a tap the moment the app opens waits to hear of a dose given meanwhile", async ({
+  world,
+}) => {
   const { sam, alex } = await onMedication(world);
   const page = await alex.open();
   await page.goto("about:blank");
@@ -143,7 +156,9 @@ test("a dose hours away is asked about, and one overdue says to check first", as
   await expect.poll(() => givingsOf(sam)).toHaveLength(1);
 });
 
-test("a given dose stays given when its time and the household's zone change", async ({ world }) => {
+test("a given dose stays given when its time and the household's zone change", async ({
+  world,
+}) => {
   const { sam, alex, medication } = await onMedication(world);
   const page = await sam.open();
   await markButton(page, "08:00").click();

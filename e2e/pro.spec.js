@@ -1,4 +1,12 @@
-import { buyPro, doseRow, endPro, givingsOf, markButton, onMedication, viewOf } from "./support/pro.js";
+import {
+  buyPro,
+  doseRow,
+  endPro,
+  givingsOf,
+  markButton,
+  onMedication,
+  viewOf,
+} from "./support/pro.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, mealRow, shown, test } from "./support/test.js";
 
@@ -58,7 +66,9 @@ test("a cancelled or failed purchase changes nothing", async ({ world }) => {
   expect(await proUntilOf(sam)).toBeNull();
 });
 
-test("out of reach, the paywall says so and keeps the price across a restart", async ({ world }) => {
+test("out of reach, the paywall says so and keeps the price across a restart", async ({
+  world,
+}) => {
   const { sam } = await morning(world);
   const page = await sam.open("/pro");
   await expect.poll(() => page.evaluate(() => localStorage.serverReads)).toContain("$2.99");
@@ -124,7 +134,9 @@ test.describe("a pet that loses the offline race for the last free place", () =>
   });
 });
 
-test("a lapse is announced, keeps every pet, and hides medications until Pro is back", async ({ world }) => {
+test("a lapse is announced, keeps every pet, and hides medications until Pro is back", async ({
+  world,
+}) => {
   const { sam, medication } = await onMedication(world);
   await sam.addPet("Luna");
   await sam.addPet("Pip");
@@ -165,7 +177,9 @@ test("a dose given offline before a lapse still syncs", async ({ world }) => {
   await expect.poll(() => givingsOf(sam)).toHaveLength(1);
 });
 
-test("a dose given offline after a lapse says that it was not sent, until Pro is back", async ({ world }) => {
+test("a dose given offline after a lapse says that it was not sent, until Pro is back", async ({
+  world,
+}) => {
   const { sam, alex } = await onMedication(world);
   const page = await alex.open();
   await page.context().setOffline(true);

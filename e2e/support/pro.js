@@ -14,7 +14,8 @@ export const editMedication = (member, change) =>
 
 /** What the server holds, as a member who is up to date sees it. */
 export const viewOf = (member) => member.act(({ store }) => store.getState().view);
-export const givingsOf = (member) => member.act(({ store }) => readEntries(store.getState(), "doses"));
+export const givingsOf = (member) =>
+  member.act(({ store }) => readEntries(store.getState(), "doses"));
 
 /** The morning scene with Pro, and Milo on Thyroxine at 08:00 and 20:00. */
 export async function onMedication(world, details = {}) {
