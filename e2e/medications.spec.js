@@ -44,7 +44,7 @@ test("a medication is added, edited and deleted for the whole household", async 
   await field(page, "End date").fill("2027-01-20");
   await button(page, "Save").click();
   await expect(rowOf(page, "Thyroxine")).toContainText("Tue 12 Jan to Wed 20 Jan");
-  await expect(doseRow(other, "08:00")).toContainText("Its time had passed when it was added.");
+  await expect(doseRow(other, "08:00")).toContainText("Not tracked");
   await expect(doseRow(other, "20:00")).toContainText("½ tablet");
 
   await rowOf(page, "Thyroxine").click();
@@ -143,7 +143,8 @@ test("a dose hours away is asked about, and one overdue says to check first", as
   await world.setTime("12:00");
   const page = await sam.open();
   await expect(page.getByRole("button", { name: /^Mark given/ })).toHaveCount(0);
-  await expect(doseRow(page, "08:00")).toContainText(/Check with the household.*Not logged/);
+  await expect(doseRow(page, "08:00")).toContainText("Not logged");
+  await expect(shown(page, "Check with the household: someone may have given it.")).toBeVisible();
 
   await doseRow(page, "20:00").click();
   await button(page, "It was given just now").click();

@@ -44,11 +44,12 @@ test("one member's purchase gives Pro to the whole household", async ({ world })
   await purchase(page);
   await expect(shown(page, "Pro is on for the whole household")).toBeVisible();
   await expect(shown(other, /For the whole household, until 07:4\d on Thu 11 Feb/)).toBeVisible();
-
-  await addPet(page, "Pip");
-  await expect.poll(() => petNamesOf(alex)).toEqual(["Milo", "Luna", "Pip"]);
   await button(other, "Restore purchase").click();
   await expect(shown(other, "Pro is restored")).toBeVisible();
+
+  await other.goto("/");
+  await addPet(other, "Pip");
+  await expect.poll(() => petNamesOf(sam)).toEqual(["Milo", "Luna", "Pip"]);
 });
 
 test("a cancelled or failed purchase changes nothing", async ({ world }) => {
@@ -75,6 +76,7 @@ test("out of reach, the paywall says so and keeps the price across a restart", a
   await page.route(/\/(sync|billing)/, (route) => route.abort());
   await page.reload();
   await expect(shown(page, "Buying or restoring Pro needs a connection.")).toBeVisible();
+  await expect(button(page, "Buy Pro")).toBeDisabled();
   await expect(shown(page, "$2.99 for 30 days")).toBeVisible();
 });
 

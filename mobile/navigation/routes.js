@@ -81,7 +81,7 @@ export const INSIDE = {
   },
   MedicationEditor: {
     screen: lazy(() => import("@/screens/medications/MedicationEditorScreen")),
-    title: "medications.add",
+    title: "medications.detail.title",
     path: "edit-medication/:petId/:medicationId?",
   },
 

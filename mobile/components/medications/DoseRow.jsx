@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
+import { Copy } from "@/components/common/Copy";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { FollowUp } from "@/components/today/MealRow";
@@ -22,6 +23,7 @@ export function DoseRow({ dose, medication, context, onPress, onGiven, onRemove 
   );
   const givings = dose.givings.map((giving) => describeGiving(giving, context));
   const myDouble = dose.status === "givenTwice" && latestGivingBy(dose, myId);
+  const remark = remarkOn(dose);
   const look = doseLook(dose, now);
 
   return (
@@ -29,7 +31,7 @@ export function DoseRow({ dose, medication, context, onPress, onGiven, onRemove 
       {isDueNow(dose, now) ? (
         <Row
           title={title}
-          detail={joinDetails(medication.dose, look.label)}
+          detail={[medication.dose, look.label]}
           trailing={
             <Button
               label={t("medications.mark")}
@@ -42,10 +44,15 @@ export function DoseRow({ dose, medication, context, onPress, onGiven, onRemove 
       ) : (
         <Row
           title={title}
-          detail={[medication.dose, ...givings, remarkOn(dose)]}
+          detail={[medication.dose, ...givings]}
           trailing={<Pill {...look} />}
           onPress={() => onPress(dose)}
         />
+      )}
+      {Boolean(remark) && (
+        <Copy variant="caption" tone={look.tone} style={styles.remark}>
+          {remark}
+        </Copy>
       )}
       {myDouble && (
         <FollowUp label={t("today.removeMine")} icon="undo" onPress={() => onRemove(myDouble)} />
@@ -56,5 +63,6 @@ export function DoseRow({ dose, medication, context, onPress, onGiven, onRemove 
 
 const styles = StyleSheet.create({
   dose: { borderTopWidth: StyleSheet.hairlineWidth },
+  remark: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
   mark: { minHeight: TOUCH_TARGET, maxWidth: "100%", paddingVertical: SPACE.xs },
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
-import { useLayoutEffect, useState } from "react";
+import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Heading } from "@/components/common/Copy";
 import { Page, Stack } from "@/components/common/Page";
-import { FieldPair, HALF } from "@/components/forms/FieldFrame";
 import { PickerField } from "@/components/forms/PickerField";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
@@ -23,21 +22,18 @@ function CourseEditor({ form }) {
   return (
     <Stack>
       <Heading>{t("medications.editor.course")}</Heading>
-      <FieldPair>
-        {["startDate", "endDate"].map((name) => (
-          <form.Field key={name} name={name}>
-            {(field) => (
-              <PickerField
-                field={field}
-                mode="date"
-                label={t(`medications.editor.${name}`)}
-                hint={name === "endDate" ? t("medications.editor.endHint") : undefined}
-                style={HALF}
-              />
-            )}
-          </form.Field>
-        ))}
-      </FieldPair>
+      {["startDate", "endDate"].map((name) => (
+        <form.Field key={name} name={name}>
+          {(field) => (
+            <PickerField
+              field={field}
+              mode="date"
+              label={t(`medications.editor.${name}`)}
+              hint={name === "endDate" ? t("medications.editor.endHint") : undefined}
+            />
+          )}
+        </form.Field>
+      ))}
       {hasEnd && (
         <Button
           label={t("medications.editor.clearEnd")}
@@ -115,16 +111,10 @@ function MedicationEditor({ pet, medication }) {
   );
 }
 
-export default function MedicationEditorScreen({ navigation, route }) {
-  const { medicationId } = route.params;
-
-  useLayoutEffect(() => {
-    if (medicationId) navigation.setOptions({ title: t("medications.detail.edit") });
-  }, [navigation, medicationId]);
-
+export default function MedicationEditorScreen({ route }) {
   return (
     <MedicationGate {...route.params}>
-      {(found) => <MedicationEditor key={medicationId} {...found} />}
+      {(found) => <MedicationEditor key={found.medication?.id} {...found} />}
     </MedicationGate>
   );
 }

@@ -22,7 +22,7 @@ const FEATURE_ICONS = {
   export: "file-delimited",
 };
 
-function Purchase({ price }) {
+function Purchase({ price, isOffline }) {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const purchase = usePurchase();
@@ -39,12 +39,14 @@ function Purchase({ price }) {
       </Copy>
       <Button
         label={t(isPro ? "pro.renew" : "pro.buy")}
+        disabled={isOffline}
         busy={purchase.isPending}
         onPress={() => purchase.mutate(undefined, { onSuccess: leaveIfBought })}
       />
       <Button
         label={t("pro.restore")}
         kind="plain"
+        disabled={isOffline}
         busy={restore.isPending}
         onPress={() => restore.mutate()}
       />
@@ -68,7 +70,7 @@ function Offer() {
       {!isOffline && error && (
         <Notice icon="alert" tone="attention" message={describeError(error)} actions={retry} />
       )}
-      {offer && <Purchase price={offer.price} />}
+      {offer && <Purchase price={offer.price} isOffline={isOffline} />}
       {!offer && !error && !isOffline && <ActivityIndicator aria-label={t("common.loading")} />}
     </>
   );
