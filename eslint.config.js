@@ -28,7 +28,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["backend/**", "bench/**", "e2e/**", "scripts/**", "**/test/**", "**/*.config.*"],
+    files: ["backend/**", "bench/**", "e2e/**", "scripts/**", "**/test/**", "**/*.config.*js"],
     languageOptions: { globals: globals.node },
   },
   {

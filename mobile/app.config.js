@@ -1,3 +1,52 @@
+import configPlugins from "expo/config-plugins.js";
+
+// docs/phone-apps.md explains each of these settings.
+const APP_ID = process.env.APP_ID || "org.petfeedinglog.app";
+const SERVER_URL = process.env.SERVER_URL;
+const allowsHttp = process.env.ALLOW_HTTP === "1";
+
+const appGroup = `group.${APP_ID}`;
+const image = (name) => `./assets/images/${name}.png`;
+const ACCENT = "#1d9bc5";
+
+function readServerUrl() {
+  if (!SERVER_URL) return "";
+  if (!/^https?:\/\/[^/]/i.test(SERVER_URL)) {
+    throw new Error("SERVER_URL must be an address such as https://pets.example.org");
+  }
+  const { origin, protocol } = new URL(SERVER_URL);
+  if (protocol === "http:" && !allowsHttp) {
+    throw new Error("SERVER_URL is plain HTTP, which a phone refuses unless ALLOW_HTTP=1 is set.");
+  }
+  return origin;
+}
+
+/** Android's AsyncStorage stops at 6 MB by default, and the phone holds the whole history. */
+const withRoomForHistory = (config) =>
+  configPlugins.withGradleProperties(config, (gradle) => {
+    const key = "AsyncStorage_db_size_in_MB";
+    const others = gradle.modResults.filter((property) => property.key !== key);
+    return { ...gradle, modResults: [...others, { type: "property", key, value: "256" }] };
+  });
+
+const CAMERA_ONLY = {
+  cameraPermission: "The camera scans invites and food labels, and takes your pet's photo.",
+  microphonePermission: false,
+};
+
+const ANDROID_WIDGET = {
+  name: "Feedings",
+  label: "Feedings",
+  description: "Each pet’s next meal, and who fed it last.",
+  minWidth: "180dp",
+  minHeight: "110dp",
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: "horizontal|vertical",
+  // The shortest period that Android allows.
+  updatePeriodMillis: 30 * 60 * 1000,
+};
+
 export default {
   name: "Pet Feeding Log",
   slug: "pet-feeding-log",
@@ -5,7 +54,58 @@ export default {
   scheme: "petfeedinglog",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
-  icon: "./assets/images/icon.png",
-  web: { output: "single", favicon: "./assets/images/icon.png" },
-  extra: { serverUrl: process.env.SERVER_URL ?? "" },
+  icon: image("icon"),
+  extra: { serverUrl: readServerUrl(), appGroup },
+
+  web: { output: "single", favicon: image("icon") },
+
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    entitlements: { "com.apple.security.application-groups": [appGroup] },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsHttp },
+      NSLocalNetworkUsageDescription: "Your household's server may be on your home network.",
+    },
+  },
+
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: image("adaptive-icon"), backgroundColor: ACCENT },
+    // A backup would bring back the log without the key that its sign-in is sealed with.
+    allowBackup: false,
+    permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+  },
+
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: image("splash-icon"),
+        imageWidth: 160,
+        backgroundColor: "#ffffff",
+        dark: { backgroundColor: "#121212" },
+      },
+    ],
+    [
+      "expo-build-properties",
+      {
+        android: { usesCleartextTraffic: allowsHttp },
+        // Apps built with Xcode 27 are reported to crash at launch without it.
+        ios: { enableSceneSupport: true },
+      },
+    ],
+    ["expo-camera", { ...CAMERA_ONLY, recordAudioAndroid: false }],
+    [
+      "expo-image-picker",
+      { ...CAMERA_ONLY, photosPermission: "Choose your pet's photo. It stays on this phone." },
+    ],
+    ["expo-notifications", { icon: image("notification-icon"), color: ACCENT }],
+    "expo-background-task",
+    "expo-localization",
+    ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
+    "@bacons/apple-targets",
+    withRoomForHistory,
+  ],
 };

@@ -13,7 +13,8 @@ const mobile = fileURLToPath(new URL("../mobile", import.meta.url));
 const dist = path.join(mobile, "dist");
 
 function exportBundle() {
-  const settings = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  // The iOS widget's plugin warns of a missing team, even in a build for the web.
+  const settings = { APPLE_TEAM_ID: "none", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), "export", "--platform", "web"], {
     cwd: mobile,
     env: { ...process.env, ...settings },
@@ -48,6 +49,7 @@ const writeServiceWorker = () =>
     dontCacheBustURLsMatching: /[\da-f]{32}/,
     navigateFallback: "/index.html",
     navigateFallbackDenylist: [/^\/health/],
+    importScripts: ["reminder-tap.js"],
     clientsClaim: true,
     inlineWorkboxRuntime: true,
     sourcemap: false,

@@ -1,10 +1,15 @@
 import { VALIDATION } from "@pet-feeding-log/rules/input/fields";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
+import { Keyboard } from "react-native";
 import { describeError } from "@/utils/describeError";
 import { showToast } from "./store/overlays";
 
-const toastError = (error) => showToast(describeError(error));
+function toastError(error) {
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
+  showToast(describeError(error));
+}
 
 /**
  * A TanStack form on a joi schema. Errors show after the first attempt to save, then follow the

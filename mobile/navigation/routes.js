@@ -17,7 +17,12 @@ export const TABS = {
     icon: "account-group",
   },
 
-  // Settings
+  Settings: {
+    screen: lazy(() => import("@/screens/settings/SettingsScreen")),
+    title: "settings.title",
+    path: "settings",
+    icon: "cog",
+  },
 };
 
 const Join = {
@@ -85,5 +90,9 @@ export const INSIDE = {
     path: "edit-medication/:petId/:medicationId?",
   },
 
-  // Reminders
+  ReminderRules: {
+    screen: lazy(() => import("@/screens/reminders/ReminderRulesScreen")),
+    title: "reminders.rules.title",
+    path: "pet/:petId/reminders",
+  },
 };

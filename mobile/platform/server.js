@@ -5,4 +5,7 @@ export const defaultServerUrl = Constants.expoConfig?.extra?.serverUrl ?? "";
 
 export const canChooseServer = true;
 
-export const linkPrefixes = ["petfeedinglog://", defaultServerUrl].filter(Boolean);
+/** The app's own scheme, with no path. */
+export const TODAY_LINK = "petfeedinglog://";
+
+export const linkPrefixes = [TODAY_LINK, defaultServerUrl].filter(Boolean);

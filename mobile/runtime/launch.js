@@ -1,6 +1,10 @@
+import { updateReminderAccess } from "@/hooks/store/reminderAccess";
+import { openToday } from "@/navigation/navigationRef";
+import { scheduleBackgroundTask } from "@/platform/backgroundTask";
 import { keepOnlyPhotosOf } from "@/platform/photos";
-import { watchPresence } from "@/platform/presence";
+import { reminderChannel } from "@/platform/reminderChannel";
 import { client, openClient } from "./client";
+import { followPresence } from "./foreground";
 
 function dropPhotosOfDeletedPets() {
   let petCount = 0;
@@ -19,9 +23,13 @@ let isLaunched = false;
 
 /** Opens the data and starts all that runs for as long as the app does. */
 export async function launch() {
-  await openClient();
+  // Read before the first screen, so that no banner pushes a button from under a finger.
+  await Promise.all([openClient(), updateReminderAccess().catch(console.warn)]);
   if (isLaunched) return;
   isLaunched = true;
-  watchPresence({ onWake: client.engine.start, onSleep: client.engine.stop });
+  followPresence();
   dropPhotosOfDeletedPets();
+  reminderChannel.onTap(() => client.store.getState().view && openToday());
+  // Without it, reminders and the widget still follow the log whenever the app is open.
+  scheduleBackgroundTask().catch(console.warn);
 }

@@ -1,5 +1,6 @@
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { useQuery } from "@tanstack/react-query";
+import { askForRemindersOnce } from "@/hooks/store/reminderAccess";
 import { readPhoto, writePhoto } from "@/platform/photos";
 import { client } from "@/runtime/client";
 import { useAction, useSubmit } from "./action";
@@ -21,6 +22,7 @@ export const useSavePet = () =>
       await queryClient.invalidateQueries({ queryKey: photoKey(values.id) });
     }
     await queueing.editDocuments("pets", editsOf("pets", original, values));
+    if (!original) askForRemindersOnce();
   });
 
 export const useDeletePet = () => useAction((petId) => queueing.removeDocument("pets", petId));

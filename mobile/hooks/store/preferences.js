@@ -5,7 +5,9 @@ import { createJSONStorage, persist } from "zustand/middleware";
 const DEFAULTS = {
   /** "system", "light" or "dark" */
   theme: "system",
+  /** For meals. Medication reminders have no switch. */
   remindersOn: true,
+  wasAskedAboutReminders: false,
   /** The member who has seen their recovery key, or waved the prompt for it away. */
   recoveryPromptedFor: null,
   /** The `proUntil` whose passing this phone no longer needs to be told about. */

@@ -1,3 +1,4 @@
+import { householdName } from "@pet-feeding-log/rules/input/fields";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
@@ -5,12 +6,16 @@ import { Heading } from "@/components/common/Copy";
 import { Page, Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useHousehold } from "@/hooks/queries/household";
-import { useDeleteHousehold, useLeaveHousehold } from "@/hooks/queries/membership";
+import {
+  useDeleteHousehold,
+  useLeaveHousehold,
+  useRenameHousehold,
+} from "@/hooks/queries/membership";
 import { useAskToGiveUpLog } from "@/hooks/useAskToGiveUpLog";
+import { RenameSheet } from "@/screens/sheets/RenameSheet";
 import { formatZone } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { MemberList } from "./MemberList";
-import { RenameSheet } from "./RenameSheet";
 
 /** The last member cannot leave a household, only delete it. */
 function WayOut() {
@@ -47,6 +52,7 @@ function WayOut() {
 
 export default function HouseholdScreen({ navigation }) {
   const { household } = useHousehold();
+  const rename = useRenameHousehold();
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
@@ -76,7 +82,15 @@ export default function HouseholdScreen({ navigation }) {
         </Card>
       </Stack>
       <WayOut />
-      {isRenaming && <RenameSheet onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <RenameSheet
+          {...t("household.name")}
+          rule={householdName}
+          name={household.name}
+          onRename={rename}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
     </Page>
   );
 }

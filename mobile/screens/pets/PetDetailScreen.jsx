@@ -12,6 +12,7 @@ import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { MedicationsLink } from "@/screens/medications/MedicationsLink";
+import { ReminderRulesLink } from "@/screens/reminders/ReminderRulesLink";
 import { MealCard, openMealSheet } from "@/screens/today/MealCard";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
@@ -54,6 +55,7 @@ export default function PetDetailScreen({ navigation, route }) {
         <MealCard day={day} />
       </Stack>
       <MedicationsLink petId={petId} />
+      <ReminderRulesLink petId={petId} />
       <Stack>
         <Heading>{t("pets.detail.tomorrow")}</Heading>
         <Card>

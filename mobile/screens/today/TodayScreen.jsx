@@ -13,6 +13,7 @@ import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { useAddPet } from "@/screens/pets/useAddPet";
 import { LapseNotice } from "@/screens/pro/LapseNotice";
+import { ReminderBanner, ReminderPrompt } from "@/screens/reminders/ReminderNotices";
 import { t } from "@/utils/translate";
 import { DayLine } from "./DayLine";
 import { MealCard } from "./MealCard";
@@ -72,10 +73,12 @@ export default function TodayScreen() {
       {refusals.filter(hasNoCard).map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
+      <ReminderBanner />
       <FedAllButton days={days} />
       {days.map((day) => (
         <PetCard key={day.pet.id} day={day} refusals={refusalsOf(day)} />
       ))}
+      {days.length > 0 && <ReminderPrompt />}
       {days.length > 0 && <SoloPrompts />}
       {days.length === 0 && (
         <Placeholder

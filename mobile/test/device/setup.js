@@ -17,6 +17,19 @@ jest.mock("expo-localization", () => require("./localization"));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock("expo-image-picker", () => require("./pictures"));
 jest.mock("expo-image-manipulator", () => require("./pictures"));
+jest.mock("expo-notifications", () => require("./notifications"));
+jest.mock("expo-background-task", () => require("./tasks"));
+jest.mock("expo-task-manager", () => require("./tasks"));
+jest.mock("expo-constants", () => ({
+  expoConfig: { extra: { serverUrl: "", appGroup: require("./homeScreen").APP_GROUP } },
+}));
+
+const { NativeModules, Platform } = require("react-native");
+const { AndroidWidget, ExtensionStorage } = require("./homeScreen");
+
+NativeModules.AndroidWidget = AndroidWidget;
+globalThis.expo.modules.ExtensionStorage = ExtensionStorage;
+if (Platform.OS === "android") jest.spyOn(Platform, "Version", "get").mockReturnValue(36);
 
 // Android's dialogs. `pick` in `support/app.jsx` answers for them.
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));

@@ -15,7 +15,16 @@ export async function openApp(member) {
 
 export const findButton = (name) => screen.findByRole("button", { name });
 
-export const tap = async (name) => fireEvent.press(await findButton(name));
+/** Does not wait for the handler, which may itself be waiting for the answer to a question. */
+export async function tap(name) {
+  fireEvent.press(await findButton(name));
+}
+
+/** React Navigation gives a tab the role of a button on iOS. */
+export async function openTab(title) {
+  const role = Platform.OS === "ios" ? "button" : "tab";
+  fireEvent.press(await screen.findByRole(role, { name: new RegExp(`^${title}`) }));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,12 +1,15 @@
 import { cleanup, configure } from "@testing-library/react-native";
 import { useArrival } from "@/hooks/store/arrival";
 import { usePreferences } from "@/hooks/store/preferences";
+import { updateReminderAccess } from "@/hooks/store/reminderAccess";
 import { client, openClient } from "@/runtime/client";
+import { refresh } from "@/runtime/refresh";
 import { setAppState } from "../device/appState";
 import { resetRegion } from "../device/localization";
+import { notifications } from "../device/notifications";
 
 // The server and the other phones run as plain Node, outside the React Native that Jest sets up.
-const requireInNode = process.getBuiltinModule("node:module").createRequire(module.filename);
+export const requireInNode = process.getBuiltinModule("node:module").createRequire(module.filename);
 const { at, createWorld } = requireInNode("../../../e2e/support/world.js");
 
 export { at };
@@ -25,7 +28,7 @@ export function setUpWorld(serverOptions) {
     Date.now = world.now;
     // Answers from a real server arrive when they do, not inside React's `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    await openClient();
+    await Promise.all([openClient(), updateReminderAccess()]);
   });
 
   afterEach(async () => {
@@ -33,6 +36,8 @@ export function setUpWorld(serverOptions) {
     setAppState("background");
     await client.session.forget(null);
     [useArrival, usePreferences].forEach((store) => store.setState(store.getInitialState()));
+    await refresh();
+    notifications.reset();
     resetRegion();
     await world.close();
   });

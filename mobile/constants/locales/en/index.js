@@ -13,7 +13,10 @@ import pets from "./pets.json";
 
 import pro from "./pro.json";
 
+import reminders from "./reminders.json";
+import settings from "./settings.json";
 import today from "./today.json";
+import widget from "./widget.json";
 
 export default {
   common,
@@ -31,5 +34,8 @@ export default {
 
   pro,
 
+  reminders,
+  settings,
   today,
+  widget,
 };

@@ -1,0 +1,9 @@
+import { client } from "@/runtime/client";
+import { useSubmit } from "./action";
+
+const { store, queueing } = client;
+
+export const useRenameMe = () =>
+  useSubmit((displayName) =>
+    queueing.editDocuments("members", [{ id: store.getState().account.memberId, displayName }]),
+  );

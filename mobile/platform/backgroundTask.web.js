@@ -1,0 +1,5 @@
+// A closed page runs nothing, and an open one never stops syncing.
+
+export function defineBackgroundTask() {}
+
+export async function scheduleBackgroundTask() {}

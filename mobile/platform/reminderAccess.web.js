@@ -1,0 +1,11 @@
+export async function readReminderAccess() {
+  if (!window.Notification || !navigator.serviceWorker) return "absent";
+  return Notification.permission === "default" ? "askable" : Notification.permission;
+}
+
+export const requestReminderAccess = () => Notification.requestPermission();
+
+/** A page cannot open the browser's settings. */
+export const openReminderSettings = null;
+
+export const openExactAlarmSettings = null;

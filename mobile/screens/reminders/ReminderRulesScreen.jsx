@@ -1,0 +1,63 @@
+import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
+import { useState } from "react";
+import { Copy } from "@/components/common/Copy";
+import { Page } from "@/components/common/Page";
+import { Placeholder } from "@/components/common/Placeholder";
+import { SubmitButton } from "@/components/forms/SubmitButton";
+import { useHousehold, useIsPro, usePet } from "@/hooks/queries/household";
+import { useSaveReminderRules } from "@/hooks/queries/reminders";
+import { showToast } from "@/hooks/store/overlays";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useValidatedForm } from "@/hooks/useValidatedForm";
+import { PetGone } from "@/screens/pets/PetGone";
+import { t } from "@/utils/translate";
+import { RuleEditor } from "./RuleEditor";
+import { ruleOf, rulesSchema, valuesOfRule } from "./ruleForm";
+
+function RulesForm({ pet }) {
+  const household = useHousehold();
+  const saveRules = useSaveReminderRules();
+  // Edits are measured against the rules as they were shown, so they never undo another phone's.
+  const [slots] = useState(() => activeSlots(pet));
+  const [originals] = useState(() => slots.map((slot) => ruleOf(slot, household)));
+
+  const form = useValidatedForm({
+    schema: rulesSchema,
+    defaultValues: () => ({ rules: originals.map(valuesOfRule) }),
+    async onSubmit({ rules }) {
+      await saveRules({ originals, rules });
+      showToast(t("reminders.rules.saved"));
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(form);
+
+  return (
+    <Page footer={<SubmitButton form={form} />}>
+      <Copy tone="secondary">{t("reminders.rules.intro", { pet: pet.name })}</Copy>
+      {slots.map((slot, index) => (
+        <RuleEditor key={slot.id} form={form} index={index} pet={pet} slot={slot} />
+      ))}
+    </Page>
+  );
+}
+
+export default function ReminderRulesScreen({ navigation, route }) {
+  const pet = usePet(route.params.petId);
+  const isPro = useIsPro();
+  if (!pet) return <PetGone />;
+  if (isPro) return <RulesForm pet={pet} />;
+  return (
+    <Page>
+      <Placeholder
+        icon="crown"
+        title={t("reminders.rules.needsPro")}
+        message={t("reminders.rules.kept")}
+        action={{
+          label: t("reminders.rules.seePro"),
+          onPress: () => navigation.navigate("Paywall"),
+        }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,132 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { mealOf } from "@pet-feeding-log/rules/meals/schedule";
+import { timesToRemind } from "@pet-feeding-log/rules/reminders/rule";
+import { useStore } from "@tanstack/react-form";
+import { StyleSheet } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Chip, ChipRow } from "@/components/common/Chips";
+import { Copy, Heading } from "@/components/common/Copy";
+import { Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { Toggle } from "@/components/common/Toggle";
+import { FieldPair, HALF } from "@/components/forms/FieldFrame";
+import { PickerField } from "@/components/forms/PickerField";
+import { TextField } from "@/components/forms/TextField";
+import { SPACE } from "@/constants/theme";
+import { useHousehold } from "@/hooks/queries/household";
+import { useMealContext } from "@/hooks/queries/mealContext";
+import { formatTime, joinDetails } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { ruleSchema } from "./ruleForm";
+
+/** What the settings add up to, so that quiet hours never swallow a reminder unnoticed. */
+function Summary({ pet, slot, values }) {
+  const { calendar, now } = useMealContext();
+  const { value: rule, error } = ruleSchema.validate(values);
+  const meal = mealOf(pet, slot, calendar.dateOf(now), calendar);
+  const times = (error ? [] : timesToRemind(meal, rule, calendar))
+    .map(({ at }) => formatTime(calendar.timeOf(at)))
+    .join(t("reminders.rules.and"));
+  const summary = t(times ? "reminders.rules.summary" : "reminders.rules.silent", { times });
+  // A space keeps the line's height while what is typed does not add up.
+  return <Copy tone={times ? "secondary" : "attention"}>{error ? " " : summary}</Copy>;
+}
+
+function Recipients({ field, label, "aria-label": name }) {
+  const { members, names } = useHousehold();
+  const chosen = field.state.value;
+  const toggle = (id) =>
+    field.handleChange(chosen.includes(id) ? chosen.filter((one) => one !== id) : [...chosen, id]);
+
+  return (
+    <Stack style={styles.part}>
+      <Copy variant="label" tone="secondary">
+        {label}
+      </Copy>
+      <ChipRow role="group" aria-label={name}>
+        <Chip
+          role="checkbox"
+          label={t("reminders.rules.everyone")}
+          selected={chosen.length === 0}
+          onPress={() => field.handleChange([])}
+        />
+        {members.map(({ id }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={names.get(id)}
+            selected={chosen.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+      </ChipRow>
+    </Stack>
+  );
+}
+
+/** The rule of one slot, which is `rules[index]` in the form. */
+export function RuleEditor({ form, index, pet, slot }) {
+  const values = useStore(form.store, (state) => state.values.rules[index]);
+  const pathOf = (key) => `rules[${index}].${key}`;
+  const names = (key) => {
+    const label = t(`reminders.rules.${key}`);
+    return { label, "aria-label": t("reminders.rules.named", { meal: slot.label, field: label }) };
+  };
+
+  return (
+    <Stack>
+      <Heading>{joinDetails(slot.label, formatTime(slot.timeOfDay))}</Heading>
+      <Summary pet={pet} slot={slot} values={values} />
+      <Card>
+        <Stack style={styles.part}>
+          {["leadMinutes", "followUpMinutes"].map((key) => (
+            <form.Field key={key} name={pathOf(key)}>
+              {(field) => (
+                <TextField
+                  field={field}
+                  inputMode="numeric"
+                  hint={t(`reminders.rules.${key}Hint`, LIMITS[key])}
+                  {...names(key)}
+                />
+              )}
+            </form.Field>
+          ))}
+        </Stack>
+        <form.Field name={pathOf("isQuiet")}>
+          {({ state, handleChange }) => (
+            <Row
+              title={names("quiet").label}
+              trailing={
+                <Toggle
+                  label={names("quiet")["aria-label"]}
+                  value={state.value}
+                  onChange={handleChange}
+                />
+              }
+            />
+          )}
+        </form.Field>
+        {values.isQuiet && (
+          <Stack style={styles.part}>
+            <FieldPair>
+              {["quietStart", "quietEnd"].map((key) => (
+                <form.Field key={key} name={pathOf(key)}>
+                  {(field) => (
+                    <PickerField field={field} mode="time" style={HALF} {...names(key)} />
+                  )}
+                </form.Field>
+              ))}
+            </FieldPair>
+          </Stack>
+        )}
+        <form.Field name={pathOf("recipientIds")}>
+          {(field) => <Recipients field={field} {...names("recipients")} />}
+        </form.Field>
+      </Card>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+});

@@ -1,0 +1,71 @@
+import { Platform } from "react-native";
+import { Card } from "@/components/common/Card";
+import { Heading } from "@/components/common/Copy";
+import { Notice } from "@/components/common/Notice";
+import { Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { Toggle } from "@/components/common/Toggle";
+import { useAction } from "@/hooks/queries/action";
+import { useHousehold, useIsPro } from "@/hooks/queries/household";
+import { usePreferences } from "@/hooks/store/preferences";
+import { useReminderAccess } from "@/hooks/store/reminderAccess";
+import { openExactAlarmSettings } from "@/platform/reminderAccess";
+import { useAllowReminders } from "@/screens/reminders/useAllowReminders";
+import { t } from "@/utils/translate";
+
+const say = (key) => t(`settings.reminders.${key}`);
+
+function NotificationsOff({ access }) {
+  const allow = useAllowReminders();
+  const why = allow ? [] : [say(access === "absent" ? "absent" : "inBrowserSettings")];
+  return (
+    <Notice
+      icon="bell-off"
+      tone="attention"
+      title={say("off")}
+      message={[...why, say("instead")].join(" ")}
+      actions={allow ? [allow] : []}
+    />
+  );
+}
+
+export function ReminderSettings() {
+  const { access } = useReminderAccess();
+  const remindersOn = usePreferences((preferences) => preferences.remindersOn);
+  const { medications } = useHousehold();
+  const remindsOfDoses = useIsPro() && medications.length > 0;
+  const isReminding = remindersOn || remindsOfDoses;
+  const openExactAlarms = useAction(openExactAlarmSettings).mutate;
+
+  return (
+    <Stack>
+      <Heading>{say("title")}</Heading>
+      <Card>
+        <Row
+          icon="bell"
+          title={say("meals")}
+          detail={[
+            say(Platform.OS === "web" ? "browser" : "phone"),
+            remindsOfDoses && !remindersOn && say("medicationStaysOn"),
+          ]}
+          trailing={
+            <Toggle
+              label={say("meals")}
+              value={remindersOn}
+              onChange={(isOn) => usePreferences.setState({ remindersOn: isOn })}
+            />
+          }
+        />
+        {isReminding && openExactAlarmSettings && (
+          <Row
+            icon="clock-outline"
+            title={say("exact")}
+            detail={say("exactDetail")}
+            onPress={() => openExactAlarms()}
+          />
+        )}
+      </Card>
+      {isReminding && access && access !== "granted" && <NotificationsOff access={access} />}
+    </Stack>
+  );
+}

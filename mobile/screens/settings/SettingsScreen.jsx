@@ -1,0 +1,61 @@
+import { displayName } from "@pet-feeding-log/rules/input/fields";
+import { useState } from "react";
+import { Card } from "@/components/common/Card";
+import { Choice } from "@/components/common/Chips";
+import { Heading } from "@/components/common/Copy";
+import { Page, Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { useHousehold } from "@/hooks/queries/household";
+import { useRenameMe } from "@/hooks/queries/settings";
+import { usePreferences } from "@/hooks/store/preferences";
+import { ProStatus } from "@/screens/pro/ProStatus";
+import { RenameSheet } from "@/screens/sheets/RenameSheet";
+import { t } from "@/utils/translate";
+import { ReminderSettings } from "./ReminderSettings";
+import { WidgetHelp } from "./WidgetHelp";
+
+const THEMES = ["system", "light", "dark"].map((value) => ({
+  value,
+  label: t(`settings.theme.${value}`),
+}));
+
+export default function SettingsScreen() {
+  const { me } = useHousehold();
+  const renameMe = useRenameMe();
+  const theme = usePreferences((preferences) => preferences.theme);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <Page>
+      <Card>
+        <Row
+          icon="account"
+          title={t("settings.name.label")}
+          detail={me.displayName}
+          onPress={() => setIsRenaming(true)}
+        />
+      </Card>
+      <ReminderSettings />
+      <Stack>
+        <Heading>{t("settings.theme.title")}</Heading>
+        <Choice
+          label={t("settings.theme.label")}
+          options={THEMES}
+          value={theme}
+          onChange={(chosen) => usePreferences.setState({ theme: chosen })}
+        />
+      </Stack>
+      <ProStatus />
+      <WidgetHelp />
+      {isRenaming && (
+        <RenameSheet
+          {...t("settings.name")}
+          rule={displayName}
+          name={me.displayName}
+          onRename={renameMe}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Page>
+  );
+}

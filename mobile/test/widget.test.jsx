@@ -1,0 +1,50 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { TODAY_LINK } from "@/platform/server";
+import { readWidget } from "./device/homeScreen";
+import { findButton, openApp, openTab, tap } from "./support/app";
+import { setUpWorld } from "./support/world";
+
+const world = setUpWorld();
+
+const widgetReads = (...lines) => waitFor(() => expect(readWidget()).toEqual(lines));
+
+const NOT_FED = ["Milo", "Due now", "Breakfast · 07:30", "No feedings logged yet", "As of 07:40"];
+const fedBy = (name) => {
+  return ["Milo", "Fed", "Breakfast · 07:30", `Last fed 07:40 by ${name}`, "As of 07:40"];
+};
+
+let sam, milo;
+
+beforeEach(async () => {
+  sam = await world.household();
+  milo = await sam.addPet("Milo");
+  await world.setTime("07:40");
+  await openApp(sam);
+  await widgetReads(...NOT_FED);
+});
+
+test("acceptance 2: the widget updates when Milo is fed, and again on Undo", async () => {
+  await tap("Fed Milo");
+  await widgetReads(...fedBy("Sam"));
+  await tap("Undo");
+  await widgetReads(...NOT_FED);
+});
+
+test("the widget follows another phone's feeding", async () => {
+  await (await sam.invite("Alex")).feed(milo, "07:40");
+  await widgetReads(...fedBy("Alex"));
+});
+
+test("the widget's link opens Today from any screen", async () => {
+  await openTab("Settings");
+  await screen.findByText("Home Screen widget");
+  const [, onLink] = Linking.addEventListener.mock.calls.findLast(([type]) => type === "url");
+  act(() => onLink({ url: TODAY_LINK }));
+
+  await tap(/^Milo/);
+  await screen.findByText("Today's meals");
+  act(() => onLink({ url: TODAY_LINK }));
+  await findButton("Add pet");
+  expect(screen.queryByText("Today's meals", { includeHiddenElements: true })).toBeNull();
+});

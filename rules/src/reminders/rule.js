@@ -1,0 +1,34 @@
+import { millisecondsInMinute } from "date-fns/constants";
+
+/** How a slot reminds without Pro, or with no rule of its own: everyone, once, at mealtime. */
+export const BASIC_RULE = {
+  leadMinutes: 0,
+  followUpMinutes: null,
+  quietStart: null,
+  quietEnd: null,
+  recipientIds: [],
+};
+
+/** Quiet hours include their start and not their end, and may wrap midnight. */
+function isQuiet({ quietStart, quietEnd }, time) {
+  if (!quietStart || !quietEnd) return false;
+  return quietStart <= quietEnd
+    ? quietStart <= time && time < quietEnd
+    : quietStart <= time || time < quietEnd;
+}
+
+/** With nobody chosen, or nobody left of those chosen, everyone is reminded. */
+export function isRecipient({ recipientIds }, memberId, members) {
+  const present = recipientIds.filter((id) => members.some((member) => member.id === id));
+  return present.length === 0 || present.includes(memberId);
+}
+
+/** When a rule reminds of a meal, as `{ occasion, at }`: "lead" or "mealtime", then "followUp". */
+export function timesToRemind(meal, rule, calendar) {
+  const { leadMinutes, followUpMinutes } = rule;
+  const timed = (occasion, minutes) => ({ occasion, at: meal.at + minutes * millisecondsInMinute });
+  return [
+    timed(leadMinutes > 0 ? "lead" : "mealtime", -leadMinutes),
+    ...(followUpMinutes ? [timed("followUp", followUpMinutes)] : []),
+  ].filter(({ at }) => !isQuiet(rule, calendar.timeOf(at)));
+}
