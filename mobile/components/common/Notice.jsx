@@ -18,7 +18,7 @@ export function Notice({ icon, title, message, tone = "secondary", actions = [],
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
-              <Button key={action.label} kind="plain" {...action} />
+              <Button key={action.label} kind="plain" style={styles.action} {...action} />
             ))}
           </View>
         )}
@@ -30,6 +30,7 @@ export function Notice({ icon, title, message, tone = "secondary", actions = [],
 const styles = StyleSheet.create({
   notice: { flexDirection: "row", gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.card },
   text: { flex: 1, gap: 2, justifyContent: "center" },
+  action: { maxWidth: "100%" },
   actions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -14,7 +14,7 @@ export function Toggle({ label, value, onChange }) {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ true: colors.primary, false: colors.outline }}

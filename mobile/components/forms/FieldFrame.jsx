@@ -60,7 +60,7 @@ export function FieldFrame({ label, error, hint, style, children }) {
 export const FieldPair = (props) => <View style={styles.pair} {...props} />;
 
 /** Give each field of a `FieldPair` this style. */
-export const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 8 };
+export const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 9 };
 
 const OUTLINE = {
   minHeight: 48,

@@ -18,7 +18,6 @@ function useAnswer() {
 function CurrentReminders() {
   const { calendar } = useHousehold();
   const current = useCurrentCalls();
-  const allow = useAllowReminders();
 
   return ["dose", "meal"].map((kind) => {
     const calls = current.filter((call) => call.kind === kind);
@@ -30,7 +29,6 @@ function CurrentReminders() {
         tone="primary"
         title={describeReminder({ calls }, calendar).title}
         message={t("reminders.banner")}
-        actions={allow ? [allow] : []}
       />
     );
   });

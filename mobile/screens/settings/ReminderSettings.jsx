@@ -17,13 +17,12 @@ const say = (key) => t(`settings.reminders.${key}`);
 
 function NotificationsOff({ access }) {
   const allow = useAllowReminders();
-  const why = allow ? [] : [say(access === "absent" ? "absent" : "inBrowserSettings")];
   return (
     <Notice
       icon="bell-off"
       tone="attention"
       title={say("off")}
-      message={[...why, say("instead")].join(" ")}
+      message={say(access === "denied" && !allow ? "inBrowserSettings" : access)}
       actions={allow ? [allow] : []}
     />
   );
