@@ -3,6 +3,9 @@ import { isTemporary, RefusedError, UnreachableError } from "./errors.js";
 
 const TIMEOUT_MS = 8000;
 
+// Every status is ours to judge, and our server never redirects.
+const client = axios.create({ validateStatus: null, maxRedirects: 0 });
+
 /** Aborts at a deadline of our own, since iOS treats axios's timeout as an idle timer. */
 async function requestWithin(limitMs, { signal, ...config }) {
   const controller = new AbortController();
@@ -11,7 +14,7 @@ async function requestWithin(limitMs, { signal, ...config }) {
   if (signal?.aborted) abort();
   signal?.addEventListener("abort", abort);
   try {
-    return await axios({ ...config, signal: controller.signal, validateStatus: null });
+    return await client.request({ ...config, signal: controller.signal });
   } catch (cause) {
     throw new UnreachableError({ cause });
   } finally {
