@@ -67,5 +67,5 @@ exportBundle();
 await copyReaders();
 await writeServiceWorker();
 const files = await readdir(dist, { recursive: true });
-const compressible = files.filter((file) => /\.(html|js|css|ttf|ico)$/.test(file));
+const compressible = files.filter((file) => /\.(html|js|css|ttf|ico|wasm)$/.test(file));
 await Promise.all(compressible.map((file) => compress(path.join(dist, file))));

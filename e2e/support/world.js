@@ -41,7 +41,7 @@ export async function createWorld(browser, serverOptions = {}) {
   let clockShift = at("05:00") - Date.now();
   const now = () => Date.now() + clockShift;
   const options = { port: 0, memory: true, billing: "local", webDir: WEB_APP, now };
-  const server = await startServer({ ...options, ...serverOptions });
+  let server = await startServer({ ...options, ...serverOptions });
   const contexts = [];
   const faults = [];
 
@@ -125,6 +125,13 @@ export async function createWorld(browser, serverOptions = {}) {
     async setTime(moment) {
       clockShift = at(moment) - Date.now();
       await Promise.all(contexts.map((context) => context.clock.setSystemTime(now())));
+    },
+
+    /** Puts an empty server at the same address, as after a lost disk. */
+    async replaceServer() {
+      const port = Number(new URL(server.url).port);
+      await server.close();
+      server = await startServer({ ...options, ...serverOptions, port });
     },
 
     async close() {

@@ -68,6 +68,11 @@ export const INSIDE = {
     title: "household.zone.title",
     path: "time-zone",
   },
+  LabelScan: {
+    screen: lazy(() => import("@/screens/scanning/LabelScanScreen")),
+    title: "scanning.label.title",
+    path: "scan-label/:petId?",
+  },
 
   Paywall: {
     screen: lazy(() => import("@/screens/pro/PaywallScreen")),

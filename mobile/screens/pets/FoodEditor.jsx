@@ -4,6 +4,7 @@ import { Heading } from "@/components/common/Copy";
 import { Stack } from "@/components/common/Page";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { TextField } from "@/components/forms/TextField";
+import { ScanLabelButton } from "@/screens/scanning/ScanLabelButton";
 import { t } from "@/utils/translate";
 
 const UNITS = PORTION_UNITS.map((value) => ({ value, label: t(`pets.unit.${value}`) }));
@@ -14,10 +15,10 @@ export const PORTION_KEYBOARD = Platform.select({
   default: "default",
 });
 
-export function FoodEditor({ form }) {
+/** For a form with the pet's food and portion. */
+export function FoodFields({ form }) {
   return (
     <Stack>
-      <Heading>{t("pets.editor.food")}</Heading>
       {["foodBrand", "foodName"].map((name) => (
         <form.Field key={name} name={name}>
           {(field) => (
@@ -43,3 +44,11 @@ export function FoodEditor({ form }) {
     </Stack>
   );
 }
+
+export const FoodEditor = ({ form }) => (
+  <Stack>
+    <Heading>{t("pets.editor.food")}</Heading>
+    <ScanLabelButton form={form} />
+    <FoodFields form={form} />
+  </Stack>
+);

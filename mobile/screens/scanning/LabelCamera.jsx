@@ -1,0 +1,51 @@
+import { parseLabel } from "@pet-feeding-log/rules/labels/parseLabel";
+import { useMutation } from "@tanstack/react-query";
+import { useRef, useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Copy } from "@/components/common/Copy";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { Viewfinder } from "@/components/scanning/Viewfinder";
+import { readText } from "@/platform/textReader";
+import { t } from "@/utils/translate";
+
+/** Takes a picture on a tap, and calls `onRead` if it says anything about a food. */
+export function LabelCamera({ onRead, manualEntry }) {
+  const camera = useRef(null);
+  const [isReady, setIsReady] = useState(false);
+  const { mutate, isIdle, isPending, error } = useMutation({
+    async mutationFn() {
+      const { uri } = await camera.current.takePictureAsync({ shutterSound: false });
+      return parseLabel(await readText(uri));
+    },
+    // In a browser, the camera says that it is ready before its first frame has come.
+    retry: (failures, { code }) => code === "ERR_CAMERA_NOT_READY" && failures < 20,
+    retryDelay: 200,
+  });
+  const problem = error?.name === "ReaderError" ? "readerMissing" : "unreadable";
+
+  const footer = (
+    <>
+      <Button
+        label={t(isPending ? "scanning.label.reading" : "scanning.label.read")}
+        icon="camera"
+        busy={isPending}
+        disabled={!isReady}
+        onPress={() => mutate(undefined, { onSuccess: (label) => label && onRead(label) })}
+      />
+      <Button kind="plain" {...manualEntry} />
+    </>
+  );
+
+  return (
+    <Page footer={footer}>
+      {!isIdle && !isPending && (
+        <Notice icon="alert-circle" tone="attention" title={t(`scanning.label.${problem}`)} />
+      )}
+      <Viewfinder ref={camera} label={t("scanning.label.title")} onReady={() => setIsReady(true)} />
+      <Copy variant="caption" tone="secondary" centered>
+        {t("scanning.label.aim")}
+      </Copy>
+    </Page>
+  );
+}

@@ -1,0 +1,54 @@
+// What pet food packs say, whatever the brand.
+
+const anyOf = (phrases) =>
+  phrases
+    .trim()
+    .split(/\s*[,\n]\s*/)
+    .join("|");
+
+/** Any of the phrases as whole words. `\b` would end a word at an accent. */
+const wholeWords = (phrases) => new RegExp(`(?:^|[^\\p{L}])(?:${anyOf(phrases)})(?!\\p{L})`, "iu");
+
+/** A name on one line has its brand before the first of these. */
+export const DESCRIPTION = wholeWords(`
+  adult(?:s|es?|os?)?, puppy, puppies, kittens?, senior, junior, mature, sterili[sz]ed, sensitive
+  indoor, active, light, urinary, hairball, dental, digestive, mini, medium, maxi, small, large
+  complete, original, classic, (?:super)?premium, natural, organic, bio, nourishing, fine, grain
+  dry, wet, kibble, p[aâ]t[eé]e?, chunks, gravy, jelly, mousse, terrine, recipe, formula, food
+  dinner, entr[eé]e, feast, stew, treats?, bites, cats?, dogs?, high, with, for, in
+  chicken, beef, lamb, turkey, duck, salmon, tuna, fish, whitefish, rabbit, venison, pork, liver
+  croquettes?, chats?, chatons?, chiens?, chiots?, poulet, b(?:oe|œ)uf, saumon, lapin, aux?, pour
+  katzen?, hunde?, huhn, rind, lachs, lamm, pute, ente, leber, geflügel, mit
+  gatos?, perros?, gatt[oi], can[ei], pollo, ternera, manzo, salm[oó]ne?, con
+`);
+
+/** These open or belong to the small print. */
+export const RUNNING_TEXT = wholeWords(`
+  ingr[eé]dient(?:s|es|i), composition, additives, analysis, analytical, crude, moisture, kcal
+  manufactured, distributed, best before, best by, use by, refrigerate, store in, fresh water
+  feeding, per day, body weight, serving size, per serving, per meal
+  additifs, zusammensetzung, zusatzstoffe, alleinfutter\\p{L}*, fütterung\\p{L}*, composici[oó]n
+`);
+
+/** A line with one of these sells the food and does not name it. */
+export const SLOGAN = wholeWords(`
+  vitamins?, minerals, preservatives, artificial, no added, made in, made with, www, https?
+  guaranteed?, balanced, supports?, helps?, promotes?, recommended, new look, ^new$, since \\d{4}
+`);
+
+/** Widely sold brands, found even in small print. Any other is found by its size or its place. */
+const BRANDS = `
+  Acana, Advance, Almo Nature, Animonda, Applaws, Blue Buffalo, Canidae, Cesar, Edgard & Cooper
+  Eukanuba, Fancy Feast, Felix, Friskies, Gourmet, Hill's, Iams, James Wellbeloved, Lily's Kitchen
+  Meow Mix, Merrick, Natural Balance, Nutro, Orijen, Pedigree, Perfect Fit, Purina, Purina One
+  Purina Pro Plan, Pro Plan, Rachael Ray, Royal Canin, Sheba, Taste of the Wild, Tiki Cat, Whiskas
+`;
+
+/** Longest first, so that "Purina One" wins over "Purina". */
+export const KNOWN_BRANDS = anyOf(BRANDS)
+  .split("|")
+  .sort((a, b) => b.length - a.length)
+  .map((brand) => ({ brand, pattern: wholeWords(brand.replace("'", "['’]?")) }));
+
+/** Not at the stop of an abbreviation before a figure, as in "approx. 4 kg". */
+export const splitSentences = (text) => text.split(/(?<=[\p{L})]{2})\. (?=\p{Lu})/u);
