@@ -27,7 +27,7 @@ export const TABS = {
 
 const Join = {
   screen: lazy(() => import("@/screens/onboarding/JoinScreen")),
-  title: "onboarding.join",
+  title: "joining.title",
   path: "join/:code?",
 };
 

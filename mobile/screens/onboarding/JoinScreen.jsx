@@ -1,5 +1,5 @@
 import { appInviteLink, normalizeCode } from "@pet-feeding-log/rules/input/codes";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { Linking } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
@@ -36,7 +36,13 @@ function Member({ linked }) {
   // Once shown, the form stays: losing the connection must not take away what was typed.
   const [isCutOff, setIsCutOff] = useState(false);
   if (trouble === "unrecognised" && !isCutOff) setIsCutOff(true);
-  return isCutOff ? <Reconnect invite={linked} /> : <AlreadyMember invite={linked} />;
+
+  // Kept for after this phone has left its household, or has been cleared.
+  useEffect(() => {
+    if (linked) useArrival.setState({ invite: linked });
+  }, [linked]);
+
+  return isCutOff ? <Reconnect invite={linked} /> : <AlreadyMember />;
 }
 
 export default function JoinScreen({ route }) {
