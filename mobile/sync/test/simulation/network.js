@@ -11,7 +11,8 @@ export function createNetwork({ random, onPush }) {
 
   const take = (packet) => (packets = packets.filter((other) => other !== packet));
   const fail = (packet) => packet.reject(new UnreachableError());
-  const echo = ({ call }) => packets.push({ call, resolve: ignore, reject: ignore });
+  const echo = ({ call, predatesRestore }) =>
+    predatesRestore || packets.push({ call, resolve: ignore, reject: ignore });
 
   /** A pull is answered as if its wait had just run out, and no signal reaches the real request. */
   async function send({ name, args: [first, second], send: sendForReal }) {
@@ -57,8 +58,11 @@ export function createNetwork({ random, onPush }) {
       if (packets.length > 0) await fate(random.pick(packets));
     },
 
-    /** No request outlasts the restore of its server, though an answer may. */
-    cutRequests: () => packets.filter((packet) => !packet.handOver).forEach(lose),
+    /** No request, nor a repeat of one, outlasts the restore of its server. An answer may. */
+    cutRequests() {
+      packets.forEach((packet) => (packet.predatesRestore = true));
+      packets.filter((packet) => !packet.handOver).forEach(lose);
+    },
 
     async advanceAll() {
       for (const packet of [...packets]) await advance(packet);
