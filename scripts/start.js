@@ -4,15 +4,26 @@ import { runCommand } from "../backend/src/errors/setupError.js";
 import { networkAddresses } from "./lib/addresses.js";
 import { buildWebIfStale, installIfStale } from "./lib/project.js";
 
-const OPTIONS = { lan: { type: "boolean" }, memory: { type: "boolean" } };
+const OPTIONS = {
+  lan: { type: "boolean" },
+  memory: { type: "boolean" },
+  demo: { type: "boolean" },
+};
 
 function describeStorage({ memory, databaseUrl, dataDir }) {
   if (memory) return "Nothing is kept once it stops.";
   return `Data is kept in ${databaseUrl ? "PostgreSQL" : dataDir}.`;
 }
 
-async function showOnNetwork(port) {
-  const [url, ...others] = networkAddresses().map((address) => `http://${address}:${port}`);
+/** Fills a throwaway household, and resolves to the path that joins it. */
+async function prepareDemo(url) {
+  const { createDemo } = await import("./demo.js");
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return `/join/${await createDemo(url, { timeZone, now: Date.now() })}`;
+}
+
+async function showOnNetwork(port, path) {
+  const [url, ...others] = networkAddresses().map((address) => `http://${address}:${port}${path}`);
   if (!url) return console.log("This machine is on no network, so phones cannot reach it.");
 
   const { default: qr } = await import("qrcode");
@@ -22,7 +33,7 @@ async function showOnNetwork(port) {
 }
 
 await runCommand(async () => {
-  const { lan, memory } = parseArgs({ options: OPTIONS }).values;
+  const { lan, demo, memory = demo } = parseArgs({ options: OPTIONS }).values;
   installIfStale();
   // Imported only now, because what they import may not have been installed before.
   const { serve } = await import("../backend/src/serve.js");
@@ -37,9 +48,11 @@ await runCommand(async () => {
   buildWebIfStale();
   const server = await serve(settings);
   const url = server.url.replace("0.0.0.0", "127.0.0.1");
+  const path = demo ? await prepareDemo(url) : "";
 
   console.log(`\nPet Feeding Log is running at ${url}`);
   console.log(`${describeStorage(settings)} Pro is a test purchase here, with no charge.`);
-  if (lan) await showOnNetwork(new URL(server.url).port || 80);
+  if (demo) console.log(`To join the demo household, open ${url}${path}`);
+  if (lan) await showOnNetwork(new URL(server.url).port || 80, path);
   else if (!settings.host) console.log("To open it on a phone: npm start -- --lan");
 });

@@ -8,7 +8,12 @@ import TodayScreen from "@/screens/today/TodayScreen";
 export const TABS = {
   Today: { screen: TodayScreen, title: "today.title", path: "", icon: "bowl-mix" },
 
-  // History
+  History: {
+    screen: lazy(() => import("@/screens/history/HistoryScreen")),
+    title: "history.title",
+    path: "history",
+    icon: "history",
+  },
 
   Household: {
     screen: lazy(() => import("@/screens/household/HouseholdScreen")),
@@ -50,7 +55,11 @@ export const INSIDE = {
     path: "edit-pet/:petId?",
   },
 
-  // History and export
+  Export: {
+    screen: lazy(() => import("@/screens/history/ExportScreen")),
+    title: "history.export.title",
+    path: "export",
+  },
 
   Join,
   Invite: {

@@ -6,7 +6,7 @@ import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
 /** A pill to tap. With `role` "radio" or "checkbox", it announces whether it is `selected`. */
-export function Chip({ label, icon, selected = false, role = "button", ...props }) {
+export function Chip({ label, icon, trailingIcon, selected = false, role = "button", ...props }) {
   const { colors } = useTheme();
   const tone = selected ? "onPrimary" : "text";
   return (
@@ -21,6 +21,7 @@ export function Chip({ label, icon, selected = false, role = "button", ...props 
       <Copy variant="strong" tone={tone} style={styles.label}>
         {label}
       </Copy>
+      {trailingIcon && <Glyph name={trailingIcon} size={18} color={colors[tone]} />}
     </Touchable>
   );
 }

@@ -24,3 +24,19 @@ export function nameMeal(meal, date) {
   if (meal.date === date) return meal.label;
   return t("history.row.mealOfDay", { meal: meal.label, day: formatDate(meal.date, date) });
 }
+
+export const describeMealsFed = ({ given, scheduled }) =>
+  t(`history.summary.${scheduled > 0 ? "mealsFed" : "noMeals"}`, { given, count: scheduled });
+
+/** A tally as `{ mark, count }`. Feeding early is rare, so it shows only when it has happened. */
+export const figuresOf = ({ outcomes, extras }) =>
+  Object.entries({ ...outcomes, extra: extras })
+    .map(([mark, count]) => ({ mark, count }))
+    .filter(({ mark, count }) => mark !== "early" || count > 0);
+
+export const describeFigure = ({ mark, count }) =>
+  t("history.labelled", { label: t(`history.summary.marks.${mark}`), value: count });
+
+/** How a summary's meal went, in a word or two. */
+export const describeOutcome = ({ outcome, status }) =>
+  t(outcome ? `history.summary.marks.${outcome}` : `today.status.${status}`);

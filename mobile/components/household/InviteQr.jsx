@@ -1,18 +1,22 @@
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 import { RADIUS, SPACE } from "@/constants/theme";
+import { useVectors } from "@/hooks/useVectors";
 import { t } from "@/utils/translate";
 
 const SIZE = 184;
 
 /** Black on white with a clear margin in either theme, since scanners need both. */
-export const InviteQr = ({ link }) => (
-  <View accessible role="img" aria-label={t("household.invite.qrLabel")} style={styles.margin}>
-    <QRCode value={link} size={SIZE} />
-  </View>
-);
+export function InviteQr({ link }) {
+  const vectors = useVectors();
+  return (
+    <View accessible role="img" aria-label={t("household.invite.qrLabel")} style={styles.margin}>
+      <View style={styles.code}>{vectors && <vectors.QRCode value={link} size={SIZE} />}</View>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
+  code: { width: SIZE, height: SIZE },
   margin: {
     alignSelf: "center",
     padding: SPACE.xl,

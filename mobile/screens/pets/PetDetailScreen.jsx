@@ -13,6 +13,7 @@ import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { MedicationsLink } from "@/screens/medications/MedicationsLink";
 import { ReminderRulesLink } from "@/screens/reminders/ReminderRulesLink";
+import { LastFeedings } from "@/screens/history/LastFeedings";
 import { MealCard, openMealSheet } from "@/screens/today/MealCard";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
@@ -71,6 +72,7 @@ export default function PetDetailScreen({ navigation, route }) {
           ))}
         </Card>
       </Stack>
+      <LastFeedings petId={petId} />
     </Page>
   );
 }

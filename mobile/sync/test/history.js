@@ -47,7 +47,7 @@ function planFeedings({ count, pets, memberIds, firstDate, calendar, random }) {
   });
 }
 
-async function pushAll(api, collection, records) {
+export async function pushAll(api, collection, records) {
   for (let from = 0; from < records.length; from += LIMITS.recordsPerPush) {
     const results = await api.push(collection, records.slice(from, from + LIMITS.recordsPerPush));
     const refusal = results.find(({ status }) => status !== 200);

@@ -1,0 +1,4 @@
+// Everything that needs react-native-svg. Load it with `useVectors`: on the web, a library that two
+// lazy screens import directly is moved into the first download.
+export { default as QRCode } from "react-native-qrcode-svg";
+export { Path, Svg } from "react-native-svg";

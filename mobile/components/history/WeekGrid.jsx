@@ -1,0 +1,114 @@
+import { addDays, datesBetween } from "@pet-feeding-log/rules/time/dates";
+import { daysInWeek } from "date-fns/constants";
+import { StyleSheet, View } from "react-native";
+import { Copy } from "@/components/common/Copy";
+import { Touchable } from "@/components/common/Touchable";
+import { SPACE } from "@/constants/theme";
+import { formatLongDate } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { Drawing } from "./Drawing";
+import { dayOfMonth, shapesOf } from "./grid";
+import { describeFigure, describeOutcome, formatAs } from "./wording";
+
+const ROW_HEIGHT = 22;
+const MARK = { width: 18, height: 18 };
+const LABEL_SHARE = 0.24;
+
+/** Counted back from the last day, so that the latest week is whole and weekdays line up. */
+function toWeeks(days) {
+  const weeks = [];
+  for (let end = days.length; end > 0; end -= daysInWeek) {
+    weeks.unshift(days.slice(Math.max(0, end - daysInWeek), end));
+  }
+  return weeks;
+}
+
+function describeDay({ date, meals, extras }) {
+  const outcomes = meals.map((meal) =>
+    t("history.labelled", { label: meal.label, value: describeOutcome(meal) }),
+  );
+  const extra = extras.length > 0 ? [describeFigure({ mark: "extra", count: extras.length })] : [];
+  return [formatLongDate(date), ...outcomes, ...extra].join(". ");
+}
+
+function Week({ days, rows, cell, labelWidth, onPressDay }) {
+  const firstColumn = daysInWeek - days.length;
+  const height = rows.length * cell.height;
+  const months = [...new Set(days.map(({ date }) => formatAs("shortMonth", date)))].join("–");
+  return (
+    <View>
+      {labelWidth === 0 && <Copy variant="label">{months}</Copy>}
+      <View style={styles.line}>
+        {labelWidth > 0 && (
+          <View aria-hidden style={{ width: labelWidth }}>
+            <Copy variant="label" numberOfLines={1}>
+              {months}
+            </Copy>
+            {rows.map(({ key, label }) => (
+              <Copy
+                key={key}
+                variant="caption"
+                tone="secondary"
+                numberOfLines={1}
+                style={styles.rowLabel}
+              >
+                {label}
+              </Copy>
+            ))}
+          </View>
+        )}
+        <View style={styles.marks}>
+          <Drawing
+            width={daysInWeek * cell.width}
+            height={height}
+            shapes={shapesOf({ days, rows, firstColumn, cell, mark: MARK })}
+          />
+        </View>
+        <View style={{ width: firstColumn * cell.width }} />
+        {days.map((day) => (
+          <Touchable
+            key={day.date}
+            aria-label={describeDay(day)}
+            style={[styles.day, { width: cell.width, paddingBottom: height }]}
+            onPress={() => onPressDay(day.date)}
+          >
+            <Copy variant="label" centered>
+              {dayOfMonth(day)}
+            </Copy>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Up to a few weeks, large enough to tap one day. With `hasLabels`, rows are named beside it. */
+export function WeekGrid({ days, rows, width, hasLabels, onPressDay }) {
+  const labelWidth = hasLabels ? width * LABEL_SHARE : 0;
+  const cell = { width: (width - labelWidth) / daysInWeek, height: ROW_HEIGHT };
+  const lastDate = days[days.length - 1].date;
+  return (
+    <View style={styles.weeks}>
+      <View aria-hidden style={[styles.line, styles.weekdays, { paddingLeft: labelWidth }]}>
+        {datesBetween(addDays(lastDate, 1 - daysInWeek), lastDate).map((date) => (
+          <Copy key={date} variant="caption" tone="secondary" centered style={styles.weekday}>
+            {formatAs("weekday", date)}
+          </Copy>
+        ))}
+      </View>
+      {toWeeks(days).map((week) => (
+        <Week key={week[0].date} days={week} {...{ rows, cell, labelWidth, onPressDay }} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  weeks: { gap: SPACE.m },
+  line: { flexDirection: "row" },
+  weekdays: { marginBottom: -SPACE.s },
+  weekday: { flex: 1 },
+  rowLabel: { height: ROW_HEIGHT, paddingTop: 2 },
+  marks: { position: "absolute", right: 0, bottom: 0, pointerEvents: "none" },
+  day: { minWidth: 0, minHeight: 0 },
+});

@@ -1,0 +1,70 @@
+import { summarize } from "@pet-feeding-log/rules/history/summary";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo, useState } from "react";
+import { useNow } from "@/hooks/useNow";
+import { client } from "@/runtime/client";
+import { findPageEnd, readAround, readLastFeedings, readMatching } from "@/sync/store/history";
+import { readNewest } from "@/sync/store/reading";
+import { useHousehold } from "./household";
+import { LOG_KEY } from "./queryClient";
+
+const { store } = client;
+
+const LAST_FEEDINGS = 5;
+
+/** Long reads are dropped with the screen that shows them, and never compared row by row. */
+const LONG_READ = { gcTime: 0, structuralSharing: false };
+
+/**
+ * A filter's `entries`, newest first, with `loadMore` for the next page. The pages are one read,
+ * down to a fixed oldest event, so whatever arrives meanwhile can neither repeat nor drop a row.
+ * Key the component by its filter, so that a new filter starts at its first page.
+ */
+export function useHistory(filter) {
+  const [before, setBefore] = useState(null);
+  const { data } = useQuery({
+    ...LONG_READ,
+    queryKey: [LOG_KEY, "history", filter, before],
+    placeholderData: keepPreviousData,
+    async queryFn({ client: queries, queryKey }) {
+      const state = store.getState();
+      const known = queries.getQueryData(queryKey)?.floor;
+      const floor = known ?? (await findPageEnd(state, filter, before));
+      return { floor, entries: (await readMatching(state, filter, floor)).reverse() };
+    },
+  });
+  return { entries: data?.entries, loadMore: () => data?.floor && setBefore(data.floor) };
+}
+
+/** Which part of a filter leaves it empty: "dates", "pet", or "log" when nothing is logged at all. */
+export const useCauseOfEmptiness = (petId) =>
+  useQuery({
+    queryKey: [LOG_KEY, "emptiness", petId],
+    async queryFn() {
+      const hasAny = async (petIds) =>
+        (await readNewest(store.getState(), "events", { petIds, limit: 1 })).length > 0;
+      if (await hasAny(petId && [petId])) return "dates";
+      return (await hasAny()) ? "pet" : "log";
+    },
+  }).data;
+
+export const useLastFeedings = (petId) =>
+  useQuery({
+    queryKey: [LOG_KEY, "lastFeedings", petId],
+    queryFn: () => readLastFeedings(store.getState(), petId, LAST_FEEDINGS),
+  }).data;
+
+/** See `summarize`. `range` must be a stable object. */
+export function useSummary(pet, range) {
+  const { calendar } = useHousehold();
+  const now = useNow();
+  const { data: entries } = useQuery({
+    ...LONG_READ,
+    queryKey: [LOG_KEY, "summary", pet.id, range],
+    queryFn: () => readAround(store.getState(), { petId: pet.id, ...range }),
+  });
+  return useMemo(
+    () => entries && summarize({ pet, entries, range, now, calendar }),
+    [pet, entries, range, now, calendar],
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { Card } from "@/components/common/Card";
+import { Heading } from "@/components/common/Copy";
+import { Stack } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
+import { useLastFeedings } from "@/hooks/queries/history";
+import { t } from "@/utils/translate";
+import { Entry } from "./Entry";
+
+/** Pet Detail's part of History. */
+export function LastFeedings({ petId }) {
+  const navigation = useNavigation();
+  const entries = useLastFeedings(petId) ?? [];
+  return (
+    <Stack role="group" aria-label={t("history.recent.title")}>
+      {entries.length > 0 && <Heading>{t("history.recent.title")}</Heading>}
+      {entries.map((entry) => (
+        <Entry key={entry.event.id} entry={entry} />
+      ))}
+      <Card>
+        <Row
+          icon="history"
+          title={t("history.title")}
+          detail={t("history.recent.openDetail")}
+          onPress={() => navigation.popTo("Tabs", { screen: "History", params: { petId } })}
+        />
+      </Card>
+    </Stack>
+  );
+}
