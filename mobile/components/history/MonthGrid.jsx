@@ -64,7 +64,7 @@ export function MonthGrid({ days, rows, width, onPressDay }) {
     <View style={styles.months}>
       <View aria-hidden style={styles.ruler}>
         {RULER.map((day) => (
-          <Copy key={day} variant="caption" tone="secondary" style={{ width: 7 * cell.width }}>
+          <Copy key={day} variant="caption" tone="secondary" style={{ minWidth: 7 * cell.width }}>
             {day}
           </Copy>
         ))}
@@ -78,6 +78,6 @@ export function MonthGrid({ days, rows, width, onPressDay }) {
 
 const styles = StyleSheet.create({
   months: { gap: SPACE.m },
-  ruler: { flexDirection: "row", overflow: "hidden", marginBottom: -SPACE.s },
+  ruler: { flexDirection: "row", overflow: "hidden", marginBottom: -SPACE.xs },
   month: { gap: SPACE.xs, pointerEvents: "none" },
 });

@@ -1,0 +1,109 @@
+import AxeBuilder from "@axe-core/playwright";
+import { button, expect, field, shown, test } from "./support/test.js";
+import { at } from "./support/world.js";
+
+const row = (page, name) => page.getByRole("button", { name });
+const radio = (page, name) => page.getByRole("radio", { name, exact: true });
+
+async function setScene(world) {
+  await world.setTime("2027-01-09 05:00");
+  const sam = await world.household();
+  const pet = await sam.addPet("Milo");
+  await world.setTime("20:00");
+  return { sam, pet };
+}
+
+test("a meal chosen by hand survives a note, and a new time is matched", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  await sam.feed(pet, "10:30");
+  const page = await sam.open("/history");
+  await row(page, /Extra feeding/).click();
+  await radio(page, "Breakfast").click();
+  await button(page, "Save").click();
+  await row(page, /Breakfast.*Fed late/).click();
+  await field(page, "Note").fill("Slept in");
+  await button(page, "Save").click();
+  await row(page, /Breakfast.*Slept in.*Fed late/).click();
+  await field(page, "Time").fill("18:05");
+  await button(page, "Save").click();
+  await row(page, /Dinner 18:05/).click();
+  await button(page, "Delete entry").click();
+  await expect(shown(page, "Nothing logged yet")).toBeVisible();
+  await button(page, "Undo").click();
+  await expect(row(page, /Dinner 18:05 Slept in/)).toBeVisible();
+});
+
+test("a removed member's entry keeps the name and is read-only", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  const alex = await sam.invite("Alex");
+  const { memberId } = await alex.feed(pet, "07:40");
+  await sam.act(({ membership }) => membership.removeMember(memberId));
+  const page = await sam.open("/history");
+  await row(page, /Fed by Alex/).click();
+  await expect(shown(page, "Only Alex can change this entry.")).toBeVisible();
+  await expect(button(page, "Save")).toHaveCount(0);
+});
+
+test("an empty result names the filter, and one day is a range", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  const luna = await sam.addPet("Luna");
+  await sam.feed(pet, "07:40");
+  const page = await sam.open(`/history?petId=${luna.id}`);
+  await button(page, "Show all pets").click();
+  await button(page, "Dates: All dates").click();
+  await radio(page, "Pick dates…").click();
+  await page.getByTestId("react-native-paper-dates-day-2027-0-11").click();
+  await page.getByTestId("react-native-paper-dates-save").click();
+  await expect(shown(page, "The date filter, 11 Jan, leaves nothing")).toBeVisible();
+});
+
+test("feedings that arrive leave a scrolled list still, and it pages on", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  const logDaily = (count, lastAt) =>
+    sam.act(({ feedings }) =>
+      feedings.log(Array.from({ length: count }, (_, day) => ({ pet, at: lastAt - day * 864e5 }))),
+    );
+  await logDaily(120, at("2026-10-01 07:40"));
+  const page = await sam.open("/history");
+  const heading = (name) => page.getByRole("heading", { name });
+  const scrollTo = (name) =>
+    expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 500);
+      await expect(heading(name)).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+
+  await scrollTo("Tue 15 Sep 2026");
+  const before = await heading("Tue 15 Sep 2026").boundingBox();
+  const height = () => heading("Tue 15 Sep 2026").evaluate(scrollHeightAround);
+  const heightBefore = await height();
+  await logDaily(60, at("07:40"));
+  await expect.poll(height).toBeGreaterThan(heightBefore);
+  await expect
+    .poll(async () => Math.abs((await heading("Tue 15 Sep 2026").boundingBox()).y - before.y))
+    .toBeLessThan(2);
+  await scrollTo("Thu 4 Jun 2026");
+});
+
+function scrollHeightAround(element) {
+  let scroller = element;
+  while (getComputedStyle(scroller).overflowY !== "auto") scroller = scroller.parentElement;
+  return scroller.scrollHeight;
+}
+
+test("the summary gives its figures in words, and a tap goes to the day", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  await sam.feed(pet, "2027-01-11 07:40");
+  const page = await sam.open(`/pet/${pet.id}`);
+  const faults = async () =>
+    (await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze()).violations;
+  await row(page, /^History/).click();
+  await expect(button(page, "Pet: Milo")).toBeVisible();
+  await expect(row(page, /Milo · Breakfast/)).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await radio(page, "Summary").click();
+  await expect(shown(page, "1 of 8 meals fed")).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await button(page, "Monday 11 January. Breakfast: Fed on time. Dinner: Not logged").click();
+  await expect(row(page.getByRole("dialog"), /Breakfast 07:40/)).toBeVisible();
+});
