@@ -97,7 +97,10 @@ export function createLedger() {
       const contentsOf = async (state) => ({
         household: state.view.household,
         pets: state.view.pets,
-        members: state.view.members,
+        // Nobody but its member may send a name again, so a restore can lose a departed one's.
+        members: state.view.members.map((member) =>
+          wasRestored && !isPresent(member.id) ? member.id : member,
+        ),
         outbox: state.outbox,
         log: (await readEntries(state, "events"))
           .filter(({ memberId }) => !wasRestored || isPresent(memberId))
