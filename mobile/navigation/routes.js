@@ -1,6 +1,7 @@
 import { lazy } from "react";
 import OnboardingScreen from "@/screens/onboarding/OnboardingScreen";
 import TodayScreen from "@/screens/today/TodayScreen";
+import { promptLazy } from "./promptLazy";
 
 // Each route has a `screen`, the locale key of its `title`, and its `path` in links and on the web.
 // Lazy screens stay out of a first visit's download. On phones they are part of the one bundle.
@@ -9,7 +10,7 @@ export const TABS = {
   Today: { screen: TodayScreen, title: "today.title", path: "", icon: "bowl-mix" },
 
   History: {
-    screen: lazy(() => import("@/screens/history/HistoryScreen")),
+    screen: promptLazy(() => import("@/screens/history/HistoryScreen")),
     title: "history.title",
     path: "history",
     icon: "history",

@@ -28,7 +28,7 @@ export function Figures({ totals }) {
               <Copy variant="strong" tone={figure.count > 0 ? "text" : "secondary"}>
                 {figure.count}
               </Copy>{" "}
-              {t(`history.summary.marks.${figure.mark}`).toLowerCase()}
+              {t(`history.summary.marks.${figure.mark}`, { count: figure.count }).toLowerCase()}
             </Copy>
           </View>
         ))}

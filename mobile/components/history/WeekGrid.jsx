@@ -31,7 +31,9 @@ function describeDay({ date, meals, extras }) {
   return [formatLongDate(date), ...outcomes, ...extra].join(". ");
 }
 
-function Week({ days, rows, cell, labelWidth, onPressDay }) {
+function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
+  // Rows that are not named are known by their place, so only named ones can be left out.
+  const rows = everyRow.filter(({ markOn }) => labelWidth === 0 || days.some(markOn));
   const firstColumn = daysInWeek - days.length;
   const height = rows.length * cell.height;
   const months = [...new Set(days.map(({ date }) => formatAs("shortMonth", date)))].join("–");

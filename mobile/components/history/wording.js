@@ -35,7 +35,7 @@ export const figuresOf = ({ outcomes, extras }) =>
     .filter(({ mark, count }) => mark !== "early" || count > 0);
 
 export const describeFigure = ({ mark, count }) =>
-  t("history.labelled", { label: t(`history.summary.marks.${mark}`), value: count });
+  t("history.labelled", { label: t(`history.summary.marks.${mark}`, { count }), value: count });
 
 /** How a summary's meal went, in a word or two. */
 export const describeOutcome = ({ outcome, status }) =>

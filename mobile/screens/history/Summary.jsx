@@ -12,14 +12,16 @@ import { PetAvatar } from "@/components/pets/PetAvatar";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useSummary } from "@/hooks/queries/history";
 import { usePetPhoto } from "@/hooks/queries/pets";
-import { formatPetFood, formatPetPortion, joinDetails } from "@/utils/format";
+import { formatPetFood, formatPetPortion } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { DaySheet } from "./DaySheet";
 import { Notes } from "./Notes";
 
 function Subject({ pet, span }) {
   const photo = usePetPhoto(pet.id);
-  const food = joinDetails(formatPetFood(pet), formatPetPortion(pet));
+  const diet = Object.entries({ food: formatPetFood(pet), portion: formatPetPortion(pet) }).filter(
+    ([, value]) => value,
+  );
   return (
     <View style={styles.subject}>
       <PetAvatar species={pet.species} photo={photo} />
@@ -28,7 +30,11 @@ function Subject({ pet, span }) {
         <Copy variant="caption" tone="secondary">
           {formatSpan(span)}
         </Copy>
-        {Boolean(food) && <Copy variant="caption">{t("history.summary.food", { food })}</Copy>}
+        {diet.map(([name, value]) => (
+          <Copy key={name} variant="caption">
+            {t("history.labelled", { label: t(`history.summary.${name}`), value })}
+          </Copy>
+        ))}
       </View>
     </View>
   );
