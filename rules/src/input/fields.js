@@ -77,6 +77,7 @@ export const portionAmount = Joi.any()
   .allow(null)
   .messages({
     "portion.notANumber": "{#label} must be a number, such as 80, 0.5 or 1/2",
+    "portion.hasUnit": "{#label} takes only the number. Choose its unit separately",
     "portion.notPositive": "{#label} must be more than zero",
     "portion.tooLarge": `{#label} can be at most ${LIMITS.portionAmount}`,
     "portion.ambiguous":

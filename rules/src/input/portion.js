@@ -10,7 +10,7 @@ const roundToThousandths = (amount) => Math.round(amount * 1000) / 1000;
 /** Spells "1½" as "1 1/2", and full-width or Arabic digits as 0 to 9. */
 function toPlainDigits(typed) {
   return typed
-    .replace(/[¼-¾⅐-⅞]/g, " $&")
+    .replace(/[¼-¾⅐-⅞¹²³⁴-⁹]/g, " $&")
     .normalize("NFKC")
     .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
     .replace("٫", ".")
@@ -29,6 +29,7 @@ function readNumber(plain) {
 export function parsePortion(typed) {
   const plain = toPlainDigits(typed);
   if (THOUSANDS_OR_DECIMALS.test(plain)) return { problem: "ambiguous" };
+  if (/^[\d.,/ ]+[a-z]+\.?$/i.test(plain)) return { problem: "hasUnit" };
   const amount = roundToThousandths(readNumber(plain.replace(/^-/, "")));
   if (!Number.isFinite(amount)) return { problem: "notANumber" };
   if (amount === 0 || plain.startsWith("-")) return { problem: "notPositive" };

@@ -1,5 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { belongsTo, matchMeal, nearestMeal } from "./matching.js";
+import { belongsTo, matchMeal, mealFields, nearestMeal } from "./matching.js";
 import { byFedAt, fedAtOf, isFeeding, judgeMeal } from "./status.js";
 
 const OFF_SCHEDULE_GAP = 3 * millisecondsInHour;
@@ -24,12 +24,15 @@ export function findClosestDouble(entries, { gapTo, isSame, eitherIsOffSchedule 
  */
 export function findReasonToAsk({ pet, events, at, calendar, countAs }) {
   const matched = matchMeal(pet, at, calendar);
-  const meal = countAs ?? matched ?? nearestMeal(pet, at, calendar);
+  const meals = [countAs, matched ?? (!countAs && nearestMeal(pet, at, calendar))].filter(Boolean);
   const own = events.filter((event) => event.petId === pet.id);
+  // Matched again, since the slot that it was logged to may have been replaced by another.
+  const rematch = (event) => mealFields(matchMeal(pet, fedAtOf(event), calendar));
+  const isOfTheMeal = (tie) => meals.some((meal) => belongsTo(tie, meal));
   const closest = findClosestDouble(own.filter(isFeeding).sort(byFedAt), {
     gapTo: (event) => Math.abs(fedAtOf(event) - at),
-    isSame: (event) => meal && belongsTo(event, meal),
-    eitherIsOffSchedule: (event) => !matched || !matchMeal(pet, fedAtOf(event), calendar),
+    isSame: (event) => isOfTheMeal(event) || isOfTheMeal(rematch(event)),
+    eitherIsOffSchedule: (event) => !matched || !rematch(event).slotId,
   });
-  return closest ?? (meal && judgeMeal(meal, own, at).skip);
+  return closest ?? meals.map((meal) => judgeMeal(meal, own, at).skip).find(Boolean) ?? null;
 }

@@ -2,7 +2,8 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { addDays } from "../time/dates.js";
 
 // A meal is one slot on one household date:
-//   { petId, slotId, date, label, timeOfDay, at, opensAt, closesAt, scheduled, expected }
+//   { petId, slotId, date, label, timeOfDay, at, opensAt, closesAt, formerWindows, ... }
+// `existed`: the slot had been added by the end of that date.
 // `scheduled`: the slot was part of that day's schedule.
 // `expected`: somebody could have logged it in time, so it can be missed.
 
@@ -20,13 +21,6 @@ function windowOf({ timeOfDay, windowMinutes }, date, calendar) {
   return { at, opensAt: at - reach, closesAt: at + reach };
 }
 
-/** Whether the day's window ran out while the slot stood as it did just before `instant`. */
-function ranOutBefore(slot, instant, date, calendar) {
-  const settings = settingsBefore(slot, instant);
-  const { closesAt } = windowOf(settings, date, calendar);
-  return closesAt < instant && closesUnderOwnSettings(slot, closesAt, date, calendar);
-}
-
 /** False when an edit put the window in the past, where nobody could have met it. */
 function closesUnderOwnSettings(slot, closesAt, date, calendar) {
   if (closesAt < Date.parse(slot.versions[0].effectiveFrom)) return false;
@@ -35,34 +29,35 @@ function closesUnderOwnSettings(slot, closesAt, date, calendar) {
   return settings.active && windowOf(settings, date, calendar).closesAt === closesAt;
 }
 
+/** The windows that the meal had earlier on its date, each `until` the edit that replaced it. */
+function formerWindowsOf(slot, date, calendar, dayEnd) {
+  const dayStart = calendar.instantOf(date, "00:00");
+  return slot.versions
+    .slice(1)
+    .map((version) => Date.parse(version.effectiveFrom))
+    .filter((until) => until >= dayStart && until < dayEnd)
+    .map((until) => ({ ...windowOf(settingsBefore(slot, until), date, calendar), until }));
+}
+
 /** One slot on one date, as the last edit made by the end of that date left it. */
 export function mealOf(pet, slot, date, calendar) {
   const dayEnd = calendar.instantOf(addDays(date, 1), "00:00");
   const settings = settingsBefore(slot, dayEnd);
   const window = windowOf(settings, date, calendar);
+  const formerWindows = formerWindowsOf(slot, date, calendar, dayEnd);
+  const couldBeMet = ({ closesAt }) => closesUnderOwnSettings(slot, closesAt, date, calendar);
+
   const existed = Date.parse(slot.versions[0].effectiveFrom) < dayEnd;
-
-  const dayStart = calendar.instantOf(date, "00:00");
-  const editTimes = slot.versions.map((version) => Date.parse(version.effectiveFrom));
-  const ranOutBeforeAnEdit = editTimes.some(
-    (editedAt) =>
-      editedAt >= dayStart && editedAt < dayEnd && ranOutBefore(slot, editedAt, date, calendar),
+  const ranOutBeforeAnEdit = formerWindows.some(
+    (old) => old.closesAt < old.until && couldBeMet(old),
   );
-  const knownInTime =
-    window.closesAt >= dayEnd || closesUnderOwnSettings(slot, window.closesAt, date, calendar);
   const scheduled = existed && (settings.active || ranOutBeforeAnEdit);
+  const expected =
+    scheduled && (ranOutBeforeAnEdit || window.closesAt >= dayEnd || couldBeMet(window));
 
-  return {
-    petId: pet.id,
-    slotId: slot.id,
-    date,
-    label: settings.label,
-    timeOfDay: settings.timeOfDay,
-    ...window,
-    existed,
-    scheduled,
-    expected: scheduled && (knownInTime || ranOutBeforeAnEdit),
-  };
+  const { label, timeOfDay } = settings;
+  const identity = { petId: pet.id, slotId: slot.id, date };
+  return { ...identity, label, timeOfDay, ...window, formerWindows, existed, scheduled, expected };
 }
 
 export const byMealTime = (a, b) => a.at - b.at || a.slotId.localeCompare(b.slotId);

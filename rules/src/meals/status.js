@@ -47,6 +47,9 @@ export function mealsShownAt({ pet, events, now, calendar }) {
 
 /** "early", "late" or null. A feeding is outside its meal's window when it was counted by hand. */
 export function timingOf(event, meal) {
-  if (!meal || !isFeeding(event) || isInWindow(meal, fedAtOf(event))) return null;
-  return fedAtOf(event) < meal.opensAt ? "early" : "late";
+  if (!meal || !isFeeding(event)) return null;
+  const fedAt = fedAtOf(event);
+  const windows = [meal, ...meal.formerWindows.filter(({ until }) => fedAt <= until)];
+  if (windows.some((window) => isInWindow(window, fedAt))) return null;
+  return fedAt < meal.opensAt ? "early" : "late";
 }
