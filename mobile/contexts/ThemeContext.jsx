@@ -1,14 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import { createContext, use, useMemo } from "react";
 import { useColorScheme } from "react-native";
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from "react-native-paper";
-import { Glyph } from "@/components/common/Glyph";
+import { PaperProvider } from "react-native-paper";
+// By their own path: taken from the package's index, these two would bundle all of it.
+import { MD3DarkTheme, MD3LightTheme } from "react-native-paper/lib/module/styles/themes";
 import { PALETTES } from "@/constants/theme";
 import { usePreferences } from "@/hooks/store/preferences";
 
 const ThemeContext = createContext({ colors: PALETTES.light, isDark: false });
-
-const PAPER_SETTINGS = { icon: ({ name, color, size }) => <Glyph {...{ name, color, size }} /> };
 
 function toPaperTheme({ colors, isDark }) {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -43,7 +42,7 @@ export function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={paperTheme}>
         <StatusBar style={isDark ? "light" : "dark"} />
         {children}
       </PaperProvider>
