@@ -53,7 +53,12 @@ test("a QR code that is no invite is named as such", async ({ world, camera }) =
   await expect(field(page, "Invite code")).toHaveValue("");
 });
 
-test("a denied camera leaves the typed code, and hides label scanning", async ({ world }) => {
+test("a denied camera leaves the typed code, and hides label scanning", async ({
+  world,
+  camera,
+}) => {
+  // With nothing to show, the fake camera does not exist, which is not the same as denied.
+  await camera.show(PACK);
   const sam = await world.household();
   const page = await world.newPhone({ permissions: [] });
   await page.goto("/join");

@@ -14,7 +14,7 @@ export function at(moment) {
   return toInstant(date, time, ZONE);
 }
 
-const WEB_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
+export const WEB_APP = fileURLToPath(new URL("../../mobile/dist", import.meta.url));
 
 const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -52,7 +52,8 @@ export async function createWorld(browser, serverOptions = {}) {
     await context.clock.setSystemTime(now());
     context.on("weberror", (fault) => faults.push(fault.error().stack));
     context.on("request", (request) => {
-      const isOutside = /^https?:/.test(request.url()) && !request.url().startsWith(server.url);
+      const ours = settings.baseURL ?? server.url;
+      const isOutside = /^https?:/.test(request.url()) && !request.url().startsWith(ours);
       if (isOutside) faults.push(`Called an outside host: ${request.url()}`);
     });
     return context.newPage();

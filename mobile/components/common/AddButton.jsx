@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-import { CARD_SHADOW, RADIUS, SPACE } from "@/constants/theme";
+import { CARD_SHADOW, RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { IconButton } from "./Button";
 
-/** Floats at the bottom right. Give it to `Page` as `floating`. */
+/** Follows the cards, on the right. Floating, it would cover a second pet's "Fed" button. */
 export function AddButton({ label, onPress }) {
   const { colors } = useTheme();
   const style = [styles.button, { backgroundColor: colors.primary }];
@@ -12,9 +12,7 @@ export function AddButton({ label, onPress }) {
 
 const styles = StyleSheet.create({
   button: {
-    position: "absolute",
-    right: SPACE.l,
-    bottom: SPACE.l,
+    alignSelf: "flex-end",
     width: 56,
     height: 56,
     borderRadius: RADIUS.dialog,

@@ -6,14 +6,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
-/** Room to scroll the last thing on a page clear of a toast or the add button. */
+/** Room to scroll the last thing on a page clear of a toast. */
 export const SCROLL_CLEARANCE = 96;
 
 /**
  * A scrolling, centred column that keeps clear of the keyboard and the phone's edges. `footer`
- * stays in view below it, and `floating` above it.
+ * stays in view below it.
  */
-export function Page({ children, footer, floating }) {
+export function Page({ children, footer }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
@@ -30,15 +30,12 @@ export function Page({ children, footer, floating }) {
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <View style={[styles.fill, edges]}>
-        <View style={styles.fill}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, !footer && styles.clearance]}
-          >
-            {children}
-          </ScrollView>
-          {floating && <View style={styles.floating}>{floating}</View>}
-        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && styles.clearance]}
+        >
+          {children}
+        </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
@@ -52,7 +49,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...COLUMN, flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
   clearance: { paddingBottom: SCROLL_CLEARANCE },
-  floating: { ...COLUMN, height: 0 },
   footer: { ...COLUMN, gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   stack: { gap: SPACE.s },
 });

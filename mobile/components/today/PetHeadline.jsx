@@ -16,7 +16,7 @@ export function PetHeadline({ day: { pet, lastFeeding }, photo, context, onPress
     <Touchable style={styles.headline} onPress={onPress}>
       <PetAvatar species={pet.species} photo={photo} />
       <View style={styles.text}>
-        <Copy variant="section" style={styles.name}>
+        <Copy variant="section" numberOfLines={2} style={styles.name}>
           {pet.name}
           {pet.syncState && (
             <Copy variant="caption" tone="secondary">

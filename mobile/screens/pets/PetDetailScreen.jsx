@@ -11,10 +11,12 @@ import { usePetDay, useRemoveEvent } from "@/hooks/queries/feedings";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
+import { useRefusals } from "@/hooks/queries/sync";
 import { LastFeedings } from "@/screens/history/LastFeedings";
 import { MedicationsLink } from "@/screens/medications/MedicationsLink";
 import { ReminderRulesLink } from "@/screens/reminders/ReminderRulesLink";
 import { MealCard, openMealSheet } from "@/screens/today/MealCard";
+import { RefusalNotice } from "@/screens/today/RefusalNotice";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
 import { PetGone } from "./PetGone";
@@ -26,6 +28,7 @@ export default function PetDetailScreen({ navigation, route }) {
   const photo = usePetPhoto(petId);
   const context = useMealContext();
   const removeEvent = useRemoveEvent();
+  const refusals = useRefusals().filter((refusal) => refusal.petId === petId);
   const exists = Boolean(pet);
 
   useLayoutEffect(() => {
@@ -43,6 +46,9 @@ export default function PetDetailScreen({ navigation, route }) {
     <Page>
       <PetProfile pet={pet} photo={photo} lastFed={describeLastFeeding(day.lastFeeding, context)} />
       <SyncNotice />
+      {refusals.map((refusal) => (
+        <RefusalNotice key={refusal.id} refusal={refusal} />
+      ))}
       {Boolean(pet.notes) && (
         <Notice
           icon="note-text"

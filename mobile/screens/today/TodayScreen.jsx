@@ -66,7 +66,7 @@ export default function TodayScreen() {
   const hasNoCard = (refusal) => !days.some(({ pet }) => pet.id === refusal.petId);
 
   return (
-    <Page floating={days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}>
+    <Page>
       <DayLine />
       <SyncNotice />
       <LapseNotice />
@@ -78,6 +78,7 @@ export default function TodayScreen() {
       {days.map((day) => (
         <PetCard key={day.pet.id} day={day} refusals={refusalsOf(day)} />
       ))}
+      {days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
       {days.length > 0 && <ReminderPrompt />}
       {days.length > 0 && <SoloPrompts />}
       {days.length === 0 && (

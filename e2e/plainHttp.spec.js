@@ -1,0 +1,24 @@
+import { launchOptions } from "../scripts/chromium.js";
+import { button, expect, field, shown, test } from "./support/test.js";
+
+// Browsers trust localhost as if it were HTTPS. Under another name, it is a home network's server.
+const HOST = "home-server.test";
+
+test.use({
+  launchOptions: { ...launchOptions, args: [`--host-resolver-rules=MAP ${HOST} 127.0.0.1`] },
+});
+
+test("plain HTTP on a home network works", async ({ world }) => {
+  const page = await world.newPhone({ baseURL: world.url.replace("127.0.0.1", HOST) });
+  await page.goto("/");
+  expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
+
+  await field(page, "Your name").fill("Sam");
+  await button(page, "Create household").click();
+  await field(page, "Pet name").fill("Milo");
+  await button(page, "Save").click();
+  await button(page, "Fed Milo").click();
+  await expect(shown(page, "Last fed 05:00 by Sam")).toBeVisible();
+  await page.reload();
+  await expect(shown(page, /^Fed by Sam at 05:00$/)).toBeVisible();
+});
