@@ -41,20 +41,25 @@ async function guardAndLog(kind, wanted) {
 }
 
 /** Keyed by the id of a pet or a medication. */
-export const oncePerTap = createTapLatch();
+export const tapLatch = createTapLatch();
 
 /**
- * Returns `log(wanted)`, which guards, stores, then offers undo. `kind` gives the `collection`, the
- * client's `actions` for it, the `subjectOf` each thing wanted, the words, and any `offersFor`
- * the toast.
+ * Gives the hooks that return `log(wanted)`, which guards, stores, then offers undo. `useTap` is for
+ * a button on a card, which a double tap can reach, and `useChoice` for a sheet. `kind` gives the
+ * `collection`, the client's `actions` for it, the `subjectOf` each thing wanted, the words, and
+ * any `offersFor` the toast.
  */
-export const useGuardedLog = (kind) =>
-  useAction((wanted) =>
-    oncePerTap(
+export function guardedLogOf(kind) {
+  const logWith = (latch) => (wanted) =>
+    latch(
       wanted.map((one) => kind.subjectOf(one).id),
       () => guardAndLog(kind, wanted),
-    ),
-  ).mutate;
+    );
+  return {
+    useTap: () => useAction(logWith(tapLatch.unlessBusy)).mutate,
+    useChoice: () => useAction(logWith(tapLatch.inTurn)).mutate,
+  };
+}
 
 export const useRemoveEntry = (collection) =>
   useAction(async (entry) => {

@@ -9,7 +9,7 @@ import { readRecent } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
-import { undoAction, useGuardedLog, useRemoveEntry } from "./entries";
+import { guardedLogOf, undoAction, useRemoveEntry } from "./entries";
 import { useHousehold } from "./household";
 import { LOG_KEY } from "./queryClient";
 
@@ -58,15 +58,14 @@ function questionAbout({ pet }, reason) {
 }
 
 /** The one way to log feedings, each `{ pet, at, countAs? }`. */
-export const useLogFeedings = () =>
-  useGuardedLog({
-    collection: "events",
-    actions: feedings,
-    subjectOf: ({ pet }) => pet,
-    questionAbout,
-    describeLogged: ({ pet }, values) => t("today.logged", { pet: pet.name, ...values }),
-    offersFor: (events) => (events.length === 1 ? [detailsAction(events[0])] : []),
-  });
+export const { useTap: useTapFed, useChoice: useLogFeedings } = guardedLogOf({
+  collection: "events",
+  actions: feedings,
+  subjectOf: ({ pet }) => pet,
+  questionAbout,
+  describeLogged: ({ pet }, values) => t("today.logged", { pet: pet.name, ...values }),
+  offersFor: (events) => (events.length === 1 ? [detailsAction(events[0])] : []),
+});
 
 export const useSkipMeal = () =>
   useSubmit(async ({ meal, reason }) => {

@@ -9,7 +9,7 @@ import { readEntries } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
-import { oncePerTap, useGuardedLog, useRemoveEntry } from "./entries";
+import { guardedLogOf, tapLatch, useRemoveEntry } from "./entries";
 import { useHousehold } from "./household";
 import { LOG_KEY } from "./queryClient";
 
@@ -58,18 +58,19 @@ function questionAbout({ medication }, { giving, dueAt }) {
 }
 
 /** The one way to log doses as given, each `{ medication, dose, at }`. */
-export const useLogDoses = () =>
-  useGuardedLog({
-    collection: "doses",
-    actions: doses,
-    subjectOf: ({ medication }) => medication,
-    questionAbout,
-    describeLogged: ({ medication }, { time }) =>
-      t("medications.logged", { medication: medication.name, time }),
-  });
+export const { useTap: useTapGiven, useChoice: useLogDoses } = guardedLogOf({
+  collection: "doses",
+  actions: doses,
+  subjectOf: ({ medication }) => medication,
+  questionAbout,
+  describeLogged: ({ medication }, { time }) =>
+    t("medications.logged", { medication: medication.name, time }),
+});
 
 export const useRemoveGiving = () => useRemoveEntry("doses");
 
 /** Latched, because a dose's row takes the place of its button under a finger's second tap. */
 export const openDoseSheet = ({ medicationId, petId, date, timeOfDay }) =>
-  oncePerTap([medicationId], () => openSheet("dose", { medicationId, petId, date, timeOfDay }));
+  tapLatch.unlessBusy([medicationId], () =>
+    openSheet("dose", { medicationId, petId, date, timeOfDay }),
+  );

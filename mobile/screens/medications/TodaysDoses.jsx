@@ -5,16 +5,16 @@ import { useIsPro } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import {
   openDoseSheet,
-  useLogDoses,
   useMedications,
   useRemoveGiving,
+  useTapGiven,
 } from "@/hooks/queries/medications";
 
 function DoseRows({ medications }) {
   const context = useMealContext();
   const givings = useRecent()?.doses;
   const isPro = useIsPro();
-  const logDoses = useLogDoses();
+  const logDoses = useTapGiven();
   const removeGiving = useRemoveGiving();
   if (!isPro || !givings) return null;
 

@@ -2,7 +2,7 @@ import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
 import { Card } from "@/components/common/Card";
 import { FeedControls } from "@/components/today/FeedControls";
 import { ExtraRow, MealRow } from "@/components/today/MealRow";
-import { useCountAs, useLogFeedings, useRemoveEvent } from "@/hooks/queries/feedings";
+import { useCountAs, useRemoveEvent, useTapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet } from "@/hooks/store/overlays";
 import { TodaysDoses } from "@/screens/medications/TodaysDoses";
@@ -13,7 +13,7 @@ export const openMealSheet = ({ petId, slotId, date }) =>
 /** A pet's meals for the day and its "Fed" button, below whatever `children` lead the card. */
 export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
   const context = useMealContext();
-  const logFeedings = useLogFeedings();
+  const logFeedings = useTapFed();
   const removeEvent = useRemoveEvent();
   const countAs = useCountAs();
 

@@ -6,7 +6,7 @@ import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { PetHeadline } from "@/components/today/PetHeadline";
-import { useLogFeedings, usePetDays } from "@/hooks/queries/feedings";
+import { usePetDays, useTapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
@@ -39,7 +39,7 @@ const PetCard = memo(function PetCard({ day, refusals = [] }) {
 });
 
 function FedAllButton({ days }) {
-  const logFeedings = useLogFeedings();
+  const logFeedings = useTapFed();
   const waiting = days.filter((day) => day.openMeal?.status === "due").map((day) => day.pet);
   if (waiting.length < 2) return null;
   return (
