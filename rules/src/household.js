@@ -1,4 +1,5 @@
 import { LIMITS } from "./limits.js";
+import { compareCodes } from "./order.js";
 
 export const isPro = ({ proUntil }, serverNow) =>
   Boolean(proUntil) && Date.parse(proUntil) > serverNow;
@@ -7,7 +8,7 @@ export const hasRoomForPet = (activePetCount, pro) =>
   activePetCount < (pro ? LIMITS.petsPerHousehold : LIMITS.freePets);
 
 export const bySeniority = (a, b) =>
-  a.joinedAt.localeCompare(b.joinedAt) || a.id.localeCompare(b.id);
+  compareCodes(a.joinedAt, b.joinedAt) || compareCodes(a.id, b.id);
 
 /** Member id → the name to show. Namesakes are numbered as they joined: "Sam", "Sam (2)". */
 export function distinctNames(members) {

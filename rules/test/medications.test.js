@@ -106,18 +106,49 @@ describe("when the times are edited at noon, after the 08:00 dose was given", ()
     course.give(stale, "08:00");
     expect(course.statuses("14:00")).toEqual({ "13:00": "givenTwice" });
   });
+});
 
-  test("no run of edits loses a giving or counts it twice", () => {
-    const hour = fc.integer({ min: 0, max: 23 }).map((at) => `${String(at).padStart(2, "0")}:00`);
-    const times = fc.uniqueArray(hour, { minLength: 1, maxLength: 4 });
-    const property = fc.property(times, fc.array(times, { maxLength: 4 }), (first, edits) => {
+describe("when the times are edited again and again in one day", () => {
+  test("a dropped time that is used again keeps its own giving, and takes no other", () => {
+    const course = createCourse();
+    course.give("08:00", "08:05");
+    course.give("20:00", "20:05");
+    course.edit({ times: ["08:00"] }, "21:00");
+    course.edit({ times: ["20:00"] }, "21:01");
+    expect(course.statuses("21:02")).toEqual({ "08:00": "given", "20:00": "given" });
+  });
+
+  test("a giving follows its dose, and not a later dose that takes over its time", () => {
+    const course = createCourse();
+    course.give("08:00", "08:05");
+    course.edit({ times: ["09:00", "20:00"] }, "08:10");
+    course.edit({ times: ["08:00", "09:00"] }, "08:11");
+    expect(course.statuses("08:12")).toEqual({ "08:00": "due", "09:00": "given" });
+    course.give("08:00", "08:15");
+    expect(course.statuses("08:16")).toEqual({ "08:00": "given", "09:00": "given" });
+  });
+
+  test("a time dropped on an earlier day is free to move a given dose to", () => {
+    const course = createCourse();
+    course.edit({ times: ["08:00"] }, `${MONDAY} 12:00`);
+    course.give("08:00", "08:05");
+    course.edit({ times: ["20:00"] }, "12:00");
+    expect(course.statuses("12:01")).toEqual({ "20:00": "given" });
+  });
+
+  test("giving whatever is not yet given loses no giving, and never reads as twice", () => {
+    const times = fc.subarray(["06:00", "08:00", "09:00", "14:00", "20:00"], { minLength: 1 });
+    const steps = fc.array(fc.oneof(times, fc.nat(4)), { maxLength: 14 });
+    const property = fc.property(times, steps, (first, steps) => {
       const course = createCourse({ times: first });
-      first.forEach((time) => course.give(time, time));
-      edits.forEach((edited) => course.edit({ times: edited }, "23:30"));
-      const doses = judgeDoses({ ...course.at("23:45"), dates: [TUESDAY] });
-      expect(doses.flatMap((dose) => dose.givings)).toHaveLength(first.length);
-      // A second edit may reuse a dropped time, whose giving then shows on the same row.
-      if (edits.length < 2) expect(doses.map((dose) => dose.status)).not.toContain("givenTwice");
+      const judge = () => judgeDoses({ ...course.at("23:45"), dates: [TUESDAY] });
+      steps.forEach((step, turn) => {
+        const moment = `23:${10 + turn}`;
+        if (Array.isArray(step)) course.edit({ times: step }, moment);
+        else if (judge()[step]?.givings.length === 0) course.give(judge()[step], moment);
+        expect(judge().flatMap((dose) => dose.givings)).toHaveLength(course.givings.length);
+        expect(judge().map((dose) => dose.status)).not.toContain("givenTwice");
+      });
     });
     fc.assert(property, { seed: 6, numRuns: 300 });
   });

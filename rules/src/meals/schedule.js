@@ -1,4 +1,5 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { addMinutes } from "date-fns/addMinutes";
+import { compareCodes } from "../order.js";
 import { addDays } from "../time/dates.js";
 
 // A meal is one slot on one household date:
@@ -15,11 +16,14 @@ function settingsBefore(slot, instant) {
   return Object.assign({}, ...made);
 }
 
-function windowOf({ timeOfDay, windowMinutes }, date, calendar) {
-  const at = calendar.instantOf(date, timeOfDay);
-  const reach = windowMinutes * millisecondsInMinute;
-  return { at, opensAt: at - reach, closesAt: at + reach };
-}
+export const windowAround = (at, minutes) => ({
+  at,
+  opensAt: addMinutes(at, -minutes).getTime(),
+  closesAt: addMinutes(at, minutes).getTime(),
+});
+
+const windowOf = ({ timeOfDay, windowMinutes }, date, calendar) =>
+  windowAround(calendar.instantOf(date, timeOfDay), windowMinutes);
 
 /** False when an edit put the window in the past, where nobody could have met it. */
 function closesUnderOwnSettings(slot, closesAt, date, calendar) {
@@ -60,7 +64,7 @@ export function mealOf(pet, slot, date, calendar) {
   return { ...identity, label, timeOfDay, ...window, formerWindows, existed, scheduled, expected };
 }
 
-export const byMealTime = (a, b) => a.at - b.at || a.slotId.localeCompare(b.slotId);
+export const byMealTime = (a, b) => a.at - b.at || compareCodes(a.slotId, b.slotId);
 
 /** Every slot the pet has ever had, on one date, in order of time. */
 export function everyMealOn(pet, date, calendar) {
@@ -75,5 +79,5 @@ export function scheduledMealsOn(pet, date, calendar) {
 export function activeSlots(pet) {
   return pet.slots
     .filter((slot) => slot.active)
-    .sort((a, b) => a.timeOfDay.localeCompare(b.timeOfDay));
+    .sort((a, b) => compareCodes(a.timeOfDay, b.timeOfDay));
 }

@@ -1,10 +1,11 @@
+import { compareCodes } from "../order.js";
 import { addDays } from "../time/dates.js";
 import { belongsTo, hasClosed, isInWindow } from "./matching.js";
 import { everyMealOn } from "./schedule.js";
 
 export const fedAtOf = (event) => Date.parse(event.fedAt);
 
-export const byFedAt = (a, b) => fedAtOf(a) - fedAtOf(b) || a.id.localeCompare(b.id);
+export const byFedAt = (a, b) => fedAtOf(a) - fedAtOf(b) || compareCodes(a.id, b.id);
 
 /** A skip is an event too, but never a feeding. */
 export const isFeeding = (event) => event.kind === "fed" && !event.deletedAt;

@@ -1,13 +1,14 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { datesAround } from "../meals/matching.js";
+import { compareCodes } from "../order.js";
 import { toInstant } from "../time/zones.js";
-import { doseOf, scheduledDosesOn } from "./schedule.js";
+import { doseOf, everyDoseOn } from "./schedule.js";
 
 // A giving is one record of the `doses` collection: somebody gave the dose of `scheduledAt`.
 
 export const givenAtOf = (giving) => Date.parse(giving.givenAt);
 
-export const byGivenAt = (a, b) => givenAtOf(a) - givenAtOf(b) || a.id.localeCompare(b.id);
+export const byGivenAt = (a, b) => givenAtOf(a) - givenAtOf(b) || compareCodes(a.id, b.id);
 
 export const givingsOf = (medication, givings) =>
   givings.filter((giving) => giving.medicationId === medication.id && !giving.deletedAt);
@@ -19,19 +20,23 @@ export const isSameDose = (a, b) => a.date === b.date && a.timeOfDay === b.timeO
  * changed since. One that has left the schedule comes back as it was logged.
  */
 export function matchDose(medication, { scheduledAt, createdAt }, calendar) {
-  const at = Date.parse(scheduledAt);
-  const doses = datesAround(at, calendar).flatMap((date) =>
-    scheduledDosesOn(medication, date, calendar),
-  );
+  const [at, loggedAt] = [scheduledAt, createdAt].map((iso) => Date.parse(iso));
+  // Doses can have one time in turn. The giving is for the one that had it then, or had it last.
+  const turns = datesAround(at, calendar)
+    .flatMap((date) => everyDoseOn(medication, date, calendar))
+    .flatMap((dose) => [
+      ...dose.formerTimes.map((former) => ({ dose, ...former })),
+      { dose, time: dose.timeOfDay, until: Infinity },
+    ]);
   // A phone that had not yet heard of a change of zone still logged in the one before it.
-  const zones = [Date.parse(createdAt), at - 2 * millisecondsInDay].map(calendar.zoneAt);
+  const zones = [loggedAt, at - 2 * millisecondsInDay].map(calendar.zoneAt);
 
   for (const zone of zones) {
-    const fits = ({ date }, time) => toInstant(date, time, zone) === at;
-    const match =
-      doses.find((dose) => fits(dose, dose.timeOfDay)) ??
-      doses.find((dose) => dose.formerTimes.some((time) => fits(dose, time)));
-    if (match) return match;
+    const fitting = turns
+      .filter(({ dose, time }) => toInstant(dose.date, time, zone) === at)
+      .sort((a, b) => a.until - b.until);
+    const turn = fitting.find(({ until }) => until > loggedAt) ?? fitting.at(-1);
+    if (turn) return turn.dose;
   }
   const { date, time } = calendar.wallClockOf(at);
   return doseOf(medication, { date, timeOfDay: time, at });
