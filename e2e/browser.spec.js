@@ -24,7 +24,7 @@ test("reloading offline opens the app with its data, on any screen", async ({ wo
   await expect(field(page, "Pet name")).toHaveValue("Milo");
 });
 
-test("a screen that cannot load offers a way back, and the data is kept", async ({ world }) => {
+test("a screen that cannot load offers a way back and another try", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await sam.open();
   await page.route(/PetDetailScreen/, (route) => route.abort());
@@ -34,6 +34,12 @@ test("a screen that cannot load offers a way back, and the data is kept", async 
 
   await page.getByRole("link", { name: /back/i }).click();
   await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
+
+  await page.getByRole("button", { name: /^Milo/ }).click();
+  await expect(button(page, "Try again")).toBeVisible();
+  await page.unroute(/PetDetailScreen/);
+  await button(page, "Try again").click();
+  await expect(button(page, "Edit pet")).toBeVisible();
 });
 
 test("two tabs lose nothing, and guard each other even offline", async ({ world }) => {

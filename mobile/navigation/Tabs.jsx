@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph } from "@/components/common/Glyph";
 import { useTheme } from "@/contexts/ThemeContext";
+import { queryClient } from "@/hooks/queries/queryClient";
 import { useArrival } from "@/hooks/store/arrival";
 import { t } from "@/utils/translate";
 import { TABS } from "./routes";
@@ -12,10 +13,23 @@ const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 58;
 
+/** Late enough to leave the start to Today. */
+const PREFETCH_DELAY_MS = 300;
+
+/** So that a tab opens at once, even if the signal has gone by then. */
+function prefetchTabs() {
+  const queries = Object.values(TABS).flatMap(({ screen }) => screen.query ?? []);
+  const prefetch = () => queries.forEach((query) => queryClient.prefetchQuery(query));
+  const timer = setTimeout(prefetch, PREFETCH_DELAY_MS);
+  return () => clearTimeout(timer);
+}
+
 export function Tabs({ navigation }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const startsWithPet = useArrival((arrival) => arrival.startsWithPet);
+
+  useEffect(() => prefetchTabs(), []);
 
   useEffect(() => {
     if (!startsWithPet) return;

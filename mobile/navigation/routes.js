@@ -1,30 +1,29 @@
-import { lazy } from "react";
+import { loadedLater } from "@/components/common/loadedLater";
 import OnboardingScreen from "@/screens/onboarding/OnboardingScreen";
 import TodayScreen from "@/screens/today/TodayScreen";
-import { promptLazy } from "./promptLazy";
 
 // Each route has a `screen`, the locale key of its `title`, and its `path` in links and on the web.
-// Lazy screens stay out of a first visit's download. On phones they are part of the one bundle.
+// Screens loaded later stay out of a first visit's download. On phones they are part of the one bundle.
 
 export const TABS = {
   Today: { screen: TodayScreen, title: "today.title", path: "", icon: "bowl-mix" },
 
   History: {
-    screen: promptLazy(() => import("@/screens/history/HistoryScreen")),
+    screen: loadedLater(() => import("@/screens/history/HistoryScreen")),
     title: "history.title",
     path: "history",
     icon: "history",
   },
 
   Household: {
-    screen: lazy(() => import("@/screens/household/HouseholdScreen")),
+    screen: loadedLater(() => import("@/screens/household/HouseholdScreen")),
     title: "household.title",
     path: "household",
     icon: "account-group",
   },
 
   Settings: {
-    screen: lazy(() => import("@/screens/settings/SettingsScreen")),
+    screen: loadedLater(() => import("@/screens/settings/SettingsScreen")),
     title: "settings.title",
     path: "settings",
     icon: "cog",
@@ -32,7 +31,7 @@ export const TABS = {
 };
 
 const Join = {
-  screen: lazy(() => import("@/screens/onboarding/JoinScreen")),
+  screen: loadedLater(() => import("@/screens/onboarding/JoinScreen")),
   title: "joining.title",
   path: "join/:code?",
 };
@@ -46,67 +45,67 @@ export const OUTSIDE = {
 /** Pushed above the tabs. */
 export const INSIDE = {
   PetDetail: {
-    screen: lazy(() => import("@/screens/pets/PetDetailScreen")),
+    screen: loadedLater(() => import("@/screens/pets/PetDetailScreen")),
     title: "pets.detail.title",
     path: "pet/:petId",
   },
   PetEditor: {
-    screen: lazy(() => import("@/screens/pets/PetEditorScreen")),
+    screen: loadedLater(() => import("@/screens/pets/PetEditorScreen")),
     title: "pets.editor.addTitle",
     path: "edit-pet/:petId?",
   },
 
   Export: {
-    screen: lazy(() => import("@/screens/history/ExportScreen")),
+    screen: loadedLater(() => import("@/screens/history/ExportScreen")),
     title: "history.export.title",
     path: "export",
   },
 
   Join,
   Invite: {
-    screen: lazy(() => import("@/screens/household/InviteScreen")),
+    screen: loadedLater(() => import("@/screens/household/InviteScreen")),
     title: "household.invite.title",
     path: "invite",
   },
   RecoveryKey: {
-    screen: lazy(() => import("@/screens/household/RecoveryKeyScreen")),
+    screen: loadedLater(() => import("@/screens/household/RecoveryKeyScreen")),
     title: "household.recovery.title",
     path: "recovery-key",
   },
   TimeZone: {
-    screen: lazy(() => import("@/screens/household/TimeZoneScreen")),
+    screen: loadedLater(() => import("@/screens/household/TimeZoneScreen")),
     title: "household.zone.title",
     path: "time-zone",
   },
   LabelScan: {
-    screen: lazy(() => import("@/screens/scanning/LabelScanScreen")),
+    screen: loadedLater(() => import("@/screens/scanning/LabelScanScreen")),
     title: "scanning.label.title",
     path: "scan-label/:petId?",
   },
 
   Paywall: {
-    screen: lazy(() => import("@/screens/pro/PaywallScreen")),
+    screen: loadedLater(() => import("@/screens/pro/PaywallScreen")),
     title: "pro.title",
     path: "pro",
   },
   Medications: {
-    screen: lazy(() => import("@/screens/medications/MedicationsScreen")),
+    screen: loadedLater(() => import("@/screens/medications/MedicationsScreen")),
     title: "medications.title",
     path: "medications/:petId",
   },
   Medication: {
-    screen: lazy(() => import("@/screens/medications/MedicationScreen")),
+    screen: loadedLater(() => import("@/screens/medications/MedicationScreen")),
     title: "medications.detail.title",
     path: "medication/:petId/:medicationId",
   },
   MedicationEditor: {
-    screen: lazy(() => import("@/screens/medications/MedicationEditorScreen")),
+    screen: loadedLater(() => import("@/screens/medications/MedicationEditorScreen")),
     title: "medications.detail.title",
     path: "edit-medication/:petId/:medicationId?",
   },
 
   ReminderRules: {
-    screen: lazy(() => import("@/screens/reminders/ReminderRulesScreen")),
+    screen: loadedLater(() => import("@/screens/reminders/ReminderRulesScreen")),
     title: "reminders.rules.title",
     path: "pet/:petId/reminders",
   },

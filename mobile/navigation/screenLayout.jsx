@@ -1,5 +1,4 @@
 import { QueryErrorResetBoundary } from "@tanstack/react-query";
-import { Suspense } from "react";
 import { ErrorBoundary } from "@/components/common/ErrorBoundary";
 import { TYPE } from "@/constants/theme";
 
@@ -11,10 +10,6 @@ export const HEADER_OPTIONS = {
 
 export const screenLayout = ({ children }) => (
   <QueryErrorResetBoundary>
-    {({ reset }) => (
-      <ErrorBoundary onReset={reset}>
-        <Suspense>{children}</Suspense>
-      </ErrorBoundary>
-    )}
+    {({ reset }) => <ErrorBoundary onReset={reset}>{children}</ErrorBoundary>}
   </QueryErrorResetBoundary>
 );

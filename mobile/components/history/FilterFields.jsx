@@ -1,11 +1,12 @@
 import { PRESET_PERIODS, rangeOf } from "@pet-feeding-log/rules/history/ranges";
-import { lazy, Suspense, useState } from "react";
+import { useState } from "react";
 import { Choice } from "@/components/common/Chips";
+import { loadedLater } from "@/components/common/loadedLater";
 import { SPECIES_ICONS } from "@/components/pets/PetAvatar";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
 
-const RangePicker = lazy(() => import("./RangePicker"));
+const RangePicker = loadedLater(() => import("./RangePicker"));
 
 const BY_HAND = "byHand";
 
@@ -46,14 +47,12 @@ export function FilterFields({ pets, petId, period, today, needsPet = false, onC
         onChange={(chosen) => (chosen === BY_HAND ? setIsPicking(true) : pick(chosen))}
       />
       {isPicking && (
-        <Suspense>
-          <RangePicker
-            range={isPreset ? {} : rangeOf(period, today)}
-            today={today}
-            onPick={pick}
-            onClose={() => setIsPicking(false)}
-          />
-        </Suspense>
+        <RangePicker
+          range={isPreset ? {} : rangeOf(period, today)}
+          today={today}
+          onPick={pick}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

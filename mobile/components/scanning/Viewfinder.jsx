@@ -1,10 +1,11 @@
-import { lazy, Suspense, useCallback, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { loadedLater } from "@/components/common/loadedLater";
 import { Notice } from "@/components/common/Notice";
 import { RADIUS } from "@/constants/theme";
 import { t } from "@/utils/translate";
 
-const CameraFeed = lazy(() => import("./CameraFeed"));
+const CameraFeed = loadedLater(() => import("./CameraFeed"));
 
 const WINDOW_RADIUS = 24;
 const BRACKET_WIDTH = 4;
@@ -28,9 +29,7 @@ export function Viewfinder({ label, ...feed }) {
   const shape = feed.onQrCode ? QR_SHAPE : LABEL_SHAPE;
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, shape.frame]}>
-      <Suspense>
-        <CameraFeed {...feed} onFailure={onFailure} />
-      </Suspense>
+      <CameraFeed {...feed} onFailure={onFailure} />
       <View style={[styles.window, shape.window]}>
         {CORNERS.map((corner, index) => (
           <View key={index} style={[styles.bracket, corner]} />

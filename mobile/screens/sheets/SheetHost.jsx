@@ -1,4 +1,3 @@
-import { Suspense } from "react";
 import { closeSheet, useOverlays } from "@/hooks/store/overlays";
 import EntrySheet from "@/screens/history/EntrySheet";
 import DoseSheet from "@/screens/medications/DoseSheet";
@@ -19,9 +18,5 @@ export function SheetHost() {
   const sheet = useOverlays((overlays) => overlays.sheet);
   if (!sheet) return null;
   const Shown = SHEETS[sheet.name];
-  return (
-    <Suspense>
-      <Shown key={sheet.key} {...sheet.props} onClose={closeSheet} />
-    </Suspense>
-  );
+  return <Shown key={sheet.key} {...sheet.props} onClose={closeSheet} />;
 }
