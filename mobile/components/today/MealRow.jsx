@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { FadeIn } from "@/components/common/FadeIn";
@@ -13,7 +14,13 @@ export function FollowUp(props) {
 }
 
 /** One meal with its status. With `namesDay`, one that is not today's says which day it is. */
-export function MealRow({ meal, context, namesDay = true, onPress, onRemove }) {
+export const MealRow = memo(function MealRow({
+  meal,
+  context,
+  namesDay = true,
+  onPress,
+  onRemove,
+}) {
   const { calendar, now, myId } = context;
   const today = calendar.dateOf(now);
   const day = namesDay && meal.date !== today && formatDay(meal.date, today);
@@ -38,7 +45,7 @@ export function MealRow({ meal, context, namesDay = true, onPress, onRemove }) {
       )}
     </View>
   );
-}
+});
 
 /** A feeding outside every window. Its author may count it toward the nearest unlogged meal. */
 export function ExtraRow({ extra: { event, countAs }, context, onPress, onCountAs }) {

@@ -1,21 +1,16 @@
 import { ask, showToast } from "@/hooks/store/overlays";
 import { buzzSuccess, buzzWarning } from "@/platform/haptics";
 import { client } from "@/runtime/client";
-import { describeError } from "@/utils/describeError";
 import { formatMoment } from "@/utils/format";
 import { createTapLatch } from "@/utils/tapLatch";
 import { t } from "@/utils/translate";
-import { useAction } from "./action";
+import { asAction } from "./action";
 
 // What logging a feeding and logging a dose have in common.
 
 const { store, queueing } = client;
 
-/** A toast's "Undo". It outlives the screen that showed it, so it cannot be a hook's mutation. */
-export const undoAction = (undo) => ({
-  label: t("common.undo"),
-  onPress: () => undo().catch((error) => showToast(describeError(error))),
-});
+export const undoAction = (undo) => ({ label: t("common.undo"), onPress: asAction(undo) });
 
 function askFirst(question) {
   buzzWarning();
@@ -44,25 +39,24 @@ async function guardAndLog(kind, wanted) {
 export const tapLatch = createTapLatch();
 
 /**
- * Gives the hooks that return `log(wanted)`, which guards, stores, then offers undo. `useTap` is for
- * a button on a card, which a double tap can reach, and `useChoice` for a sheet. `kind` gives the
- * `collection`, the client's `actions` for it, the `subjectOf` each thing wanted, the words, and
- * any `offersFor` the toast.
+ * Gives two functions that guard what is wanted, store it, then offer undo: `onTap` for a card's
+ * button, which a double tap can reach, and `onChoice` for a sheet. `kind` gives the `collection`,
+ * the client's `actions` for it, the `subjectOf` each thing wanted, the words, and any `offersFor`
+ * the toast.
  */
 export function guardedLogOf(kind) {
-  const logWith = (latch) => (wanted) =>
-    latch(
-      wanted.map((one) => kind.subjectOf(one).id),
-      () => guardAndLog(kind, wanted),
+  const logWith = (latch) =>
+    asAction((wanted) =>
+      latch(
+        wanted.map((one) => kind.subjectOf(one).id),
+        () => guardAndLog(kind, wanted),
+      ),
     );
-  return {
-    useTap: () => useAction(logWith(tapLatch.unlessBusy)).mutate,
-    useChoice: () => useAction(logWith(tapLatch.inTurn)).mutate,
-  };
+  return { onTap: logWith(tapLatch.unlessBusy), onChoice: logWith(tapLatch.inTurn) };
 }
 
-export const useRemoveEntry = (collection) =>
-  useAction(async (entry) => {
+export const removerOf = (collection) =>
+  asAction(async (entry) => {
     await queueing.removeEntries(collection, [entry]);
     showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry(collection, entry))]);
-  }).mutate;
+  });

@@ -8,8 +8,8 @@ import { client } from "@/runtime/client";
 import { readRecent } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { useAction, useSubmit } from "./action";
-import { guardedLogOf, undoAction, useRemoveEntry } from "./entries";
+import { asAction, useSubmit } from "./action";
+import { guardedLogOf, removerOf, undoAction } from "./entries";
 import { useHousehold } from "./household";
 import { LOG_KEY } from "./queryClient";
 
@@ -58,7 +58,7 @@ function questionAbout({ pet }, reason) {
 }
 
 /** The one way to log feedings, each `{ pet, at, countAs? }`. */
-export const { useTap: useTapFed, useChoice: useLogFeedings } = guardedLogOf({
+export const { onTap: tapFed, onChoice: logFeedings } = guardedLogOf({
   collection: "events",
   actions: feedings,
   subjectOf: ({ pet }) => pet,
@@ -74,12 +74,11 @@ export const useSkipMeal = () =>
     showToast(t("today.skip.done", { meal: meal.label }), [undo]);
   });
 
-export const useCountAs = () =>
-  useAction(async ({ event, meal }) => {
-    await feedings.revise(event, { countAs: meal });
-    const undo = undoAction(() => feedings.revise(event, { countAs: null }));
-    showToast(t("today.counted", { meal: meal.label }), [undo]);
-  }).mutate;
+export const countAsMeal = asAction(async ({ event, meal }) => {
+  await feedings.revise(event, { countAs: meal });
+  const undo = undoAction(() => feedings.revise(event, { countAs: null }));
+  showToast(t("today.counted", { meal: meal.label }), [undo]);
+});
 
 export const useReviseEvent = () =>
   useSubmit(async ({ event, changes }) => {
@@ -87,4 +86,4 @@ export const useReviseEvent = () =>
     showToast(t("history.entry.saved"));
   });
 
-export const useRemoveEvent = () => useRemoveEntry("events");
+export const removeEvent = removerOf("events");

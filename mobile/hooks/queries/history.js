@@ -1,4 +1,5 @@
 import { summarize } from "@pet-feeding-log/rules/history/summary";
+import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useNow } from "@/hooks/useNow";
@@ -12,8 +13,12 @@ const { store } = client;
 
 const LAST_FEEDINGS = 5;
 
-/** Long reads are dropped with the screen that shows them, and never compared row by row. */
-const LONG_READ = { gcTime: 0, structuralSharing: false };
+/**
+ * Dropped with the screen that shows it, and never compared row by row. Behind another screen it is
+ * not read again, so that an open History costs a tap on "Fed" nothing.
+ */
+const useLongRead = (options) =>
+  useQuery({ gcTime: 0, structuralSharing: false, enabled: useIsFocused(), ...options });
 
 /**
  * A filter's `entries`, newest first, with `loadMore` for the next page. The pages are one read,
@@ -22,8 +27,7 @@ const LONG_READ = { gcTime: 0, structuralSharing: false };
  */
 export function useHistory(filter) {
   const [before, setBefore] = useState(null);
-  const { data } = useQuery({
-    ...LONG_READ,
+  const { data } = useLongRead({
     queryKey: [LOG_KEY, "history", filter, before],
     placeholderData: keepPreviousData,
     async queryFn({ client: queries, queryKey }) {
@@ -58,8 +62,7 @@ export const useLastFeedings = (petId) =>
 export function useSummary(pet, range) {
   const { calendar } = useHousehold();
   const now = useNow();
-  const { data: entries } = useQuery({
-    ...LONG_READ,
+  const { data: entries } = useLongRead({
     queryKey: [LOG_KEY, "summary", pet.id, range],
     queryFn: () => readAround(store.getState(), { petId: pet.id, ...range }),
   });

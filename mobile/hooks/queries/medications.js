@@ -9,7 +9,7 @@ import { readEntries } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
-import { guardedLogOf, tapLatch, useRemoveEntry } from "./entries";
+import { guardedLogOf, removerOf, tapLatch } from "./entries";
 import { useHousehold } from "./household";
 import { LOG_KEY } from "./queryClient";
 
@@ -58,7 +58,7 @@ function questionAbout({ medication }, { giving, dueAt }) {
 }
 
 /** The one way to log doses as given, each `{ medication, dose, at }`. */
-export const { useTap: useTapGiven, useChoice: useLogDoses } = guardedLogOf({
+export const { onTap: tapGiven, onChoice: logDoses } = guardedLogOf({
   collection: "doses",
   actions: doses,
   subjectOf: ({ medication }) => medication,
@@ -67,7 +67,7 @@ export const { useTap: useTapGiven, useChoice: useLogDoses } = guardedLogOf({
     t("medications.logged", { medication: medication.name, time }),
 });
 
-export const useRemoveGiving = () => useRemoveEntry("doses");
+export const removeGiving = removerOf("doses");
 
 /** Latched, because a dose's row takes the place of its button under a finger's second tap. */
 export const openDoseSheet = ({ medicationId, petId, date, timeOfDay }) =>

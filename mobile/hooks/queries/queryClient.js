@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { millisecondsInDay } from "date-fns/constants";
 import { useArrival } from "@/hooks/store/arrival";
@@ -12,6 +12,9 @@ export const LOG_KEY = "log";
 
 /** Start the key of a read from the server with this, and its answer is kept across restarts. */
 export const SERVER_KEY = "server";
+
+// By default a result waits for a timer, which would draw the toast a frame before the feeding.
+notifyManager.setScheduler(queueMicrotask);
 
 // Most reads and writes are local, so none waits for the network. The sync loop does the retrying.
 export const queryClient = new QueryClient({

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from "react";
+import { useShallow } from "zustand/react/shallow";
 import { client } from "@/runtime/client";
 import { useAction } from "./action";
 import { useStored } from "./household";
@@ -18,16 +19,14 @@ export const useClockGapMinutes = () =>
 
 export const useUnsentCount = () => useStored(({ outbox }) => outbox.length);
 
+const failedItemsOf = ({ outbox }) => outbox.filter((item) => item.failure);
+
 /** The records that the server refused, as `{ id, collection, petId, failure }`. */
-export function useRefusals() {
-  const outbox = useStored((state) => state.outbox);
-  return outbox
-    .filter((item) => item.failure)
-    .map(({ id, collection, record, failure }) => {
-      const petId = collection === "pets" ? record.id : record.petId;
-      return { id, collection, petId, failure };
-    });
-}
+export const useRefusals = () =>
+  useStored(useShallow(failedItemsOf)).map(({ id, collection, record, failure }) => {
+    const petId = collection === "pets" ? record.id : record.petId;
+    return { id, collection, petId, failure };
+  });
 
 export const useRefusalActions = () => ({
   retry: useAction((itemId) => queueing.retry(itemId)).mutate,

@@ -13,7 +13,7 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { nameMeal } from "@/components/history/wording";
 import { Sheet } from "@/components/overlays/Sheet";
-import { useRemoveEvent, useReviseEvent } from "@/hooks/queries/feedings";
+import { removeEvent, useReviseEvent } from "@/hooks/queries/feedings";
 import { useHousehold } from "@/hooks/queries/household";
 import { useCloseGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
@@ -61,7 +61,6 @@ function MealChoice({ form, pet, event, calendar }) {
 export function EntryEditor({ pet, event, heading, onClose }) {
   const { calendar } = useHousehold();
   const reviseEvent = useReviseEvent();
-  const removeEvent = useRemoveEvent();
   const form = useValidatedForm({
     schema: useMemo(() => schemaFor(event, calendar), [event, calendar]),
     defaultValues: draftOf(event, calendar),

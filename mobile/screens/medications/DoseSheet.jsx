@@ -6,12 +6,7 @@ import { describeGiving, latestGivingBy, remarkOn } from "@/components/medicatio
 import { Sheet } from "@/components/overlays/Sheet";
 import { useIsPro, usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import {
-  useGivings,
-  useLogDoses,
-  useMedication,
-  useRemoveGiving,
-} from "@/hooks/queries/medications";
+import { logDoses, removeGiving, useGivings, useMedication } from "@/hooks/queries/medications";
 import { formatDay, formatTime } from "@/utils/format";
 import { t } from "@/utils/translate";
 
@@ -22,8 +17,6 @@ export default function DoseSheet({ medicationId, petId, date, timeOfDay, onClos
   const medication = useMedication(medicationId);
   const givings = useGivings(petId);
   const isPro = useIsPro();
-  const logDoses = useLogDoses();
-  const removeGiving = useRemoveGiving();
   if (!isPro || !medication || !givings) return null;
 
   const doses = judgeDoses({ medication, dates: [date], givings, ...context });

@@ -3,19 +3,12 @@ import { DoseRow } from "@/components/medications/DoseRow";
 import { useRecent } from "@/hooks/queries/feedings";
 import { useIsPro } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import {
-  openDoseSheet,
-  useMedications,
-  useRemoveGiving,
-  useTapGiven,
-} from "@/hooks/queries/medications";
+import { openDoseSheet, removeGiving, tapGiven, useMedications } from "@/hooks/queries/medications";
 
 function DoseRows({ medications }) {
   const context = useMealContext();
   const givings = useRecent()?.doses;
   const isPro = useIsPro();
-  const logDoses = useTapGiven();
-  const removeGiving = useRemoveGiving();
   if (!isPro || !givings) return null;
 
   return dosesShownAt({ medications, givings, ...context }).map((dose) => {
@@ -27,7 +20,7 @@ function DoseRows({ medications }) {
         medication={medication}
         context={context}
         onPress={openDoseSheet}
-        onGiven={() => logDoses([{ medication, dose, at: Date.now() }])}
+        onGiven={() => tapGiven([{ medication, dose, at: Date.now() }])}
         onRemove={removeGiving}
       />
     );

@@ -7,7 +7,7 @@ import { Page, Stack } from "@/components/common/Page";
 import { PetProfile } from "@/components/pets/PetProfile";
 import { MealRow } from "@/components/today/MealRow";
 import { describeLastFeeding } from "@/components/today/wording";
-import { usePetDay, useRemoveEvent } from "@/hooks/queries/feedings";
+import { removeEvent, usePetDay } from "@/hooks/queries/feedings";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
@@ -27,7 +27,6 @@ export default function PetDetailScreen({ navigation, route }) {
   const day = usePetDay(petId);
   const photo = usePetPhoto(petId);
   const context = useMealContext();
-  const removeEvent = useRemoveEvent();
   const refusals = useRefusals().filter((refusal) => refusal.petId === petId);
   const exists = Boolean(pet);
 

@@ -7,7 +7,7 @@ import { Stack } from "@/components/common/Page";
 import { PastMomentFields, pastMomentKeys } from "@/components/forms/PastMomentFields";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { Sheet } from "@/components/overlays/Sheet";
-import { useLogFeedings, usePetDay } from "@/hooks/queries/feedings";
+import { logFeedings, usePetDay } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { formatTime } from "@/utils/format";
@@ -27,7 +27,6 @@ const describeAgo = (minutes) =>
 export default function FedEarlierSheet({ petId, meal, onClose }) {
   const { calendar, now } = useMealContext();
   const day = usePetDay(petId);
-  const logFeedings = useLogFeedings();
 
   function log(at, countAs = meal) {
     onClose();

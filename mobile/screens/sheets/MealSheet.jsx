@@ -3,7 +3,7 @@ import { Copy } from "@/components/common/Copy";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/overlays/Sheet";
 import { describeEvent, eventsOf } from "@/components/today/wording";
-import { useLogFeedings, usePetDay, useRemoveEvent } from "@/hooks/queries/feedings";
+import { logFeedings, removeEvent, usePetDay } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet } from "@/hooks/store/overlays";
 import { formatDay, formatTime } from "@/utils/format";
@@ -15,8 +15,6 @@ const REMARKS = { missed: "today.meal.missedMeans", fedTwice: "today.keepBoth" }
 export default function MealSheet({ petId, slotId, date, onClose }) {
   const context = useMealContext();
   const day = usePetDay(petId);
-  const logFeedings = useLogFeedings();
-  const removeEvent = useRemoveEvent();
   const isThisMeal = (meal) => meal.slotId === slotId && meal.date === date;
   const meal = day && [...day.meals, ...day.tomorrow].find(isThisMeal);
   if (!meal) return null;

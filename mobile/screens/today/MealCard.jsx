@@ -2,7 +2,7 @@ import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
 import { Card } from "@/components/common/Card";
 import { FeedControls } from "@/components/today/FeedControls";
 import { ExtraRow, MealRow } from "@/components/today/MealRow";
-import { useCountAs, useRemoveEvent, useTapFed } from "@/hooks/queries/feedings";
+import { countAsMeal, removeEvent, tapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet } from "@/hooks/store/overlays";
 import { TodaysDoses } from "@/screens/medications/TodaysDoses";
@@ -13,9 +13,6 @@ export const openMealSheet = ({ petId, slotId, date }) =>
 /** A pet's meals for the day and its "Fed" button, below whatever `children` lead the card. */
 export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
   const context = useMealContext();
-  const logFeedings = useTapFed();
-  const removeEvent = useRemoveEvent();
-  const countAs = useCountAs();
 
   const lines = [
     ...meals.map((meal) => ({ at: meal.at, meal })),
@@ -40,7 +37,7 @@ export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
             extra={extra}
             context={context}
             onPress={(event) => openSheet("entry", { event })}
-            onCountAs={countAs}
+            onCountAs={countAsMeal}
           />
         ),
       )}
@@ -48,7 +45,7 @@ export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
         <FeedControls
           pet={pet}
           openMeal={openMeal}
-          onFed={() => logFeedings([{ pet, at: Date.now() }])}
+          onFed={() => tapFed([{ pet, at: Date.now() }])}
           onFedEarlier={() => openSheet("fedEarlier", { petId: pet.id })}
         />
         <TodaysDoses petId={pet.id} />

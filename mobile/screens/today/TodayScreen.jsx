@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { AddButton } from "@/components/common/AddButton";
 import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { PetHeadline } from "@/components/today/PetHeadline";
-import { usePetDays, useTapFed } from "@/hooks/queries/feedings";
+import { tapFed, usePetDays } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
@@ -38,8 +38,18 @@ const PetCard = memo(function PetCard({ day, refusals = [] }) {
   );
 });
 
+/** These fill a phone's screen. The cards of further pets follow a moment after the start. */
+const FIRST_CARDS = 3;
+
+function PetCards({ days, refusals }) {
+  const count = useDeferredValue(Infinity, FIRST_CARDS);
+  return days.slice(0, count).map((day) => {
+    const own = refusals.filter((refusal) => refusal.petId === day.pet.id);
+    return <PetCard key={day.pet.id} day={day} refusals={own.length > 0 ? own : undefined} />;
+  });
+}
+
 function FedAllButton({ days }) {
-  const logFeedings = useTapFed();
   const waiting = days.filter((day) => day.openMeal?.status === "due").map((day) => day.pet);
   if (waiting.length < 2) return null;
   return (
@@ -48,7 +58,7 @@ function FedAllButton({ days }) {
       accessibilityHint={t("today.fedAllHint", { pets: waiting.map((pet) => pet.name).join(", ") })}
       icon="check-all"
       kind="tinted"
-      onPress={() => logFeedings(waiting.map((pet) => ({ pet, at: Date.now() })))}
+      onPress={() => tapFed(waiting.map((pet) => ({ pet, at: Date.now() })))}
     />
   );
 }
@@ -59,10 +69,6 @@ export default function TodayScreen() {
   const addPet = useAddPet();
   if (!days) return null;
 
-  const refusalsOf = ({ pet }) => {
-    const own = refusals.filter((refusal) => refusal.petId === pet.id);
-    return own.length > 0 ? own : undefined;
-  };
   const hasNoCard = (refusal) => !days.some(({ pet }) => pet.id === refusal.petId);
 
   return (
@@ -75,9 +81,7 @@ export default function TodayScreen() {
       ))}
       <ReminderBanner />
       <FedAllButton days={days} />
-      {days.map((day) => (
-        <PetCard key={day.pet.id} day={day} refusals={refusalsOf(day)} />
-      ))}
+      <PetCards days={days} refusals={refusals} />
       {days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
       {days.length > 0 && <ReminderPrompt />}
       {days.length > 0 && <SoloPrompts />}

@@ -66,9 +66,22 @@ export function mealOf(pet, slot, date, calendar) {
 
 export const byMealTime = (a, b) => a.at - b.at || compareCodes(a.slotId, b.slotId);
 
+/** Cards, the guard and reminders all ask about the same few dates, again after every change. */
+const MOST_DATES_REMEMBERED = 16;
+const remembered = new WeakMap();
+
 /** Every slot the pet has ever had, on one date, in order of time. */
 export function everyMealOn(pet, date, calendar) {
-  return pet.slots.map((slot) => mealOf(pet, slot, date, calendar)).sort(byMealTime);
+  let known = remembered.get(pet);
+  if (known?.calendar !== calendar || known.byDate.size > MOST_DATES_REMEMBERED) {
+    known = { calendar, byDate: new Map() };
+    remembered.set(pet, known);
+  }
+  if (!known.byDate.has(date)) {
+    const meals = pet.slots.map((slot) => mealOf(pet, slot, date, calendar));
+    known.byDate.set(date, meals.sort(byMealTime));
+  }
+  return known.byDate.get(date);
 }
 
 export function scheduledMealsOn(pet, date, calendar) {
