@@ -1,6 +1,6 @@
 import AxeBuilder from "@axe-core/playwright";
 import { button, expect, field, shown, test } from "./support/test.js";
-import { at } from "./support/world.js";
+import { at, TODAY } from "./support/world.js";
 
 const row = (page, name) => page.getByRole("button", { name });
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -31,6 +31,18 @@ test("a meal chosen by hand survives a note, and a new time is matched", async (
   await expect(shown(page, "Nothing logged yet")).toBeVisible();
   await button(page, "Undo").click();
   await expect(row(page, /Dinner 18:05 Slept in/)).toBeVisible();
+});
+
+test("a skip's reason can be changed, and nothing else about it", async ({ world }) => {
+  const { sam, pet } = await setScene(world);
+  const dinner = { petId: pet.id, slotId: pet.slots[1].id, date: TODAY, at: at("18:00") };
+  await sam.act(({ feedings }) => feedings.skip(dinner, "Fasting"));
+  const page = await sam.open("/history");
+  await row(page, /Dinner 18:00 Fasting Skipped by Sam/).click();
+  await page.getByRole("textbox").fill("Fasting for a scan");
+  await expect(field(page, "Time")).toHaveCount(0);
+  await button(page, "Save").click();
+  await expect(row(page, /Dinner 18:00 Fasting for a scan Skipped by Sam/)).toBeVisible();
 });
 
 test("a removed member's entry keeps the name and is read-only", async ({ world }) => {

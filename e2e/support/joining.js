@@ -5,9 +5,9 @@ export const inviteOf = async (member) => (await member.client.membership.invite
 /** The invite code or recovery key that a screen shows. */
 export const readCode = (page) => shown(page, /^\w{4}(-\w{4})+$/).innerText();
 
-/** Opens Join on a new phone, enters `code` and presses Join. */
-export async function joinWith(world, code, name = "Alex") {
-  const page = await world.newPhone();
+/** Opens Join on a new phone, or on the one given, enters `code` and presses Join. */
+export async function joinWith(world, code, name = "Alex", phone = world.newPhone()) {
+  const page = await phone;
   await page.goto("/join");
   await page.getByRole("textbox", { name: "Your name" }).fill(name);
   await field(page, "Invite code").fill(code);

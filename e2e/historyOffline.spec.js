@@ -1,0 +1,60 @@
+import { fillHousehold, LARGE_HOUSEHOLD } from "../mobile/sync/test/history.js";
+import { joinWith } from "./support/joining.js";
+import { morning } from "./support/scenes.js";
+import { button, expect, mealRow, shown, test } from "./support/test.js";
+import { ZONE } from "./support/world.js";
+
+const row = (page, name) => page.getByRole("button", { name });
+const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+const fillFiveYears = (world) =>
+  fillHousehold(world.url, { ...LARGE_HOUSEHOLD, timeZone: ZONE, now: world.now() });
+
+test("a row says that it is pending, then that it was not sent", async ({ world }) => {
+  const { sam } = await morning(world);
+  const page = await sam.open();
+  await openTab(page, "History");
+  await button(page, "Go to Today").click();
+  await page.context().setOffline(true);
+  await button(page, "Fed Milo").click();
+  await expect(mealRow(page, "Breakfast")).toContainText("Pending");
+  await openTab(page, "History");
+  await expect(row(page, /^Milo · Breakfast 07:40.*Pending/)).toBeVisible();
+
+  // Spoilt on its way, so that the server itself refuses it.
+  await page.route("**/events", (route) => {
+    const [event] = route.request().postDataJSON().events;
+    return route.continue({ postData: { events: [{ ...event, fedAt: "soon" }] } });
+  });
+  await page.context().setOffline(false);
+  await expect(row(page, /^Milo · Breakfast 07:40.*Not sent/)).toBeVisible();
+});
+
+test("a first sync shows its progress, and no Today until it is whole", async ({ world }) => {
+  const { code } = await fillFiveYears(world);
+  const page = await world.newPhone();
+  let letTheRestThrough;
+  const held = new Promise((resolve) => (letTheRestThrough = resolve));
+  await page.route(/\/sync\?.*since=/, (route) => held.then(() => route.continue()));
+  await joinWith(world, code, "Robin", page);
+
+  await expect(shown(page, /\b[1-9]\d?%/)).toBeVisible();
+  await expect(button(page, "Fed Milo")).toHaveCount(0);
+  letTheRestThrough();
+  await expect(shown(page, /^Last fed .* yesterday/)).toHaveCount(2);
+});
+
+test("started with no signal, History reaches back five years", async ({ world }) => {
+  const { code, pets } = await fillFiveYears(world);
+  const page = await world.newPhone({ serviceWorkers: "allow" });
+  await joinWith(world, code, "Robin", page);
+  await expect(button(page, "Fed Milo")).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.context().setOffline(true);
+
+  await page.goto(`/history?petId=${pets[0].id}&period=2022-02-01_2022-02-28`);
+  await expect(page.getByRole("heading", { name: "Mon 28 Feb 2022" })).toBeVisible();
+  await page.getByRole("radio", { name: "Summary" }).click();
+  await expect(shown(page, "84 of 84 meals fed")).toBeVisible();
+  await expect(page.locator("svg path").first()).toBeVisible();
+});
