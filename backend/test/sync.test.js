@@ -28,6 +28,7 @@ describeServer("Sync", (server) => {
 
     expect(body).toEqual({ ...NOTHING, cursor });
     expect(headers.get("Cache-Control")).toBe("no-store");
+    expect(headers.get("X-Content-Type-Options")).toBe("nosniff");
     expect(headers.has("ETag")).toBe(false);
   });
 
@@ -97,6 +98,27 @@ describeServer("Sync", (server) => {
       const holds = await Promise.all([sam.hold(), alex.hold()]);
       const { id } = await sam.save("events", newEvent(milo));
       for (const { answer } of holds) expect((await answer).body.events).toMatchObject([{ id }]);
+    });
+
+    test.each([
+      ["feedings", ({ sam, milo }) => sam.push("events", newEvent(milo), newEvent(milo))],
+      ["an edit", ({ sam, milo }) => sam.save("pets", edit(milo, { name: "Rex" }))],
+      ["a newcomer", ({ sam }) => sam.addMember("Kim")],
+    ])("tells of %s exactly as a later request does", async (_news, act) => {
+      const family = await newFamily(server);
+      const { cursor } = await family.alex.pull();
+      const held = await family.alex.hold();
+      await act(family);
+      expect((await held.answer).body).toEqual(await family.alex.pull(cursor));
+    });
+
+    test("skips none of the feedings that are committed together", async () => {
+      const { sam, alex, milo } = await newFamily(server);
+      const held = await alex.hold();
+      const events = await Promise.all(times(10, () => sam.save("events", newEvent(milo))));
+      const { body } = await held.answer;
+      const rest = await alex.pull(body.cursor);
+      expect(idsOf([...body.events, ...rest.events])).toEqual(idsOf(events));
     });
 
     test("keeps waiting through what brings it no news", async () => {

@@ -47,6 +47,8 @@ export async function openSqlite({ dataDir, onChange }) {
     file.pragma("journal_mode = WAL");
     file.pragma("synchronous = FULL");
     file.pragma("secure_delete = ON");
+    // Commits rewrite the same few pages, and a checkpoint copies each only once.
+    file.pragma("wal_autocheckpoint = 4000");
     await migrate(db);
   } catch (error) {
     file.close();

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { LRUCache } from "lru-cache";
 import { Refusal } from "../../errors/refusal.js";
@@ -27,11 +28,11 @@ function assertAdmitted(caller, state) {
   if (state.documents.members.get(caller.memberId).removedAt) throw new Refusal("member_removed");
 }
 
-/** Writes out a draft. False if it changed nothing that a phone could be waiting for. */
+/** Writes out a draft. Gives the new head, or null if no phone could be waiting for it. */
 async function save(draft, head) {
   const { db, id: householdId, documents, entries, changeIds, accessChanged } = draft;
   const isCommit = documents.size + entries.size + changeIds.size > 0;
-  if (!isCommit && !accessChanged) return false;
+  if (!isCommit && !accessChanged) return null;
 
   let { seq, mark, stateMark } = head;
   if (isCommit) {
@@ -45,7 +46,7 @@ async function save(draft, head) {
   }
   if (documents.size > 0 || accessChanged) stateMark = newMark();
   await households.updateHead(db, { householdId, seq, mark, stateMark });
-  return true;
+  return { seq, mark, stateMark };
 }
 
 /**
@@ -67,15 +68,21 @@ export function createHouseholdStore({ database, now }) {
   }
 
   async function transact(householdId, { caller, create }, work) {
-    const { result, changed } = await database.transact(async (db) => {
+    const { result, commit } = await database.transact(async (db) => {
       if (create) await households.insertIfNew(db, householdId);
       const head = await households.lockHead(db, householdId);
       const state = await stateAt(db, householdId, head);
       if (caller) assertAdmitted(caller, state);
       const draft = new HouseholdDraft({ db, id: householdId, state, now: now() });
-      return { result: await work(draft), changed: await save(draft, head) };
+      const result = await work(draft);
+      const after = await save(draft, head);
+      return { result, commit: after && { caller, draft, before: head, after } };
     });
-    if (changed) database.announce(householdId);
+    if (commit) {
+      database.announce(householdId, commit);
+      // The other phones are answered first, since the caller's already shows its own change.
+      await nextTurn();
+    }
     return result;
   }
 

@@ -22,6 +22,20 @@ function toJson({ head, lists, entryCount, lastEntrySeq, reset }, now) {
   return `${summary.slice(0, -1)},${arrays.join(",")}}`;
 }
 
+const isNextFor = (cursor, { before, after }) =>
+  before.mark === cursor.mark && before.seq === cursor.entrySeq && after.seq > before.seq;
+
+/** What `findPage` would give to a phone that has everything before this commit. */
+function pageOf({ draft, after }) {
+  const items = { changeIds: [...draft.changeIds] };
+  for (const { collection, record } of [...draft.documents.values(), ...draft.entries.values()]) {
+    (items[collection] ??= []).push(record);
+  }
+  const lists = {};
+  for (const [name, list] of Object.entries(items)) lists[name] = JSON.stringify(list).slice(1, -1);
+  return { head: after, lists, reset: false };
+}
+
 export function createPullService({ database, store, waitingRoom, now }) {
   async function read(caller, cursor) {
     const page = await findPage(database.db, caller.householdId, cursor, entriesPerPage);
@@ -49,7 +63,11 @@ export function createPullService({ database, store, waitingRoom, now }) {
         while (hold && !hold.isOver) {
           const news = await readNews(caller, since);
           if (news) return toJson(news, now());
-          await hold.next();
+          const commit = await hold.next();
+          if (commit && isNextFor(since, commit)) {
+            await store.admitAt(caller, commit.after);
+            return toJson(pageOf(commit), now());
+          }
         }
         return toJson(await read(caller, since), now());
       } finally {

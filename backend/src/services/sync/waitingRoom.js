@@ -5,6 +5,7 @@ import { SERVER_LIMITS } from "../../limits.js";
 class Hold {
   isOver = false;
   #hasNews = false;
+  #commit;
   #resume;
   #timer;
   #onEnd;
@@ -15,14 +16,19 @@ class Hold {
     this.#timer = setTimeout(() => this.end(), seconds * 1000);
   }
 
-  /** Resolves on news or at the end. News that came since the last call counts. */
+  /**
+   * Resolves on news or at the end, with the latest commit if this server made it. News that came
+   * since the last call counts.
+   */
   async next() {
     if (!this.#hasNews) await new Promise((resolve) => (this.#resume = resolve));
     this.#hasNews = false;
+    return this.#commit;
   }
 
-  wake() {
+  wake(commit) {
     this.#hasNews = true;
+    this.#commit = commit;
     this.#resume?.();
   }
 
@@ -61,7 +67,14 @@ export function createWaitingRoom() {
       return hold;
     },
 
-    wake: (householdId) => holdsByHousehold.get(householdId)?.forEach((hold) => hold.wake()),
+    /** The phone that made the commit hears last, since it has the least to learn. */
+    wake(householdId, commit) {
+      for (const hold of holdsByHousehold.get(householdId) ?? []) {
+        if (hold.tokenHash === commit?.caller?.tokenHash) setImmediate(() => hold.wake(commit));
+        else hold.wake(commit);
+      }
+    },
+
     wakeAll: () => everyHold().forEach((hold) => hold.wake()),
 
     close() {
