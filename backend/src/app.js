@@ -2,14 +2,9 @@ import express from "express";
 import { Refusal } from "./errors/refusal.js";
 import { answerErrors } from "./middlewares/errorHandler.js";
 import { logRequests } from "./middlewares/logging.js";
-import { securityHeaders } from "./middlewares/securityHeaders.js";
+import { basicHeaders } from "./middlewares/securityHeaders.js";
 import { addApiRoutes } from "./routes/apiRoutes.js";
 import { addWebRoutes, isWebAppBuilt } from "./routes/webRoutes.js";
-
-function forbidCaching(_req, res, next) {
-  res.setHeader("Cache-Control", "no-store");
-  next();
-}
 
 export function createApp({ services, rateLimits, trustProxy, webDir, logger }) {
   const app = express();
@@ -18,7 +13,7 @@ export function createApp({ services, rateLimits, trustProxy, webDir, logger }) 
   app.disable("x-powered-by");
 
   if (logger.isLevelEnabled("debug")) app.use(logRequests(logger));
-  app.use(securityHeaders, forbidCaching);
+  app.use(basicHeaders);
   addApiRoutes(app, { services, rateLimits });
   if (isWebAppBuilt(webDir)) addWebRoutes(app, webDir);
   else logger.warn("the web app is not built, so only the API is served");

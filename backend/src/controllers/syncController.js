@@ -1,3 +1,4 @@
+import { sendJson } from "../middlewares/jsonAnswer.js";
 import { parse } from "../validation/check.js";
 import { recordsOf, SYNC_QUERY } from "../validation/syncValidation.js";
 
@@ -6,12 +7,13 @@ export function createSyncController({ pulls, pushes }) {
     async pull(req, res) {
       const query = parse(SYNC_QUERY, req.query);
       const json = await pulls.pull(res.locals.caller, query, (end) => res.once("close", end));
-      res.type("json").send(json);
+      sendJson(res, json);
     },
 
     pushTo: (collection) => async (req, res) => {
       const records = recordsOf(req.body, collection);
-      res.json({ results: await pushes.push(res.locals.caller, collection, records) });
+      const results = await pushes.push(res.locals.caller, collection, records);
+      sendJson(res, JSON.stringify({ results }));
     },
   };
 }

@@ -1,10 +1,28 @@
-import helmet from "helmet";
+import helmet, {
+  crossOriginResourcePolicy,
+  strictTransportSecurity,
+  xContentTypeOptions,
+} from "helmet";
 
 const SELF = "'self'";
 /** Photos never leave the browser, so they are shown and read from these. */
 const IN_BROWSER = ["blob:", "data:"];
 
-export const securityHeaders = helmet({
+function forbidCaching(_req, res, next) {
+  res.setHeader("Cache-Control", "no-store");
+  next();
+}
+
+/** For every answer. */
+export const basicHeaders = [
+  crossOriginResourcePolicy(),
+  strictTransportSecurity({ includeSubDomains: false }),
+  xContentTypeOptions(),
+  forbidCaching,
+];
+
+/** The rest mean something only to a page, and would outweigh the body of a usual sync. */
+export const pageHeaders = helmet({
   contentSecurityPolicy: {
     // The defaults would allow any HTTPS font or style, and would break plain HTTP at home.
     useDefaults: false,
@@ -24,6 +42,6 @@ export const securityHeaders = helmet({
   // Over plain HTTP, browsers ignore these two and report an error on every page.
   crossOriginOpenerPolicy: false,
   originAgentCluster: false,
-  strictTransportSecurity: { includeSubDomains: false },
+  strictTransportSecurity: false,
   xFrameOptions: { action: "deny" },
 });

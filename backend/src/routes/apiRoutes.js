@@ -1,17 +1,8 @@
-import { constants } from "node:zlib";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import compression from "compression";
 import { createHouseholdController } from "../controllers/householdController.js";
 import { createSyncController } from "../controllers/syncController.js";
 import { createAccess } from "../middlewares/access.js";
 import { jsonBody } from "../middlewares/jsonBody.js";
-
-// A log repeats itself so much that the quickest settings already shrink it several times over.
-const compressLarge = compression({
-  threshold: "4kb",
-  level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-});
 
 export function addApiRoutes(app, { services, rateLimits }) {
   const { anyone, member } = createAccess({ sessions: services.sessions, rateLimits });
@@ -21,7 +12,7 @@ export function addApiRoutes(app, { services, rateLimits }) {
     res.json(await services.billing[action](res.locals.caller));
   };
 
-  app.get("/sync", member, compressLarge, sync.pull);
+  app.get("/sync", member, sync.pull);
   for (const [collection, { method, path }] of Object.entries(COLLECTIONS)) {
     app[method](path, member, jsonBody, sync.pushTo(collection));
   }

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 import expressStaticGzip from "express-static-gzip";
+import { pageHeaders } from "../middlewares/securityHeaders.js";
 
 /** Files here have their content's hash in their names, so a name never changes its meaning. */
 const HASHED = /^\/(_expo|assets)\//;
@@ -22,7 +23,7 @@ export function addWebRoutes(app, webDir) {
     },
   });
 
-  app.get("/{*file}", serveFile, (req, res, next) => {
+  app.get("/{*file}", pageHeaders, serveFile, (req, res, next) => {
     // Any other address is a screen, which the app finds by itself.
     if (HASHED.test(req.path) || !req.accepts("html")) return next();
     req.url = "/index.html";
