@@ -1,10 +1,20 @@
-import axios from "axios";
+import { Axios } from "axios";
 import { isTemporary, RefusedError, UnreachableError } from "./errors.js";
 
 const TIMEOUT_MS = 8000;
 
-// Every status is ours to judge, and our server never redirects.
-const client = axios.create({ validateStatus: null, maxRedirects: 0 });
+// Without axios's defaults, which it would copy and check for every request. One of them has a
+// browser look up a cookie before it sends. Every status is ours to judge, and none redirects.
+const client = new Axios({ validateStatus: null, maxRedirects: 0 });
+
+/** Null for what is not JSON, such as a proxy's error page. */
+function parseBody(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
 
 /** Aborts at a deadline of our own, since iOS treats axios's timeout as an idle timer. */
 async function requestWithin(limitMs, { signal, ...config }) {
@@ -28,12 +38,16 @@ async function requestWithin(limitMs, { signal, ...config }) {
  * answer from, say, a Wi-Fi login page with status 200.
  */
 export function createTransport({ serverUrl, token }) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const headers = {
+    "Content-Type": "application/json",
+    ...(token && { Authorization: `Bearer ${token}` }),
+  };
 
-  return async function send({ isOurs, holdSeconds = 0, ...request }) {
-    const config = { ...request, baseURL: serverUrl, headers };
+  return async function send({ isOurs, holdSeconds = 0, data, ...request }) {
+    const config = { ...request, baseURL: serverUrl, headers, data: JSON.stringify(data) };
     const response = await requestWithin(TIMEOUT_MS + holdSeconds * 1000, config);
-    const { status, data: body } = response;
+    const { status } = response;
+    const body = parseBody(response.data);
 
     if (status < 300 && isOurs(body ?? {}, status)) return body;
     const hasOurErrorShape = typeof body?.code === "string" && typeof body.message === "string";
