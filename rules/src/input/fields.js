@@ -18,10 +18,9 @@ const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 const { min: FIRST_YEAR, max: LAST_YEAR } = LIMITS.years;
 
+// `message`, since joi merges a schema's `messages` into its preferences for every value it checks.
 const matching = (pattern, expected) =>
-  Joi.string()
-    .pattern(pattern)
-    .messages({ "string.pattern.base": `{#label} must be ${expected}` });
+  Joi.string().pattern(pattern).message(`{#label} must be ${expected}`);
 
 /** `Date.parse` rolls 30 February over into March, so the date must survive a round trip. */
 function isRealDate(value) {

@@ -60,8 +60,8 @@ export function mealOf(pet, slot, date, calendar) {
     scheduled && (ranOutBeforeAnEdit || window.closesAt >= dayEnd || couldBeMet(window));
 
   const { label, timeOfDay } = settings;
-  const identity = { petId: pet.id, slotId: slot.id, date };
-  return { ...identity, label, timeOfDay, ...window, formerWindows, existed, scheduled, expected };
+  const standing = { formerWindows, existed, scheduled, expected };
+  return { petId: pet.id, slotId: slot.id, date, label, timeOfDay, ...window, ...standing };
 }
 
 export const byMealTime = (a, b) => a.at - b.at || compareCodes(a.slotId, b.slotId);
