@@ -41,6 +41,18 @@ export default defineConfig([
     rules: { "react-hooks/rules-of-hooks": "off" },
   },
 
+  {
+    // Node and browsers have these, so nothing but a phone would show the crash.
+    files: ["rules/src/**", "mobile/**"],
+    ignores: ["**/test/**", "**/*.web.*"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...["toSorted", "groupBy"].map((property) => ({ property, message: "Hermes lacks it." })),
+      ],
+    },
+  },
+
   forbid(
     ["rules/src/**"],
     "^(?!\\.|joi$|papaparse$|date-fns(/|$))",

@@ -29,6 +29,13 @@ const withRoomForHistory = (config) =>
     return { ...gradle, modResults: [...others, { type: "property", key, value: "256" }] };
   });
 
+/** expo-notifications asks for push, which is unused and which a free Apple account cannot sign. */
+const withoutPush = (config) =>
+  configPlugins.withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
+
 const CAMERA_ONLY = {
   cameraPermission: "The camera scans invites and food labels, and takes your pet's photo.",
   microphonePermission: false,
@@ -75,10 +82,14 @@ export default {
     // A backup would bring back the log without the key that its sign-in is sealed with.
     allowBackup: false,
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "USE_BIOMETRIC", "USE_FINGERPRINT"].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
 
   plugins: [
+    // Listed first, so that it runs after the plugin that adds the entitlement.
+    withoutPush,
     [
       "expo-splash-screen",
       {

@@ -89,6 +89,14 @@ describe("a release build", () => {
     assert.deepEqual({ ...info.NSAppTransportSecurity }, { NSAllowsArbitraryLoads: false });
   });
 
+  test("iOS needs no push entitlement, and its widget no newer system than the app", () => {
+    const entitlements = project.readPlist("PetFeedingLog/PetFeedingLog.entitlements");
+    assert.deepEqual(Object.keys(entitlements), [APP_GROUPS]);
+    const xcode = project.read("ios/PetFeedingLog.xcodeproj/project.pbxproj");
+    const versions = xcode.match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = "?)[\d.]+/g);
+    assert.deepEqual([...new Set(versions)], ["16.4"]);
+  });
+
   test("the iOS app, its code and its widget name one app group", () => {
     const group = `group.${APP_ID}`;
     const entitlements = [

@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
-import { createContext, use, useMemo } from "react";
+import { createContext, use, useEffect, useMemo } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 // By their own path: taken from the package's index, these two would bundle all of it.
 import { MD3DarkTheme, MD3LightTheme } from "react-native-paper/lib/module/styles/themes";
 import { PALETTES } from "@/constants/theme";
 import { usePreferences } from "@/hooks/store/preferences";
+import { shareTheme } from "@/platform/appearance";
 
 const ThemeContext = createContext({ colors: PALETTES.light, isDark: false });
 
@@ -39,6 +40,7 @@ export function ThemeProvider({ children }) {
   const isDark = (choice === "system" ? system : choice) === "dark";
   const theme = useMemo(() => ({ colors: PALETTES[isDark ? "dark" : "light"], isDark }), [isDark]);
   const paperTheme = useMemo(() => toPaperTheme(theme), [theme]);
+  useEffect(() => shareTheme(choice), [choice]);
 
   return (
     <ThemeContext value={theme}>

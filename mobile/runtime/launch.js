@@ -7,7 +7,8 @@ import { client, openClient } from "./client";
 import { followPresence } from "./foreground";
 
 function dropPhotosOfDeletedPets() {
-  let petCount = 0;
+  // At launch too: a sync in the background may have deleted a pet, or cleared this phone.
+  let petCount = Infinity;
   const check = ({ account, view }) => {
     if (account && !view) return;
     const petIds = view?.pets.map((pet) => pet.id) ?? [];

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { TODAY_LINK } from "@/platform/server";
 import { readWidget } from "./device/homeScreen";
 import { findButton, openApp, openTab, tap } from "./support/app";
@@ -9,9 +9,14 @@ const world = setUpWorld();
 
 const widgetReads = (...lines) => waitFor(() => expect(readWidget()).toEqual(lines));
 
-const NOT_FED = ["Milo", "Due now", "Breakfast · 07:30", "No feedings logged yet", "As of 07:40"];
+// Android's drawing can outstay its moment, so it says how long it holds.
+const [DUE, AS_OF] = Platform.select({
+  ios: ["Due now", "As of 07:40"],
+  android: ["Due until 09:00", "Tue 12 Jan · As of 07:40"],
+});
+const NOT_FED = ["Milo", DUE, "Breakfast · 07:30", "No feedings logged yet", AS_OF];
 const fedBy = (name) => {
-  return ["Milo", "Fed", "Breakfast · 07:30", `Last fed 07:40 by ${name}`, "As of 07:40"];
+  return ["Milo", "Fed", "Breakfast · 07:30", `Last fed 07:40 by ${name}`, AS_OF];
 };
 
 let sam, milo;

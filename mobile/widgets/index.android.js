@@ -5,9 +5,11 @@ import { drawWidget } from "./FeedingWidget";
 /** As `app.config.js` declares it. */
 const widgetName = "Feedings";
 
-/** Android has no timelines, so each update draws the present moment afresh. */
+/** Android has no timelines, so a drawing of the present moment stays until the next update. */
+const drawPresent = (log) => drawWidget(describeTimeline(log, { isDated: true })[0]);
+
 export const showOnWidget = (log) =>
-  requestWidgetUpdate({ widgetName, renderWidget: () => drawWidget(describeTimeline(log)[0]) });
+  requestWidgetUpdate({ widgetName, renderWidget: () => drawPresent(log) });
 
 export const onWidgetUpdate = (work) =>
   registerWidgetTaskHandler(async ({ widgetAction }) => {

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { HeaderHeightContext } from "@react-navigation/elements";
 import { use } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { Scroller } from "./Scroller";
 
 /** Room to scroll the last thing on a page clear of a toast. */
 export const SCROLL_CLEARANCE = 96;
@@ -30,12 +31,12 @@ export function Page({ children, footer }) {
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <View style={[styles.fill, edges]}>
-        <ScrollView
+        <Scroller
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && styles.clearance]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

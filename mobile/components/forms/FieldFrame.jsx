@@ -2,6 +2,7 @@ import { useStore } from "@tanstack/react-form";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Copy } from "@/components/common/Copy";
+import { KeptInView } from "@/components/common/Scroller";
 import { RADIUS, SPACE, TYPE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
@@ -36,9 +37,9 @@ export function useOutline({ error, isFocused }) {
 }
 
 /** A label above an input, and room kept below it for the error or a hint. */
-export function FieldFrame({ label, error, hint, style, children }) {
+export function FieldFrame({ ref, label, error, hint, isFocused, style, children }) {
   return (
-    <View style={[styles.frame, style]}>
+    <KeptInView ref={ref} isKept={isFocused} style={[styles.frame, style]}>
       <Copy variant="label" tone="secondary">
         {label}
       </Copy>
@@ -52,7 +53,7 @@ export function FieldFrame({ label, error, hint, style, children }) {
       >
         {error ?? hint}
       </Copy>
-    </View>
+    </KeptInView>
   );
 }
 

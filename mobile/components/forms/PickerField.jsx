@@ -10,7 +10,7 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { uses24HourClock } from "@/platform/clock";
 import { formatDate, formatTime, fromLocalDate, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { errorOf, FieldFrame, useOutline } from "./FieldFrame";
+import { errorOf, FieldFrame, useFocusOnError, useOutline } from "./FieldFrame";
 
 /** No zone changes its clocks on this day, so every time of day exists on it. */
 const PLAIN_DAY = "2027-01-15";
@@ -69,7 +69,7 @@ export function PickerField({ field, mode, label, hint, style, "aria-label": nam
   };
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame ref={useFocusOnError(field)} label={label} error={error} hint={hint} style={style}>
       <Touchable
         aria-label={name}
         aria-valuetext={shown}

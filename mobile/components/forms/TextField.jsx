@@ -13,7 +13,7 @@ export function TextField({ field, label, hint, error: outsideError, style, ...p
   const ref = useFocusOnError(field);
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused} style={style}>
       <TextInput
         ref={ref}
         aria-label={label}

@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/Button";
 import { Copy, Heading } from "@/components/common/Copy";
 import { FadeIn } from "@/components/common/FadeIn";
+import { Scroller } from "@/components/common/Scroller";
 import { COLUMN, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { t } from "@/utils/translate";
@@ -31,12 +32,12 @@ export function Sheet({ title, subtitle, onClose, children }) {
               <IconButton label={t("common.close")} icon="close" onPress={onClose} />
             </View>
           </SwipeAway>
-          <ScrollView
+          <Scroller
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.l }]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         </FadeIn>
         <TapShield />
       </KeyboardAvoidingView>

@@ -1,9 +1,18 @@
 import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { readdirSync } from "node:fs";
+import path from "node:path";
 import { DeviceEventEmitter, Platform } from "react-native";
 import App from "@/App";
 import { setAppState } from "../device/appState";
 import { signIn } from "./world";
+
+// Jest compiles a module when it is first used, which with a cold cache takes many seconds. Loading
+// the lazy screens here keeps that out of a test's time limit.
+const SCREENS = path.join(module.path, "../../screens");
+readdirSync(SCREENS, { recursive: true })
+  .filter((file) => file.endsWith(".jsx"))
+  .forEach((file) => jest.requireActual(path.join(SCREENS, file)));
 
 /** Renders the whole app: at Onboarding, or with a `member` of the world at their Today. */
 export async function openApp(member) {
