@@ -1,4 +1,5 @@
 import { isFeeding } from "@pet-feeding-log/rules/meals/status";
+import { compareCodes } from "@pet-feeding-log/rules/order";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { monthOf } from "@pet-feeding-log/rules/records/entries";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
@@ -46,8 +47,7 @@ function prepare(state, collection, { petIds, from, to }) {
 
 function oldestFirst(collection) {
   const { time } = COLLECTIONS[collection];
-  const compare = (a, b) => (a < b ? -1 : Number(a > b));
-  return (a, b) => compare(a[time], b[time]) || compare(a.id, b.id);
+  return (a, b) => compareCodes(a[time], b[time]) || compareCodes(a.id, b.id);
 }
 
 /** Every entry in a range, oldest first. */

@@ -1,4 +1,5 @@
 import { bySeniority, distinctNames } from "@pet-feeding-log/rules/household";
+import { compareCodes } from "@pet-feeding-log/rules/order";
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { findProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyRecord } from "@pet-feeding-log/rules/records/documents";
@@ -29,7 +30,7 @@ function layOver(confirmed, outbox) {
 
 const living = (byId) => Object.values(byId).filter((document) => !document.deletedAt);
 
-const byCreation = (a, b) => a.createdAt.localeCompare(b.createdAt) || a.id.localeCompare(b.id);
+const byCreation = (a, b) => compareCodes(a.createdAt, b.createdAt) || compareCodes(a.id, b.id);
 
 /**
  * The household as this phone shows it: what the server confirmed, with unsent edits laid over it.
@@ -57,7 +58,7 @@ export function buildView({ account, position, documents: confirmed, outbox }) {
     pets,
     medications: living(documents.medications)
       .filter((medication) => petIds.has(medication.petId))
-      .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id)),
+      .sort((a, b) => a.name.localeCompare(b.name) || compareCodes(a.id, b.id)),
     reminderRules: living(documents.reminderRules),
   };
 }

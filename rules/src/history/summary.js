@@ -1,10 +1,11 @@
 import { APPETITES } from "../input/fields.js";
 import { isFeeding, judgeDay, timingOf } from "../meals/status.js";
+import { compareCodes } from "../order.js";
 import { datesBetween } from "../time/dates.js";
 import { isInRange } from "./ranges.js";
 
 /** How a meal can have gone. One that is still due, or that nobody could have logged, has none. */
-export const OUTCOMES = ["fed", "late", "early", "fedTwice", "skipped", "notLogged"];
+const OUTCOMES = ["fed", "late", "early", "fedTwice", "skipped", "notLogged"];
 
 function outcomeOf(meal) {
   if (meal.status === "fed") return timingOf(meal.feedings[0], meal) ?? "fed";
@@ -48,7 +49,7 @@ function datesCovered({ pet, loggedDates, range, now, calendar }) {
 function slotsOf(days) {
   const latest = new Map(days.flatMap((day) => day.meals).map((meal) => [meal.slotId, meal]));
   return [...latest.values()]
-    .sort((a, b) => a.timeOfDay.localeCompare(b.timeOfDay))
+    .sort((a, b) => compareCodes(a.timeOfDay, b.timeOfDay))
     .map(({ slotId, label }) => ({ slotId, label }));
 }
 

@@ -54,7 +54,7 @@ export const timeZone = matching(/^[A-Za-z][\w+/-]{0,63}$/, "an IANA time zone")
     isKnownZone(value) ? value : helpers.message("{#label} must be an IANA time zone"),
 );
 
-export const minutes = ({ min, max }) => {
+const minutes = ({ min, max }) => {
   const outOfRange = `{#label} must be a whole number from ${min} to ${max}`;
   const problems = ["base", "integer", "min", "max", "unsafe", "infinity"];
   return Joi.number()

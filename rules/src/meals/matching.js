@@ -25,7 +25,7 @@ function mealsAround(pet, instant, calendar) {
 }
 
 /** The meal nearest in time, or null of none. A tie goes to the earlier one. */
-export function nearestOf(meals, instant) {
+function nearestOf(meals, instant) {
   const distance = (meal) => Math.abs(meal.at - toMinute(instant));
   return [...meals].sort((a, b) => distance(a) - distance(b) || a.at - b.at)[0] ?? null;
 }

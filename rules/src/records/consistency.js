@@ -33,7 +33,7 @@ export function findCourseProblem({ startDate, endDate }) {
   return { field: "endDate", message: "The end date is before the start date" };
 }
 
-export function findQuietHoursProblem({ quietStart, quietEnd }) {
+function findQuietHoursProblem({ quietStart, quietEnd }) {
   if ((quietStart === null) === (quietEnd === null)) return null;
   return { field: "quietEnd", message: "Quiet hours need both a start and an end" };
 }

@@ -4,7 +4,7 @@ import { addDays, toIso } from "../time/dates.js";
 import { doseCallsOn, mealCallsOn } from "./calls.js";
 
 /** iOS silently drops whatever is pending beyond 64. */
-export const MOST_SCHEDULED = 60;
+const MOST_SCHEDULED = 60;
 
 /** Far enough for one meal a day to fill the schedule. */
 const HORIZON_DAYS = 70;
