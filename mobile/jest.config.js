@@ -24,8 +24,6 @@ export default {
       "^@/(.*)$": "<rootDir>/$1",
       // The build that Metro gives a phone.
       "^joi$": "joi/dist/joi-browser.min.js",
-      // Jest's React Native has no XMLHttpRequest, and these tests talk to a real server.
-      "^axios$": "axios/dist/node/axios.cjs",
     },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`],
   })),

@@ -5,7 +5,8 @@ const TIMEOUT_MS = 8000;
 
 // Without axios's defaults, which it would copy and check for every request. One of them has a
 // browser look up a cookie before it sends. Every status is ours to judge, and none redirects.
-const client = new Axios({ validateStatus: null, maxRedirects: 0 });
+// Android refuses a request whose timeout is not a number.
+const client = new Axios({ validateStatus: null, maxRedirects: 0, timeout: 0 });
 
 /** Null for what is not JSON, such as a proxy's error page. */
 function parseBody(text) {

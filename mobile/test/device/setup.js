@@ -29,6 +29,7 @@ jest.mock("expo-constants", () => ({
 const { NativeModules, Platform } = require("react-native");
 const { AndroidWidget, ExtensionStorage } = require("./homeScreen");
 
+Object.assign(NativeModules.Networking, require("./networking").Networking);
 NativeModules.AndroidWidget = AndroidWidget;
 globalThis.expo.modules.ExtensionStorage = ExtensionStorage;
 if (Platform.OS === "android") jest.spyOn(Platform, "Version", "get").mockReturnValue(36);
@@ -45,8 +46,9 @@ jest.mock(
   () => ({}),
 );
 
-// React Native defines this as it starts, and its Jest preset does not.
+// React Native defines these as it starts, and its Jest preset does not.
 globalThis.self = globalThis;
+globalThis.XMLHttpRequest = require("react-native/Libraries/Network/XMLHttpRequest").default;
 
 // A phone's timers end with its process. Here they would keep Jest from ending.
 for (const name of ["setTimeout", "setInterval"]) {
