@@ -7,7 +7,7 @@ import { ErrorBoundary, ErrorPage } from "@/components/common/ErrorBoundary";
 import { OverlayHost } from "@/components/overlays/OverlayHost";
 import { GestureRoot } from "@/components/overlays/SwipeAway";
 import { ThemeProvider } from "@/contexts/ThemeContext";
-import { useLaunch } from "@/hooks/queries/household";
+import { useLaunch } from "@/hooks/queries/launch";
 import { queryClient } from "@/hooks/queries/queryClient";
 import { showToast } from "@/hooks/store/overlays";
 import { AppNavigator } from "@/navigation/AppNavigator";

@@ -15,7 +15,7 @@ import { LOG_KEY } from "./queryClient";
 
 const { store, feedings, queueing } = client;
 
-const RECENT = {
+export const RECENT = {
   queryKey: [LOG_KEY, "recent"],
   queryFn: () => readRecent(store.getState(), Date.now()),
 };

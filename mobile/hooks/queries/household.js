@@ -1,18 +1,13 @@
 import { isPro } from "@pet-feeding-log/rules/household";
-import { useQuery } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { useNow } from "@/hooks/useNow";
 import { client } from "@/runtime/client";
-import { launch } from "@/runtime/launch";
 
 const { store } = client;
 
 /** A part of the store's state that is already in memory. `select` must return a stable value. */
 export const useStored = (select) =>
   useSyncExternalStore(store.subscribe, () => select(store.getState()));
-
-export const useLaunch = () =>
-  useQuery({ queryKey: ["launch"], queryFn: () => launch().then(() => true) });
 
 /** "outside" a household, "loading" its first sync, or "inside". */
 export const useStage = () =>
