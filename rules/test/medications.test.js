@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { findLapse } from "../src/medications/lapse.js";
 import { scheduledDosesOn } from "../src/medications/schedule.js";
-import { dosesShownAt, judgeDoses, pastDoses } from "../src/medications/status.js";
+import { dosesShownAt, judgeDoses, pastDoses, pastDosesBegin } from "../src/medications/status.js";
 import { mergeCopy } from "../src/records/documents.js";
 import { toIso } from "../src/time/dates.js";
 import { createCourse } from "./oneCourse.js";
@@ -200,7 +200,10 @@ describe("the guard", () => {
 
 describe("past doses", () => {
   const list = (course, days) => {
-    const { doses, hasEarlier } = pastDoses({ ...course.at("12:00"), days });
+    const asked = { ...course.at("12:00"), days };
+    const since = pastDosesBegin(asked) ?? "";
+    const givings = asked.givings.filter(({ scheduledAt }) => scheduledAt >= since);
+    const { doses, hasEarlier } = pastDoses({ ...asked, givings });
     return [doses.map(({ date, status }) => `${date} ${status}`), hasEarlier];
   };
 
@@ -208,6 +211,7 @@ describe("past doses", () => {
     const course = createCourse({ times: ["08:00"], since: "2027-01-10 07:00" });
     course.give("08:00", "08:05");
     expect(list(course, 2)).toEqual([[`${TUESDAY} given`, `${MONDAY} overdue`], true]);
+    expect(pastDosesBegin({ ...course.at("12:00"), days: 2 })).toBe(MONDAY);
     expect(list(course, 30)).toEqual([[...list(course, 2)[0], "2027-01-10 overdue"], false]);
   });
 

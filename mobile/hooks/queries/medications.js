@@ -1,16 +1,18 @@
 import { findLapse } from "@pet-feeding-log/rules/medications/lapse";
 import { givenAtOf } from "@pet-feeding-log/rules/medications/matching";
+import { pastDoses, pastDosesBegin } from "@pet-feeding-log/rules/medications/status";
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
-import { useQuery } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { openSheet } from "@/hooks/store/overlays";
 import { useNow } from "@/hooks/useNow";
 import { client } from "@/runtime/client";
-import { readEntries } from "@/sync/store/reading";
+import { NEARBY_MS, readEntries } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
 import { guardedLogOf, removerOf, tapLatch } from "./entries";
 import { useHousehold } from "./household";
+import { useMealContext } from "./mealContext";
 import { LOG_KEY } from "./queryClient";
 
 const { store, doses, queueing } = client;
@@ -23,12 +25,29 @@ export const useMedications = (petId) =>
 export const useMedication = (medicationId) =>
   useHousehold().medications.find((medication) => medication.id === medicationId);
 
-/** Every dose that a pet has been given, or undefined for the instant before they are read. */
-export const useGivings = (petId) =>
+function readGivings(petId, sinceDate) {
+  const from = sinceDate && Date.parse(sinceDate) - NEARBY_MS;
+  return readEntries(store.getState(), "doses", { petIds: [petId], from });
+}
+
+/** A pet's givings from around a date on, or undefined for the instant before they are read. */
+export const useGivings = (petId, sinceDate) =>
   useQuery({
-    queryKey: [LOG_KEY, "givings", petId],
-    queryFn: () => readEntries(store.getState(), "doses", { petIds: [petId] }),
+    queryKey: [LOG_KEY, "givings", petId, sinceDate],
+    queryFn: () => readGivings(petId, sinceDate),
   }).data;
+
+/** See `pastDoses`. While more `days` are being read, it keeps to the days that it has. */
+export function usePastDoses(medication, days) {
+  const { calendar, now } = useMealContext();
+  const since = pastDosesBegin({ medication, days, now, calendar });
+  const { data } = useQuery({
+    queryKey: [LOG_KEY, "pastDoses", medication.petId, days, since],
+    queryFn: async () => ({ days, givings: await readGivings(medication.petId, since) }),
+    placeholderData: keepPreviousData,
+  });
+  return data && pastDoses({ ...data, medication, now, calendar });
+}
 
 /** See `findLapse`. */
 export function useLapse() {

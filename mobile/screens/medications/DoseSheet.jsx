@@ -15,7 +15,7 @@ export default function DoseSheet({ medicationId, petId, date, timeOfDay, onClos
   const context = useMealContext();
   const pet = usePet(petId);
   const medication = useMedication(medicationId);
-  const givings = useGivings(petId);
+  const givings = useGivings(petId, date);
   const isPro = useIsPro();
   if (!isPro || !medication || !givings) return null;
 

@@ -1,4 +1,3 @@
-import { pastDoses } from "@pet-feeding-log/rules/medications/status";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
@@ -9,7 +8,7 @@ import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { describeGiving, describeMedication, doseLook } from "@/components/medications/wording";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import { openDoseSheet, useGivings } from "@/hooks/queries/medications";
+import { openDoseSheet, usePastDoses } from "@/hooks/queries/medications";
 import { formatDay, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { MedicationGate } from "./MedicationGate";
@@ -18,11 +17,11 @@ const DAYS_A_PAGE = 14;
 
 function PastDoses({ medication }) {
   const context = useMealContext();
-  const givings = useGivings(medication.petId);
   const [days, setDays] = useState(DAYS_A_PAGE);
-  if (!givings) return null;
+  const past = usePastDoses(medication, days);
+  if (!past) return null;
 
-  const { doses, hasEarlier } = pastDoses({ medication, givings, days, ...context });
+  const { doses, hasEarlier } = past;
   const today = context.calendar.dateOf(context.now);
 
   return (

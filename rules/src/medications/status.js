@@ -53,17 +53,27 @@ export function dosesShownAt({ medications, givings, now, calendar }) {
     .sort(byDoseTime);
 }
 
+/** The first and last dates up to now on which a course could be kept, or none. */
+function trackedSpanOf({ startDate, endDate, timeVersions }, now, calendar) {
+  const today = calendar.dateOf(now);
+  const first = [startDate, calendar.dateOf(Date.parse(timeVersions[0].effectiveFrom))].sort()[1];
+  const last = [endDate ?? today, today].sort()[0];
+  return first <= last ? [first, last] : [];
+}
+
+/** The date before which `pastDoses` needs no givings, or undefined when it needs them all. */
+export function pastDosesBegin({ medication, days, now, calendar }) {
+  const [first, last] = trackedSpanOf(medication, now, calendar);
+  const begin = last && addDays(last, 1 - days);
+  return begin > first ? begin : undefined;
+}
+
 /** `{ doses, hasEarlier }`: the last `days` days of a course up to now, newest first. */
 export function pastDoses({ medication, givings, days, now, calendar }) {
-  const { startDate, endDate, timeVersions } = medication;
   const dateOf = (iso) => calendar.dateOf(Date.parse(iso));
-  const today = calendar.dateOf(now);
-  const firstTracked = [startDate, dateOf(timeVersions[0].effectiveFrom)].sort()[1];
-  const lastTracked = [endDate ?? today, today].sort()[0];
-  const tracked = firstTracked <= lastTracked ? [firstTracked, lastTracked] : [];
   // What was given stays on the list, also when the course's dates have been changed since.
   const given = givingsOf(medication, givings).map((giving) => dateOf(giving.scheduledAt));
-  const known = [...tracked, ...given].sort();
+  const known = [...trackedSpanOf(medication, now, calendar), ...given].sort();
   if (known.length === 0) return { doses: [], hasEarlier: false };
 
   const last = known[known.length - 1];
