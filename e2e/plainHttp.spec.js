@@ -1,15 +1,10 @@
-import { launchOptions } from "../scripts/chromium.js";
+import { HOME_HOST, homeNetworkOptions } from "../scripts/chromium.js";
 import { button, expect, field, shown, test } from "./support/test.js";
 
-// Browsers trust localhost as if it were HTTPS. Under another name, it is a home network's server.
-const HOST = "home-server.test";
-
-test.use({
-  launchOptions: { ...launchOptions, args: [`--host-resolver-rules=MAP ${HOST} 127.0.0.1`] },
-});
+test.use({ launchOptions: homeNetworkOptions });
 
 test("plain HTTP on a home network works", async ({ world }) => {
-  const page = await world.newPhone({ baseURL: world.url.replace("127.0.0.1", HOST) });
+  const page = await world.newPhone({ baseURL: world.url.replace("127.0.0.1", HOME_HOST) });
   await page.goto("/");
   expect(await page.evaluate(() => window.isSecureContext)).toBe(false);
 
