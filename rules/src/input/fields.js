@@ -22,11 +22,8 @@ const { min: FIRST_YEAR, max: LAST_YEAR } = LIMITS.years;
 const matching = (pattern, expected) =>
   Joi.string().pattern(pattern).message(`{#label} must be ${expected}`);
 
-/** `Date.parse` rolls 30 February over into March, so the date must survive a round trip. */
-function isRealDate(value) {
-  const parsed = Date.parse(value);
-  return !Number.isNaN(parsed) && toIso(parsed).startsWith(value);
-}
+/** `Date` rolls 30 February over into March, so the day must survive a round trip. */
+const isRealDate = (value) => new Date(value).getUTCDate() === Number(value.slice(8));
 
 function checkDate(value, helpers) {
   const year = Number(value.slice(0, 4));

@@ -8,12 +8,23 @@ import { addDays } from "../time/dates.js";
 // `scheduled`: the slot was part of that day's schedule.
 // `expected`: somebody could have logged it in time, so it can be missed.
 
+const timelines = new WeakMap();
+
+/** When each version took effect. Every meal asks, and a slot gathers versions for years. */
+function timelineOf({ versions }) {
+  if (!timelines.has(versions)) {
+    const [addedAt, ...editedAt] = versions.map((version) => Date.parse(version.effectiveFrom));
+    timelines.set(versions, { addedAt, editedAt, settingsByEditCount: [] });
+  }
+  return timelines.get(versions);
+}
+
 /** The slot's settings just before an instant. Versions hold only the fields that they changed. */
 function settingsBefore(slot, instant) {
-  const made = slot.versions.filter(
-    (version, index) => index === 0 || Date.parse(version.effectiveFrom) < instant,
-  );
-  return Object.assign({}, ...made);
+  const { editedAt, settingsByEditCount } = timelineOf(slot);
+  const editCount = editedAt.reduce((count, at) => count + Number(at < instant), 0);
+  const isMade = (_version, index) => index === 0 || editedAt[index - 1] < instant;
+  return (settingsByEditCount[editCount] ??= Object.assign({}, ...slot.versions.filter(isMade)));
 }
 
 export const windowAround = (at, minutes) => ({
@@ -27,7 +38,7 @@ const windowOf = ({ timeOfDay, windowMinutes }, date, calendar) =>
 
 /** False when an edit put the window in the past, where nobody could have met it. */
 function closesUnderOwnSettings(slot, closesAt, date, calendar) {
-  if (closesAt < Date.parse(slot.versions[0].effectiveFrom)) return false;
+  if (closesAt < timelineOf(slot).addedAt) return false;
   if (closesAt < calendar.zoneChosenAt(date)) return false;
   const settings = settingsBefore(slot, closesAt + 1);
   return settings.active && windowOf(settings, date, calendar).closesAt === closesAt;
@@ -36,9 +47,8 @@ function closesUnderOwnSettings(slot, closesAt, date, calendar) {
 /** The windows that the meal had earlier on its date, each `until` the edit that replaced it. */
 function formerWindowsOf(slot, date, calendar, dayEnd) {
   const dayStart = calendar.instantOf(date, "00:00");
-  return slot.versions
-    .slice(1)
-    .map((version) => Date.parse(version.effectiveFrom))
+  const { editedAt } = timelineOf(slot);
+  return editedAt
     .filter((until) => until >= dayStart && until < dayEnd)
     .map((until) => ({ ...windowOf(settingsBefore(slot, until), date, calendar), until }));
 }
@@ -51,7 +61,7 @@ export function mealOf(pet, slot, date, calendar) {
   const formerWindows = formerWindowsOf(slot, date, calendar, dayEnd);
   const couldBeMet = ({ closesAt }) => closesUnderOwnSettings(slot, closesAt, date, calendar);
 
-  const existed = Date.parse(slot.versions[0].effectiveFrom) < dayEnd;
+  const existed = timelineOf(slot).addedAt < dayEnd;
   const ranOutBeforeAnEdit = formerWindows.some(
     (old) => old.closesAt < old.until && couldBeMet(old),
   );
