@@ -1,6 +1,7 @@
 /** The limits that only the server needs to know. The product's own are in the rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
+  changesErasedAtOnce: 1000,
   entriesPerPage: 4000,
   heldSyncsPerPhone: 32,
   openInvites: 100,

@@ -7,6 +7,7 @@ import { createServices } from "./services/index.js";
 import { createWaitingRoom } from "./services/sync/waitingRoom.js";
 import { DEFAULTS } from "./settings.js";
 import { scheduleCleanUp } from "./tasks/cleanUp.js";
+import { createEraser } from "./tasks/eraser.js";
 
 /**
  * Starts the API and the web app, and gives `{ url, close }`.
@@ -36,19 +37,22 @@ export async function startServer({
     onGap: waitingRoom.wakeAll,
   });
 
-  const services = createServices({ database, waitingRoom, billing, rateLimits, now });
+  const eraser = createEraser({ database, logger });
+  const services = createServices({ database, waitingRoom, eraser, billing, rateLimits, now });
   const app = createApp({ services, rateLimits, trustProxy, webDir, logger });
   const http = await listen(app, { host, port }).catch(async (error) => {
     await database.close();
     throw error;
   });
-  const cleanUp = scheduleCleanUp({ services, logger });
+  const cleanUp = scheduleCleanUp({ services, eraser, logger });
+  eraser.resume();
   if (billing === "local") logger.warn("local billing is on: any member can have Pro for nothing");
 
   async function shutDown() {
     await cleanUp.destroy();
     waitingRoom.close();
     await http.drain();
+    await eraser.stop();
     await database.close();
   }
 

@@ -1,7 +1,9 @@
 import { PostgresAdapter, sql } from "kysely";
 import { prepared } from "../database/prepared.js";
+import { SERVER_LIMITS } from "../limits.js";
 
-const ERASED_TABLES = ["commits", "documents", "entries", "changes", "invites", "recovery_keys"];
+const STATE_TABLES = ["documents", "invites", "recovery_keys"];
+const HISTORY_TABLES = ["entries", "changes", "commits"];
 
 const selectHead = (db, $) =>
   db
@@ -66,9 +68,45 @@ export async function findState(db, householdId) {
   return state;
 }
 
-/** Leaves only the household's id and its token hashes, which can then be told that it is gone. */
+/** Erases the oldest changes of a deleted household. False if there were none left. */
+export async function eraseOldest(db, householdId) {
+  const { first } = await db
+    .selectFrom("commits")
+    .select(({ fn }) => fn.min("seq").as("first"))
+    .where("household_id", "=", householdId)
+    .executeTakeFirst();
+  if (first === null) return false;
+
+  for (const table of HISTORY_TABLES) {
+    await db
+      .deleteFrom(table)
+      .where("household_id", "=", householdId)
+      .where("seq", "<", first + SERVER_LIMITS.changesErasedAtOnce)
+      .execute();
+  }
+  return true;
+}
+
+/** The ids of deleted households that still have some history. */
+export async function findHalfErased(db) {
+  const rows = await db
+    .selectFrom("households")
+    .select("id")
+    .where("deleted_at", "is not", null)
+    .where(({ exists, selectFrom }) =>
+      exists(selectFrom("commits").select("seq").whereRef("household_id", "=", "households.id")),
+    )
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Leaves only the household's id, its token hashes, which can then be told that it is gone, and
+ * the rest of a long history for `eraseOldest`.
+ */
 export async function erase(db, householdId, now) {
-  for (const table of ERASED_TABLES) {
+  await eraseOldest(db, householdId);
+  for (const table of STATE_TABLES) {
     await db.deleteFrom(table).where("household_id", "=", householdId).execute();
   }
   await db

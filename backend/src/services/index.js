@@ -9,7 +9,7 @@ import { createSessionService } from "./households/sessionService.js";
 import { createPullService } from "./sync/pullService.js";
 import { createPushService } from "./sync/pushService.js";
 
-/** `given` is `{ database, waitingRoom, billing, rateLimits, now }`. */
+/** `given` is `{ database, waitingRoom, eraser, billing, rateLimits, now }`. */
 export function createServices(given) {
   const parts = {
     ...given,

@@ -2,9 +2,10 @@ import cron from "node-cron";
 
 const NIGHTLY = "17 3 * * *";
 
-/** Forgets long-expired invites. It does no harm for several servers each to run it. */
-export function scheduleCleanUp({ services, logger }) {
+/** Forgets long-expired invites, and resumes a failed erasure. Several servers may each run it. */
+export function scheduleCleanUp({ services, eraser, logger }) {
   return cron.schedule(NIGHTLY, async () => {
+    eraser.resume();
     try {
       logger.info({ invites: await services.invites.forgetExpired() }, "cleaned up");
     } catch ({ message }) {

@@ -60,11 +60,14 @@ async function erase(draft, householdId) {
   draft.accessChanged = true;
 }
 
-export function createHouseholdService({ store }) {
+export function createHouseholdService({ store, eraser }) {
   return {
     create: (request) =>
       store.create(request.householdId ?? randomUUID(), (draft) => found(draft, request)),
     removeMember: (caller, id) => store.changeAs(caller, (draft) => removeMember(draft, id)),
-    erase: (caller, id) => store.changeAs(caller, (draft) => erase(draft, id)),
+    async erase(caller, id) {
+      await store.changeAs(caller, (draft) => erase(draft, id));
+      eraser.finish(id);
+    },
   };
 }
