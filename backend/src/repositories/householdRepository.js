@@ -1,6 +1,7 @@
 import { PostgresAdapter, sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 import { SERVER_LIMITS } from "../limits.js";
+import { householdTable } from "./householdTable.js";
 
 const STATE_TABLES = ["documents", "invites", "recovery_keys"];
 const HISTORY_TABLES = ["entries", "changes", "commits"];
@@ -70,17 +71,15 @@ export async function findState(db, householdId) {
 
 /** Erases the oldest changes of a deleted household. False if there were none left. */
 export async function eraseOldest(db, householdId) {
-  const { first } = await db
-    .selectFrom("commits")
+  const { first } = await householdTable("commits")
+    .select(db, householdId)
     .select(({ fn }) => fn.min("seq").as("first"))
-    .where("household_id", "=", householdId)
     .executeTakeFirst();
   if (first === null) return false;
 
   for (const table of HISTORY_TABLES) {
-    await db
-      .deleteFrom(table)
-      .where("household_id", "=", householdId)
+    await householdTable(table)
+      .delete(db, householdId)
       .where("seq", "<", first + SERVER_LIMITS.changesErasedAtOnce)
       .execute();
   }
@@ -106,13 +105,10 @@ export async function findHalfErased(db) {
  */
 export async function erase(db, householdId, now) {
   await eraseOldest(db, householdId);
-  for (const table of STATE_TABLES) {
-    await db.deleteFrom(table).where("household_id", "=", householdId).execute();
-  }
-  await db
-    .updateTable("sessions")
+  for (const table of STATE_TABLES) await householdTable(table).delete(db, householdId).execute();
+  await householdTable("sessions")
+    .update(db, householdId)
     .set({ member_id: null, device_id: null, retry_hash: null, issued_at: null })
-    .where("household_id", "=", householdId)
     .execute();
   await db
     .updateTable("households")

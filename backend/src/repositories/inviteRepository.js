@@ -1,3 +1,7 @@
+import { householdTable } from "./householdTable.js";
+
+const invites = householdTable("invites");
+
 /** A code is how a newcomer names a household, so this look-up is not scoped to one. */
 export function findByCode(db, codeHash) {
   return db
@@ -8,10 +12,9 @@ export function findByCode(db, codeHash) {
 }
 
 export async function countOpen(db, householdId, now) {
-  const { count } = await db
-    .selectFrom("invites")
+  const { count } = await invites
+    .select(db, householdId)
     .select(({ fn }) => fn.countAll().as("count"))
-    .where("household_id", "=", householdId)
     .where("expires_at", ">", now)
     .executeTakeFirst();
   return count;
@@ -19,10 +22,8 @@ export async function countOpen(db, householdId, now) {
 
 /** False if the code is taken. */
 export async function insert(db, householdId, { codeHash, createdBy, expiresAt }) {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto("invites")
-    .values({
-      household_id: householdId,
+  const { numInsertedOrUpdatedRows } = await invites
+    .insert(db, householdId, {
       code_hash: codeHash,
       created_by: createdBy,
       expires_at: expiresAt,
@@ -34,19 +35,17 @@ export async function insert(db, householdId, { codeHash, createdBy, expiresAt }
 }
 
 export async function countUse(db, householdId, codeHash) {
-  await db
-    .updateTable("invites")
+  await invites
+    .update(db, householdId)
     .set((column) => ({ used_count: column("used_count", "+", 1) }))
-    .where("household_id", "=", householdId)
     .where("code_hash", "=", codeHash)
     .execute();
 }
 
 export async function endOpen(db, householdId, endedAt) {
-  await db
-    .updateTable("invites")
+  await invites
+    .update(db, householdId)
     .set({ expires_at: endedAt })
-    .where("household_id", "=", householdId)
     .where("expires_at", ">", endedAt)
     .execute();
 }

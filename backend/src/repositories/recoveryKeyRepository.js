@@ -1,3 +1,7 @@
+import { householdTable } from "./householdTable.js";
+
+const keys = householdTable("recovery_keys");
+
 /** A key is how a new phone names its household, so this look-up is not scoped to one. */
 export function findByKey(db, keyHash) {
   return db
@@ -8,16 +12,9 @@ export function findByKey(db, keyHash) {
 }
 
 export async function deleteOfMember(db, householdId, memberId) {
-  await db
-    .deleteFrom("recovery_keys")
-    .where("household_id", "=", householdId)
-    .where("member_id", "=", memberId)
-    .execute();
+  await keys.delete(db, householdId).where("member_id", "=", memberId).execute();
 }
 
 export async function insert(db, householdId, { memberId, keyHash }) {
-  await db
-    .insertInto("recovery_keys")
-    .values({ household_id: householdId, member_id: memberId, key_hash: keyHash })
-    .execute();
+  await keys.insert(db, householdId, { member_id: memberId, key_hash: keyHash }).execute();
 }

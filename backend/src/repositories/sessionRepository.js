@@ -1,4 +1,7 @@
 import { prepared } from "../database/prepared.js";
+import { householdTable } from "./householdTable.js";
+
+const sessions = householdTable("sessions");
 
 const readByToken = prepared((db, $) =>
   db
@@ -12,34 +15,26 @@ export const findByToken = async (db, tokenHash) => (await readByToken(db, { tok
 
 /** The session that the same request made before, if its token has never been used. */
 export function findUnused(db, householdId, retryHash) {
-  return db
-    .selectFrom("sessions")
+  return sessions
+    .select(db, householdId)
     .select("member_id as memberId")
-    .where("household_id", "=", householdId)
     .where("retry_hash", "=", retryHash)
     .executeTakeFirst();
 }
 
 export async function markUsed(db, householdId, tokenHash) {
-  await db
-    .updateTable("sessions")
+  await sessions
+    .update(db, householdId)
     .set({ retry_hash: null })
-    .where("household_id", "=", householdId)
     .where("token_hash", "=", tokenHash)
     .execute();
 }
 
 /** A member has one session. Any earlier token stops working. */
 export async function replace(db, householdId, session) {
-  await db
-    .deleteFrom("sessions")
-    .where("household_id", "=", householdId)
-    .where("member_id", "=", session.memberId)
-    .execute();
-  await db
-    .insertInto("sessions")
-    .values({
-      household_id: householdId,
+  await sessions.delete(db, householdId).where("member_id", "=", session.memberId).execute();
+  await sessions
+    .insert(db, householdId, {
       token_hash: session.tokenHash,
       member_id: session.memberId,
       device_id: session.deviceId,
