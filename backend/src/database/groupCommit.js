@@ -2,7 +2,7 @@
  * Runs the writes that arrive together in one SQLite transaction, so that they share one flush to
  * disk. Each has a savepoint of its own, and none is answered before the commit.
  *
- * `confirmCommit` throws if what was committed will not last.
+ * `confirmCommit` throws if a commit would not last.
  */
 export function createGroupCommit({ db, file, confirmCommit }) {
   const [begin, commit, rollback, savepoint, release, rollbackToSavepoint] = [
@@ -36,11 +36,12 @@ export function createGroupCommit({ db, file, confirmCommit }) {
     begin.run();
     try {
       for (const job of jobs) outcomes.push(await attempt(job, connection));
+      // Beforehand, or a sync would show the phone a write that it was told had failed.
+      confirmCommit();
       commit.run();
     } finally {
       if (file.inTransaction) rollback.run();
     }
-    confirmCommit();
     return outcomes;
   }
 
