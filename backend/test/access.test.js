@@ -13,6 +13,7 @@ const ROUTES = {
   "GET /sync": {},
   "POST /invites": {},
   "POST /recovery-key": {},
+  "PUT /recovery-key": { body: () => ({ recoveryKey: "K".repeat(28) }) },
   "GET /billing": {},
   "POST /billing/purchase": {},
   "DELETE /billing/purchase": {},

@@ -8,6 +8,7 @@ import {
 import { newFamily, newSam, outcome, request } from "./support/phone.js";
 import { idsOf, newEvent, times } from "./support/records.js";
 import { processesPerTest, serversPerTest } from "./support/servers.js";
+import { SMALL_DISK } from "./support/smallDisk.js";
 import { until } from "./support/waiting.js";
 
 /** Logs feedings from several connections until each fails. Notes what was acknowledged. */
@@ -15,7 +16,7 @@ function writeUntilFailure(phone, pet) {
   const acknowledged = [];
   async function write() {
     for (;;) {
-      const event = newEvent(pet);
+      const event = newEvent(pet, { note: "n".repeat(500) });
       const answer = await phone.send("POST", "/events", { events: [event] }).catch(() => null);
       if (answer?.status !== 200) return answer ? outcome(answer) : "no answer";
       expect(answer.body.results).toEqual([{ id: event.id, status: 200 }]);
@@ -60,14 +61,14 @@ describeOnEachDatabase("Stopping", ({ newStorage }) => {
   });
 });
 
-describeOnSqlite("Failing storage", ({ newStorage }) => {
+describeOnEachDatabase("Filling up", ({ newStorage, restartDatabase }) => {
   const launch = processesPerTest();
   const start = serversPerTest();
 
-  // A limit on the size of the process's files makes its writes fail as a full disk does.
   test("a full disk gives a 5xx, keeps serving reads, and loses nothing acknowledged", async () => {
     const storage = await newStorage();
-    const server = await launch(storage.environment, { fileBlocks: 2000 });
+    await restartDatabase(SMALL_DISK);
+    const server = await launch(storage.environment, SMALL_DISK);
     const { sam, milo } = await newFamily(server);
     const { acknowledged, failures } = writeUntilFailure(sam, milo);
 
@@ -76,10 +77,15 @@ describeOnSqlite("Failing storage", ({ newStorage }) => {
     expect(await storedIdsOf(sam)).toEqual(acknowledged.sort());
 
     await server.stop("SIGKILL");
+    await restartDatabase();
     const withRoom = sam.via(await start(storage.options));
     const { id } = await withRoom.save("events", newEvent(milo));
     expect(await storedIdsOf(withRoom)).toEqual([...acknowledged, id].sort());
   });
+});
+
+describeOnSqlite("Failing storage", ({ newStorage }) => {
+  const start = serversPerTest();
 
   test("a deleted file gives a 5xx, instead of taking writes that nobody will find", async () => {
     const { options } = await newStorage();
@@ -110,21 +116,22 @@ describeOnSqlite("Failing storage", ({ newStorage }) => {
   });
 });
 
-describeOnPostgres("Failing storage", ({ newStorage, postgres }) => {
+describeOnPostgres("Failing storage", ({ newStorage }) => {
   const start = serversPerTest();
 
   test("a crashed database gives a 5xx, and is back with every acknowledged write", async () => {
-    const server = await start((await newStorage()).options);
+    const storage = await newStorage();
+    const server = await start(storage.options);
     const { sam, milo } = await newFamily(server);
     const { acknowledged, failures } = writeUntilFailure(sam, milo);
     await until(() => acknowledged.length >= 50);
-    await postgres().stop();
+    const bringBack = await storage.takeAway();
 
     expect(await failures).toEqual(times(8, () => "500 server_error"));
     expect(outcome(await sam.send("GET", "/sync"))).toBe("500 server_error");
     expect(await healthOf(server)).toBe("503 database_unavailable");
 
-    await postgres().start();
+    await bringBack();
     expect(await healthOf(server)).toBe("200");
     expect(await storedIdsOf(sam)).toEqual(expect.arrayContaining(acknowledged));
   });

@@ -144,6 +144,21 @@ describeServer("Joining", (server) => {
       expect(outcome(await recover(server, newer))).toBe("201");
     });
 
+    test("it can be put back by its member, and by nobody else", async () => {
+      const { sam, alex } = await newFamily(server);
+      const recoveryKey = await sam.recoveryKey();
+      const { recoveryKeyId } = await sam.find("members", sam.memberId);
+      const [newer, alexsKey] = [await sam.recoveryKey(), await alex.recoveryKey()];
+      const putBack = (phone, key) => phone.send("PUT", "/recovery-key", { recoveryKey: key });
+
+      expect((await putBack(sam, recoveryKey)).body).toEqual({ recoveryKey, recoveryKeyId });
+      expect(outcome(await putBack(alex, recoveryKey))).toBe("400 invalid recoveryKey");
+      expect(outcome(await putBack(alex, "SHORT"))).toBe("400 invalid recoveryKey");
+      expect(outcome(await recover(server, newer))).toBe("404 recovery_key_unknown");
+      expect((await recover(server, recoveryKey)).body.memberId).toBe(sam.memberId);
+      expect((await recover(server, alexsKey)).body.memberId).toBe(alex.memberId);
+    });
+
     test("it signs nobody out for a phone that holds another household's log", async () => {
       const sam = await newSam(server);
       const answer = await recover(server, await sam.recoveryKey(), { householdId: randomUUID() });

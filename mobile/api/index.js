@@ -18,6 +18,13 @@ export function createApi({ serverUrl, token }) {
 
     createInvite: () => post("/invites", "expiresAt"),
     createRecoveryKey: () => post("/recovery-key", "recoveryKey"),
+    putBackRecoveryKey: (recoveryKey) =>
+      send({
+        method: "put",
+        url: "/recovery-key",
+        data: { recoveryKey },
+        isOurs: has("recoveryKey"),
+      }),
     removeMember: (memberId) => remove(`/members/${memberId}`),
     deleteHousehold: (householdId) => remove(`/households/${householdId}`),
 

@@ -22,12 +22,10 @@ export const storage = {
 
   read: async (keys) => (await getMany(keys, database)).map((value) => value ?? null),
 
-  write: (steps) =>
+  write: (changes) =>
     database("readwrite", async (table) => {
       if ((await readWriteCount(table)) !== seenWriteCount) throw new StaleStorageError();
-      for (const step of steps) {
-        step.forEach((value, key) => (value === null ? table.delete(key) : table.put(value, key)));
-      }
+      changes.forEach((value, key) => (value === null ? table.delete(key) : table.put(value, key)));
       table.put(seenWriteCount + 1, WRITE_COUNT);
       await promisifyRequest(table.transaction);
       seenWriteCount += 1;

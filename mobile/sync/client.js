@@ -5,6 +5,7 @@ import { createMembership } from "./actions/membership.js";
 import { createQueueing } from "./actions/queueing.js";
 import { backOff } from "./backoff.js";
 import { createEngine } from "./engine.js";
+import { createRecoveryKey } from "./recoveryKey.js";
 import { createSession } from "./session.js";
 import { createStore } from "./store/store.js";
 
@@ -22,11 +23,15 @@ export function createClient({
 }) {
   const store = createStore(storage);
   const session = createSession({ store, keychain, createApi });
-  const engine = createEngine({ store, session, now, newId, retryDelay });
+  const recoveryKey = createRecoveryKey({ store, session });
+  const engine = createEngine({ store, session, recoveryKey, now, newId, retryDelay });
   const queueing = createQueueing({ store, now, newId });
   const feedings = createFeedings({ store, engine, queueing });
   const doses = createDoses({ store, engine, queueing, now });
-  const membership = createMembership({ store, session, engine, queueing, createApi, newId });
+  const membership = {
+    ...createMembership({ store, session, engine, queueing, createApi, newId }),
+    getRecoveryKey: recoveryKey.get,
+  };
 
   /** The server's clock, as last heard. It decides invites and Pro. */
   const serverNow = () => now() + store.getState().position.clockOffset;

@@ -15,7 +15,7 @@ function troubleOf(error) {
  * - `trouble`: null, "offline", "cannotSave", or "unrecognised" (the token was refused)
  * - `progress`: 0 to 1, while a sync of many pages is under way
  */
-export function createEngine({ store, session, now, newId, retryDelay }) {
+export function createEngine({ store, session, recoveryKey, now, newId, retryDelay }) {
   const listeners = new Set();
   const troubles = { pull: null, push: null };
   let status = { isCatchingUp: false, trouble: null, progress: 0 };
@@ -96,6 +96,7 @@ export function createEngine({ store, session, now, newId, retryDelay }) {
       if (signal.aborted) return;
       if (isCurrent) report({ isCatchingUp: false, progress: 0 });
       if (store.getState().outbox.length > 0) somethingToSend.ring();
+      if (isCurrent) await recoveryKey.keepAlive(link);
     };
     repeat("pull", { round: pullRound }, { signal, backOff });
     repeat("push", { round: exchange.push, rest: somethingToSend.sleep }, { signal, backOff });
@@ -117,7 +118,11 @@ export function createEngine({ store, session, now, newId, retryDelay }) {
     getStatus: () => status,
 
     /** One whole exchange with no held request, for work in the background. Throws on failure. */
-    syncOnce: () => session.asMember(exchange.whole),
+    syncOnce: () =>
+      session.asMember(async (link) => {
+        await exchange.whole(link);
+        await recoveryKey.keepAlive(link);
+      }),
 
     /** Resolves when the phone has heard from the server, has failed to, or after `limitMs`. */
     async caughtUp(limitMs) {

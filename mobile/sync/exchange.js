@@ -1,7 +1,7 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { isAccessRefusal, isTemporary, RefusedError, UnreachableError } from "../api/errors.js";
 import { planComparison } from "./store/comparing.js";
-import { isCurable, nextBatch, REMOVALS } from "./store/outbox.js";
+import { nextBatch, REMOVALS } from "./store/outbox.js";
 import { planReceipt } from "./store/receiving.js";
 
 const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
@@ -37,13 +37,12 @@ export function createExchange({ store, now, newId, onProgress }) {
   }
 
   function markFailed(failures, documentsWhenSent) {
-    return store.update(({ outbox, documents }) => ({
-      queue: outbox
-        .filter((item) => failures.has(versionOf(item)))
-        .map((item) => ({ ...item, failure: failures.get(versionOf(item)) }))
-        // The cure may have been pulled while the refusal was on its way, and will not come twice.
-        .filter((item) => !isCurable(item) || documents === documentsWhenSent),
-    }));
+    return store.update(({ outbox, documents }) => {
+      // The cure may have been pulled while the refusal was on its way, and will not come twice.
+      if (documents !== documentsWhenSent) return null;
+      const failed = outbox.filter((item) => failures.has(versionOf(item)));
+      return { queue: failed.map((item) => ({ ...item, failure: failures.get(versionOf(item)) })) };
+    });
   }
 
   function takeBatch(link) {

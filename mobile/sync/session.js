@@ -2,8 +2,8 @@ import { isAccessRefusal, isEviction, RefusedError } from "../api/errors.js";
 
 /**
  * Who this phone is to the server. The keychain holds the credentials:
- * `{ serverUrl, token, householdId, memberId, recoveryKey? }`. It may outlive the store, or be
- * lost without it, so the two are brought into line on every launch.
+ * `{ serverUrl, token, householdId, memberId, recoveryKey?, recoveryKeyId? }`. It may outlive the
+ * store, or be lost without it, so the two are brought into line on every launch.
  */
 export function createSession({ store, keychain, createApi }) {
   const endListeners = new Set();
@@ -35,6 +35,12 @@ export function createSession({ store, keychain, createApi }) {
     if (isMember(credentials?.memberId)) return credentials;
     const message = "This phone has lost its sign-in.";
     throw new RefusedError({ status: 401, code: "unknown_token", message });
+  }
+
+  /** Another tab may have added to them. */
+  function reread() {
+    credentials = null;
+    return getCredentials();
   }
 
   /** Clears the phone. `reason` is "member_removed", "household_deleted" or "left". */
@@ -69,19 +75,24 @@ export function createSession({ store, keychain, createApi }) {
     },
 
     getCredentials,
+    reread,
     asMember,
     forget,
 
     connect: async () => createApi(await getCredentials()),
 
-    amend: async (changes) => save({ ...(await getCredentials()), ...changes }),
+    async amend(memberId, changes) {
+      if (isMember(memberId)) await save({ ...(await reread()), ...changes });
+    },
 
     /** Takes new credentials. Data of the same household stays, to be compared with the server. */
     async begin(next) {
       await store.update(({ position }) =>
         position.cursor ? { position: { ...position, mustCompare: true } } : null,
       );
-      await save(next);
+      // The same member keeps their recovery key, also on a server that had lost them.
+      const former = await keychain.read().catch(() => null);
+      await save(former?.memberId === next.memberId ? { ...former, ...next } : next);
       await alignStore(next);
     },
 

@@ -17,6 +17,7 @@ export const LIMITS = {
   petsPerHousehold: 100,
   medicationsPerHousehold: 200,
   versionsPerRecord: 2000,
+  editsRemembered: 50,
 
   windowMinutes: { min: 5, max: 360, default: 90 },
   leadMinutes: { min: 0, max: 120 },

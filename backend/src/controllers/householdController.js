@@ -1,6 +1,12 @@
 import { addressOf } from "../middlewares/access.js";
 import { parse } from "../validation/check.js";
-import { ID_IN_PATH, JOIN, NEW_HOUSEHOLD, RECOVER } from "../validation/householdValidation.js";
+import {
+  ID_IN_PATH,
+  JOIN,
+  NEW_HOUSEHOLD,
+  OWN_KEY,
+  RECOVER,
+} from "../validation/householdValidation.js";
 
 export function createHouseholdController({ households, invites, recovery }) {
   return {
@@ -28,6 +34,10 @@ export function createHouseholdController({ households, invites, recovery }) {
 
     async createRecoveryKey(_req, res) {
       res.status(201).json(await recovery.createKey(res.locals.caller));
+    },
+
+    async putBackRecoveryKey(req, res) {
+      res.json(await recovery.putBackKey(res.locals.caller, parse(OWN_KEY, req.body).recoveryKey));
     },
 
     async recover(req, res) {

@@ -23,6 +23,7 @@ export function addApiRoutes(app, { services, rateLimits }) {
   app.post("/invites", member, household.invite);
   app.post("/join", anyone, jsonBody, household.join);
   app.post("/recovery-key", member, household.createRecoveryKey);
+  app.put("/recovery-key", member, jsonBody, household.putBackRecoveryKey);
   app.post("/recover", anyone, jsonBody, household.recover);
 
   app.get("/billing", member, billing("describe"));

@@ -1,4 +1,8 @@
-import { normalizeCode } from "@pet-feeding-log/rules/input/codes";
+import {
+  CODE_ALPHABET,
+  normalizeCode,
+  RECOVERY_KEY_LENGTH,
+} from "@pet-feeding-log/rules/input/codes";
 import { displayName, id, timeZone } from "@pet-feeding-log/rules/input/fields";
 import { text } from "@pet-feeding-log/rules/input/text";
 import Joi from "joi";
@@ -11,4 +15,10 @@ const newcomer = { deviceId, displayName: displayName.required(), householdId: i
 export const NEW_HOUSEHOLD = Joi.object({ ...newcomer, timeZone: timeZone.required() });
 export const JOIN = Joi.object({ code: typedCode, ...newcomer });
 export const RECOVER = Joi.object({ recoveryKey: typedCode, deviceId, householdId: id });
+export const OWN_KEY = Joi.object({
+  recoveryKey: Joi.string()
+    .pattern(new RegExp(`^[${CODE_ALPHABET}]{${RECOVERY_KEY_LENGTH}}$`))
+    .message("recoveryKey must be as the server gave it")
+    .required(),
+});
 export const ID_IN_PATH = Joi.object({ id: id.required() });

@@ -1,4 +1,4 @@
-import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import Sqlite from "better-sqlite3";
@@ -15,8 +15,9 @@ export function temporaryFolders() {
   return () => mkdtempSync(path.join(parent, "data-"));
 }
 
-// A storage is `{ options, environment, query, run }`: how to point a server or the command at it,
-// and ways to look in from outside. `newStorage(storage)` copies one that no server has open.
+// A storage has `options` and `environment`, which point a server or the command at it, `query` and
+// `run`, which look in from outside, `remove`, and `takeAway`, which gives the way to bring it back.
+// `newStorage(storage)` copies one that no server has open.
 
 export function sqliteStorage(dataDir) {
   function withFile(work) {
@@ -32,19 +33,28 @@ export function sqliteStorage(dataDir) {
     environment: { DATA_DIR: dataDir },
     query: async (text) => withFile((file) => file.prepare(text).all()),
     run: async (script) => void withFile((file) => file.exec(script)),
+    remove: async () => rmSync(dataDir, { recursive: true }),
+    async takeAway() {
+      renameSync(dataDir, `${dataDir}-away`);
+      return () => renameSync(`${dataDir}-away`, dataDir);
+    },
+  };
+}
+
+/** Gives `newStorage`, for the surrounding tests. */
+export function sqliteStorages() {
+  const newFolder = temporaryFolders();
+  return async (original) => {
+    const dataDir = newFolder();
+    if (original) cpSync(original.options.dataDir, dataDir, { recursive: true });
+    return sqliteStorage(dataDir);
   };
 }
 
 export function describeOnSqlite(title, define) {
   describe(`${title} on SQLite`, () => {
-    const newFolder = temporaryFolders();
-    define({
-      async newStorage(original) {
-        const dataDir = newFolder();
-        if (original) cpSync(original.options.dataDir, dataDir, { recursive: true });
-        return sqliteStorage(dataDir);
-      },
-    });
+    // SQLite runs inside the server, so there is nothing else to restart.
+    define({ newStorage: sqliteStorages(), restartDatabase: async () => {} });
   });
 }
 
@@ -59,12 +69,14 @@ export function describeOnPostgres(title, define) {
       postgres = await startPostgres();
     });
     define({
-      postgres: () => postgres,
+      restartDatabase: (disk) => postgres.stop().then(() => postgres.start(disk)),
       async newStorage(original) {
         const databaseUrl = await postgres.createDatabase(original?.options.databaseUrl);
         const query = (text) => queryPostgres(databaseUrl, text);
         const environment = { DATABASE_URL: databaseUrl };
-        return { options: { databaseUrl }, environment, query, run: query };
+        const remove = () => postgres.dropDatabase(databaseUrl);
+        const takeAway = () => postgres.stop().then(() => postgres.start);
+        return { options: { databaseUrl }, environment, query, run: query, remove, takeAway };
       },
     });
     // Declared last, so that it runs after the tests' own servers have closed.

@@ -1,9 +1,10 @@
-import { execFileSync, spawn } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import pg from "pg";
+import { spawnLimited } from "./smallDisk.js";
 import { waitForOutput } from "./waiting.js";
 
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
@@ -49,16 +50,17 @@ export async function startPostgres() {
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: "C" } };
   const setUp = ["-D", "data", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-sync"];
-  execFileSync(path.join(programs, "initdb"), setUp, options);
+  // Small log files, so that on a small disk it is a table that runs out of room.
+  execFileSync(path.join(programs, "initdb"), [...setUp, "--wal-segsize=1"], options);
 
   let child;
   let databaseCount = 0;
   const urlOf = (name) => `postgres://postgres@${encodeURIComponent(folder)}/${name}`;
   const query = (text) => queryPostgres(urlOf("postgres"), text);
 
-  async function start() {
+  async function start(disk) {
     const args = ["-D", "data", "-k", folder, "-h", "", "-p", "5432"];
-    child = spawn(path.join(programs, "postgres"), args, options);
+    child = spawnLimited([path.join(programs, "postgres"), ...args], options, disk);
     await waitForOutput(child, child.stderr, /ready to accept connections/);
   }
 
@@ -77,6 +79,7 @@ export async function startPostgres() {
       await query(`create database ${name} template ${path.basename(copyOfUrl)}`);
       return urlOf(name);
     },
+    dropDatabase: (url) => query(`drop database ${path.basename(url)} with (force)`),
     async remove() {
       await stop();
       rmSync(folder, { recursive: true, force: true });

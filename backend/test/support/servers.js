@@ -1,8 +1,9 @@
-import { execFile, spawn } from "node:child_process";
+import { execFile } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { startServer } from "../../src/server.js";
 import { describeOnEachDatabase } from "./databases.js";
+import { spawnLimited } from "./smallDisk.js";
 import { waitForOutput } from "./waiting.js";
 
 const CLI = fileURLToPath(new URL("../../src/cli.js", import.meta.url));
@@ -51,15 +52,14 @@ export function runCli(args, settings) {
   });
 }
 
-/** Gives `launch(settings)`, which runs the command as a process that ends with the test. */
+/** Gives `launch(settings, disk?)`, which runs the command as a process that ends with the test. */
 export function processesPerTest() {
   const launched = [];
   afterEach(() => Promise.all(launched.splice(0).map((server) => server.stop("SIGKILL"))));
 
-  return async (settings, { fileBlocks = "unlimited" } = {}) => {
-    const command = ["-c", `ulimit -f ${fileBlocks}; exec "$@"`, "sh", process.execPath, CLI];
-    const env = environmentOf(settings);
-    const child = spawn("sh", command, { env, stdio: ["ignore", "pipe", "inherit"] });
+  return async (settings, disk) => {
+    const options = { env: environmentOf(settings), stdio: ["ignore", "pipe", "inherit"] };
+    const child = spawnLimited([process.execPath, CLI], options, disk);
     const closed = once(child, "close");
     const server = {
       log: "",

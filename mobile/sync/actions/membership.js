@@ -44,15 +44,6 @@ export function createMembership({ store, session, engine, queueing, createApi, 
       return { ...(await (await session.connect()).createInvite()), serverUrl };
     },
 
-    /** Kept in the keychain, since asking the server again would end the key already written down. */
-    async getRecoveryKey() {
-      const { recoveryKey: known } = await session.getCredentials();
-      if (known) return known;
-      const { recoveryKey } = await (await session.connect()).createRecoveryKey();
-      await session.amend({ recoveryKey });
-      return recoveryKey;
-    },
-
     removeMember: async (memberId) => (await session.connect()).removeMember(memberId),
 
     leave: () => session.leave((api, { memberId }) => api.removeMember(memberId)),

@@ -1,8 +1,10 @@
 import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { monthOf } from "@pet-feeding-log/rules/records/entries";
+import { createFiling } from "./filing.js";
 import { parseShardKey, shardKey } from "./layout.js";
 
 const MOST_CACHED_ENTRIES = 12_000;
+
+const entriesIn = (shards) => [...shards.values()].flat().filter((row) => !row.movedTo);
 
 /** The entries that the server has confirmed, tombstones too, read a month at a time. */
 export function createArchive(storage, storedKeys) {
@@ -49,25 +51,10 @@ export function createArchive(storage, storedKeys) {
     return shards;
   }
 
-  /** Shard key → entry id → the entry to put there, or null to take a moved entry out. */
-  function planFiling(entriesByCollection) {
-    const plan = new Map();
-    const stored = new Set();
-    const file = (collection, { id, petId }, month, entry) => {
-      const key = shardKey(collection, petId, month);
-      if (!plan.has(key)) {
-        if (monthsOf(collection, petId).has(month)) stored.add(key);
-        plan.set(key, new Map());
-      }
-      plan.get(key).set(id, entry);
-    };
-    for (const collection of ENTRY_COLLECTIONS) {
-      for (const entry of entriesByCollection[collection]) {
-        entry.formerMonths?.forEach((month) => file(collection, entry, month, null));
-        file(collection, entry, monthOf(collection, entry), entry);
-      }
-    }
-    return { plan, stored };
+  /** Shard key → rows, with none for a month that holds nothing yet. */
+  function readForFiling(keys) {
+    const isStored = ({ collection, petId, month }) => monthsOf(collection, petId).has(month);
+    return read(keys.filter((key) => isStored(parseShardKey(key))));
   }
 
   return {
@@ -79,7 +66,7 @@ export function createArchive(storage, storedKeys) {
           .filter((month) => monthsOf(collection, petId).has(month))
           .map((month) => shardKey(collection, petId, month)),
       );
-      return [...(await read(keys)).values()].flat();
+      return entriesIn(await read(keys));
     },
 
     async readAll(collection) {
@@ -88,19 +75,16 @@ export function createArchive(storage, storedKeys) {
         .flatMap(([name, months]) =>
           [...months].map((month) => shardKey(collection, name.split("/")[1], month)),
         );
-      return [...(await read(keys)).values()].flat();
+      return entriesIn(await read(keys));
     },
 
     /** The shards as they would be with these entries filed. Nothing changes until `commit`. */
     async stage(entriesByCollection) {
-      const { plan, stored } = planFiling(entriesByCollection);
-      const held = await read([...stored]);
-      const shards = new Map();
-      for (const [key, filed] of plan) {
-        const kept = (held.get(key) ?? []).filter(({ id }) => !filed.has(id));
-        shards.set(key, [...kept, ...[...filed.values()].filter(Boolean)]);
+      const filing = createFiling(readForFiling);
+      for (const collection of ENTRY_COLLECTIONS) {
+        await filing.add(collection, entriesByCollection[collection]);
       }
-      return shards;
+      return filing.changedShards();
     },
 
     commit(shards) {

@@ -6,7 +6,7 @@ import {
 import { mergeCopy } from "@pet-feeding-log/rules/records/documents";
 import { reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
 import { itemIdOf, REMOVALS, settledBy, withoutFailure } from "./outbox.js";
-import { byId, positionAfter } from "./receiving.js";
+import { byId, positionAfter, withLaterName } from "./receiving.js";
 
 // A server restored from a backup has lost its latest changes. The phone compares all that it holds
 // with all that the server holds, drops nothing, and sends again whatever it may write.
@@ -17,11 +17,13 @@ function compareDocuments(state, collection, theirs, newId) {
   for (const held of Object.values(state.documents[collection])) {
     const { id } = held;
     const served = kept[id];
-    const merged = mergeCopy(collection, served, held);
     const mayWrite = collection !== "members" || id === state.account.memberId;
 
-    if (!mayWrite) kept[id] = served ? merged : { ...held, isMissing: true };
-    else if (merged !== served) resend.push([collection, { id, changeId: newId(), copy: held }]);
+    if (!mayWrite) {
+      kept[id] = served ? withLaterName(served, state) : { ...held, isMissing: true };
+    } else if (mergeCopy(collection, served, held) !== served) {
+      resend.push([collection, { id, changeId: newId(), copy: held }]);
+    }
 
     const removalWasLost =
       held.removedAt && served?.joinedAt === held.joinedAt && !served.removedAt;

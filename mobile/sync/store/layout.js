@@ -3,9 +3,8 @@
 // The storage itself comes from the platform:
 //   keys()          every key
 //   read(keys)      the values in that order, null where there is none
-//   write(steps)    each step is a Map of key → value (null removes it). A step is durable before
-//                   the next one starts. Throws StaleStorageError, writing nothing, when another
-//                   tab has written since this one last called keys().
+//   write(changes)  a Map of key → value (null removes it), saved whole or not at all. Throws
+//                   StaleStorageError when another tab has written since this one called keys().
 //   onOutsideWrite  optional: calls back when another tab has written
 
 export const FORMAT_VERSION = 1;
@@ -24,7 +23,7 @@ export const OUTBOX_PREFIX = `${ROOT}outbox/`;
 
 export const outboxKey = (item) => OUTBOX_PREFIX + item.id;
 
-/** One value for each pet and month keeps a tap small, and far from Android's 2 MB row limit. */
+/** One value for each pet and month keeps each read and write small, however long the history. */
 export const shardKey = (collection, petId, month) => `${ROOT}${collection}/${petId}/${month}`;
 
 export function parseShardKey(key) {

@@ -10,6 +10,7 @@ export const REMOVALS = "removals";
 const MOST_RECORDS_A_PUSH = 250;
 /** Even at four bytes a character, this stays under the server's 1 MB. */
 const MOST_CHARACTERS_A_PUSH = 200_000;
+/** With more of them unconfirmed, the next edit of a document waits for a pull. */
 const MOST_EDITS_REPEATED = 10;
 
 /** Refusals that a change to the household's pets, medications or plan can cure. */
@@ -85,24 +86,30 @@ export function traceDependencies(outbox, documents) {
   return { ready, waiting, knownIds };
 }
 
-/** A feeding must not wait on a refused meal slot. Sent with none, the server matches it. */
-function recordToSend({ collection, record }, knownIds) {
+function recordToSend(item, documents, knownIds) {
+  const { collection, record } = item;
+  // Told what this edit follows, even a restored server never lets a repeat of that undo it.
+  if (sequenceOf(item)) {
+    return { ...record, editStamps: documents[collection][record.id]?.editStamps };
+  }
   if (collection !== "events" || !record.slotId || knownIds.has(record.slotId)) return record;
+  // A feeding must not wait on a refused meal slot. Sent with none, the server matches it.
   const { slotId, mealDate, ...unmatched } = record;
   return unmatched;
 }
 
-/** The next request's worth of the outbox, in order, or null when all is sent. */
+/** The next request's worth of the outbox, in order, or null when there is none to send. */
 export function nextBatch({ outbox, documents }, wasSent) {
   const { ready, knownIds } = traceDependencies(outbox, documents);
   const unsent = ready.filter((item) => !wasSent(item));
   if (unsent.length === 0) return null;
 
   const { collection } = unsent[0];
+  const recordOf = (item) => recordToSend(item, documents, knownIds);
   const fresh = [];
   let characters = 0;
   for (const item of unsent.slice(0, MOST_RECORDS_A_PUSH)) {
-    characters += JSON.stringify(item.record).length;
+    characters += JSON.stringify(recordOf(item)).length;
     const isFull = fresh.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
     if (isFull || item.collection !== collection) break;
     fresh.push(item);
@@ -112,6 +119,7 @@ export function nextBatch({ outbox, documents }, wasSent) {
   // would undo these, so it goes with them. A server that has it applies nothing twice.
   const sequences = new Set(fresh.map(sequenceOf).filter(Boolean));
   const unconfirmed = ready.filter((item) => wasSent(item) && sequences.has(sequenceOf(item)));
-  const items = [...unconfirmed.slice(-MOST_EDITS_REPEATED), ...fresh].sort(byOrder);
-  return { collection, items, records: items.map((item) => recordToSend(item, knownIds)) };
+  if (unconfirmed.length > MOST_EDITS_REPEATED) return null;
+  const items = [...unconfirmed, ...fresh].sort(byOrder);
+  return { collection, items, records: items.map(recordOf) };
 }

@@ -22,31 +22,17 @@ const EMPTY = {
 };
 const VALUE_NAMES = Object.keys(KEYS);
 
-const encode = (entries) => new Map(entries.map(([key, value]) => [key, JSON.stringify(value)]));
-const removing = (keys) => new Map(keys.map((key) => [key, null]));
-
-/**
- * In this order, an app killed between two steps repeats work and loses nothing.
- *
- * Data that is ahead of its cursor would hide a restore of the server to a point between the two,
- * so the position asks for a comparison from before the data is written until the cursor is.
- */
-function stepsFor({ queue = [], settle = [], shards = new Map(), ...values }, position) {
-  const named = (...names) =>
-    encode(names.filter((name) => name in values).map((name) => [KEYS[name], values[name]]));
-  const data = [
-    encode(queue.map((item) => [outboxKey(item), item])),
-    new Map([...encode([...shards]), ...named("documents")]),
-    removing(settle.map(outboxKey)),
+/** What a change writes: key → JSON, or null to remove the key. */
+function writesOf({ queue = [], settle = [], shards = new Map(), ...values }) {
+  const saved = [
+    ...queue.map((item) => [outboxKey(item), item]),
+    ...shards,
+    ...Object.entries(values).map(([name, value]) => [KEYS[name], value]),
   ];
-  const runsAhead = "position" in values && data.some((step) => step.size > 0);
-  return [
-    named("format", "deviceId"),
-    encode(runsAhead ? [[KEYS.position, { ...position, mustCompare: true }]] : []),
-    ...data,
-    named("position"),
-    named("account"),
-  ].filter((step) => step.size > 0);
+  return new Map([
+    ...settle.map((item) => [outboxKey(item), null]),
+    ...saved.map(([key, value]) => [key, JSON.stringify(value)]),
+  ]);
 }
 
 /**
@@ -107,11 +93,11 @@ export function createStore(storage) {
     return turn;
   }
 
-  async function write(steps) {
+  async function write(changes) {
     try {
-      await storage.write(steps);
+      await storage.write(changes);
     } catch (error) {
-      // Some of the steps may have landed, so memory can no longer be trusted to match the disk.
+      // Another tab has written, or this write may have landed after all.
       mustReload = true;
       throw error instanceof StaleStorageError ? error : new SaveError(error);
     }
@@ -164,7 +150,7 @@ export function createStore(storage) {
         if (!planned) return null;
         const change = state.format ? planned : { ...planned, format: FORMAT_VERSION };
         const next = stateAfter(change);
-        await write(stepsFor(change, state.position));
+        await write(writesOf(change));
         if (change.shards) state.archive.commit(change.shards);
         publish(next, change);
         return planned;
@@ -173,8 +159,7 @@ export function createStore(storage) {
     clear: () =>
       inTurn(async () => {
         const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
-        // Without its account, whatever an interrupted clear leaves behind is never shown.
-        await write([removing([KEYS.account]), removing(keys)]);
+        await write(new Map(keys.map((key) => [key, null])));
         await reload();
       }),
   };

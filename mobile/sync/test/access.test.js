@@ -1,16 +1,8 @@
 import { createMemoryKeychain } from "./device.js";
+import { addPet, feed, join, sync } from "./doing.js";
 import { deliver, drop, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
-import {
-  addPet,
-  eventually,
-  feed,
-  join,
-  logOf,
-  outboxOf,
-  setUpWorld,
-  sync,
-  viewOf,
-} from "./world.js";
+import { eventually, logOf, outboxOf, troubleOf, viewOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
 const idOf = (phone) => viewOf(phone).me.id;
@@ -25,7 +17,7 @@ function endsOf(phone) {
 
 async function expectCleared(phone) {
   expect(phone.store.getState()).toMatchObject({ account: null, view: null, outbox: [] });
-  expect([[...phone.disk.values.keys()], await phone.keychain.read()]).toEqual([[], null]);
+  expect([await phone.device.storage.keys(), await phone.keychain.read()]).toEqual([[], null]);
 }
 
 /** Holds back the answer to the phone's next call until `release()`. */
@@ -99,7 +91,7 @@ describe("the phone keeps its data", () => {
     await world.server.loseEverything();
     await feed(sam);
     sam.engine.start();
-    await eventually(() => expect(sam.engine.getStatus().trouble).toBe("unrecognised"));
+    await eventually(() => expect(troubleOf(sam)).toBe("unrecognised"));
     expect(await logOf(sam)).toMatchObject([{ syncState: "pending" }]);
     expect(await sam.keychain.read()).not.toBeNull();
   });
@@ -160,15 +152,13 @@ describe("coming back", () => {
     const { id } = await feed(alex);
     const again = await world.relaunch(alex, { keychain: createMemoryKeychain() });
     again.engine.start();
-    await eventually(() => expect(again.engine.getStatus().trouble).toBe("unrecognised"));
+    await eventually(() => expect(troubleOf(again)).toBe("unrecognised"));
     expect(await logOf(again)).toMatchObject([{ id, syncState: "pending" }]);
 
     const views = [];
     again.store.subscribe(({ view }) => views.push(view));
     await join(again, sam, "Alex");
-    await eventually(() =>
-      expect([outboxOf(again), again.engine.getStatus().trouble]).toEqual([[], null]),
-    );
+    await eventually(() => expect([outboxOf(again), troubleOf(again)]).toEqual([[], null]));
     await sync(sam);
     expect(await logOf(sam)).toMatchObject([{ id, memberId: idOf(again) }]);
     expect(views.filter((view) => view && !view.me)).toEqual([]);

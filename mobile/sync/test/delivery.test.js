@@ -3,11 +3,12 @@ import { createServer } from "node:http";
 import { jest } from "@jest/globals";
 import { CATCH_UP_LIMIT_MS } from "../actions/feedings.js";
 import { backOff } from "../backoff.js";
+import { feed, sync } from "./doing.js";
 import { deliver, drop, loseAnswer, only } from "./line.js";
-import { eventually, feed, logOf, outboxOf, petOf, setUpWorld, sync } from "./world.js";
+import { eventually, logOf, outboxOf, petOf, troubleOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
-const troubleOf = (phone) => phone.engine.getStatus().trouble;
 const untilRung = () => undefined;
 const never = () => new Promise(() => {});
 

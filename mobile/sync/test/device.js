@@ -1,18 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { createClient } from "../client.js";
 
-/** Stands in for AsyncStorage. `values` outlives a client, as a disk outlives the app. */
+/** The plainest storage. `values` outlives a client, as a disk outlives the app. */
 export function createMemoryStorage(values = new Map()) {
   return {
     values,
     keys: async () => [...values.keys()],
     read: async (keys) => keys.map((key) => values.get(key) ?? null),
-    async write(steps) {
-      for (const step of steps) {
-        step.forEach((value, key) =>
-          value === null ? values.delete(key) : values.set(key, value),
-        );
-      }
+    async write(changes) {
+      changes.forEach((value, key) =>
+        value === null ? values.delete(key) : values.set(key, value),
+      );
     },
   };
 }

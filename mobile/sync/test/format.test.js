@@ -1,22 +1,24 @@
 import { readFileSync } from "node:fs";
 import { FORMAT_VERSION, KEYS, NewerFormatError } from "../store/layout.js";
 import { readEntries } from "../store/reading.js";
-import { createMemoryKeychain, createMemoryStorage, openPhone } from "./device.js";
-import { logOf, viewOf } from "./world.js";
+import { createMemoryKeychain, openPhone } from "./device.js";
+import { createDisk } from "./disk.js";
+import { logOf, viewOf } from "./seeing.js";
 
 // A sample is a phone's storage as that format's release wrote it. It is never edited: a new format
 // adds a sample, and every earlier one must still open whole.
-function storageOf(format) {
+function diskOf(format) {
   const sample = readFileSync(new URL(`samples/format-${format}.json`, import.meta.url), "utf8");
-  return createMemoryStorage(new Map(Object.entries(JSON.parse(sample))));
+  return createDisk(new Map(Object.entries(JSON.parse(sample))));
 }
 
-test("there is a sample of the present format", () => {
-  expect(storageOf(FORMAT_VERSION).values.get(KEYS.format)).toBe(String(FORMAT_VERSION));
+test("there is a sample of the present format", async () => {
+  const storage = diskOf(FORMAT_VERSION).open();
+  expect(await storage.read([KEYS.format])).toEqual([String(FORMAT_VERSION)]);
 });
 
 test("data of format 1 opens whole", async () => {
-  const phone = await openPhone({ storage: storageOf(1) });
+  const phone = await openPhone({ storage: diskOf(1).open() });
   const { household, me, names, pets, medications, reminderRules } = viewOf(phone);
   expect([household.name, household.timeZone]).toEqual(["Sam's household", "UTC"]);
   expect([me.displayName, [...names.values()]]).toEqual(["Sam", ["Sam", "Alex"]]);
@@ -49,30 +51,31 @@ test("data of format 1 opens whole", async () => {
 });
 
 describe("data of a newer format is refused and left untouched", () => {
-  const upgrade = ({ values }) =>
-    new Map(values.set(KEYS.format, String(FORMAT_VERSION + 1)).set(KEYS.documents, "not JSON"));
+  async function upgrade(disk) {
+    const newer = { [KEYS.format]: String(FORMAT_VERSION + 1), [KEYS.documents]: "not JSON" };
+    await disk.open().write(new Map(Object.entries(newer)));
+    return new Map(disk.cells);
+  }
 
   test("on launch, even with another household's token in the keychain", async () => {
-    const storage = storageOf(1);
-    const before = upgrade(storage);
+    const disk = diskOf(1);
+    const before = await upgrade(disk);
     const keychain = createMemoryKeychain({
       householdId: "other",
       memberId: "other",
       token: "any",
     });
-    await expect(openPhone({ storage, keychain })).rejects.toThrow(NewerFormatError);
-    expect(storage.values).toEqual(before);
+    await expect(openPhone({ storage: disk.open(), keychain })).rejects.toThrow(NewerFormatError);
+    expect(disk.cells).toEqual(before);
   });
 
   test("when another tab upgrades it under an open one", async () => {
-    let tellTab;
-    const storage = { ...storageOf(1), onOutsideWrite: (listener) => (tellTab = listener) };
-    const phone = await openPhone({ storage });
-    const before = upgrade(storage);
-    tellTab();
+    const disk = diskOf(1);
+    const phone = await openPhone({ storage: disk.open() });
+    const before = await upgrade(disk);
     const feeding = { pet: viewOf(phone).pets[0], at: Date.now() };
     await expect(phone.feedings.log([feeding])).rejects.toThrow(NewerFormatError);
     await expect(phone.session.forget("left")).rejects.toThrow(NewerFormatError);
-    expect(storage.values).toEqual(before);
+    expect(disk.cells).toEqual(before);
   });
 });

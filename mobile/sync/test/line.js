@@ -16,14 +16,14 @@ export const only = (name, treat) => (call) => (call.name === name ? treat(call)
  * One phone's way to the server. Every call of the app's API passes through `line.carry`, as
  * `{ name, args, send({ url?, args? }) }`, and `send` makes the real request.
  */
-export function createLine(server) {
+export function createLine(getUrl) {
   const line = {
     calls: [],
     carry: deliver,
     createApi({ token }) {
       const route = (name) => {
         const carry = (...args) => {
-          const send = ({ url = server.getUrl(), args: sent = args } = {}) =>
+          const send = ({ url = getUrl(), args: sent = args } = {}) =>
             url ? createApi({ serverUrl: url, token })[name](...sent) : drop();
           const call = { name, args, send };
           line.calls.push(call);

@@ -3,9 +3,12 @@ import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
 import { readNewest, readRecent } from "../store/reading.js";
 import { createMemoryKeychain } from "./device.js";
+import { ANDROID_ROW_BYTES } from "./disk.js";
+import { feed, sync } from "./doing.js";
 import { fillHousehold, LARGE_HOUSEHOLD } from "./history.js";
 import { deliver, drop } from "./line.js";
-import { feed, logOf, petOf, setUpWorld, sync, viewOf } from "./world.js";
+import { logOf, outboxOf, petOf, viewOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
 const MEGABYTE = 1024 * 1024;
@@ -37,8 +40,7 @@ test("a long history is sent whole to a server that has lost it", async () => {
   await world.server.loseEverything();
   await phone.membership.startAgain({ serverUrl: world.server.getUrl() });
   await sync(phone);
-  const server = await world.newPhone({ keychain: phone.keychain });
-  await sync(server);
+  const server = await world.askServer(phone);
   const own = events.filter(({ memberId }) => memberId === viewOf(phone).me.id);
   expect(idsOf(await logOf(server)).sort()).toEqual(idsOf(own).sort());
   expect(await logOf(phone)).toHaveLength(4500);
@@ -67,10 +69,21 @@ test("a pet not fed for months still has its last feeding at hand", async () => 
   expect((await readRecent(sam.store.getState(), now)).events).toMatchObject([{ id }]);
 });
 
+test("a month of long notes, too large for one request or one Android row, arrives whole", async () => {
+  const { sam, alex } = await world.couple();
+  const note = "👩🏽‍⚕️".repeat(LIMITS.note);
+  const draft = { petId: petOf(sam).id, kind: "fed", fedAt: toIso(now), slotId: null, note };
+  await sam.queueing.addEntries("events", Array(300).fill(draft));
+  await sync(sam, alex);
+  const log = await logOf(await world.relaunch(alex));
+  expect(Buffer.byteLength(JSON.stringify(log))).toBeGreaterThan(ANDROID_ROW_BYTES);
+  expect([outboxOf(sam), log.map((entry) => entry.note)]).toEqual([[], Array(300).fill(note)]);
+});
+
 test("110,000 feedings of one pet fit Android's limits, and little of them is read", async () => {
   const { phone } = await phoneOf({ feedings: 110_000, petCount: 1, mealsADay: 6 });
   await sync(phone);
-  const sizes = [...phone.disk.values.values()].map((value) => Buffer.byteLength(value));
+  const sizes = [...phone.disk.cells.values()].map((value) => Buffer.byteLength(value));
   expect(Math.max(...sizes)).toBeLessThan(MEGABYTE);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(64 * MEGABYTE);
 

@@ -1,4 +1,6 @@
-import { editPet, feed, logOf, outboxOf, petOf, setUpWorld, sync, viewOf } from "./world.js";
+import { editPet, feed, sync } from "./doing.js";
+import { logOf, outboxOf, petOf, viewOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
 const pushesOf = (phone) => phone.line.calls.filter(({ name }) => name === "push");

@@ -1,38 +1,13 @@
 import { randomUUID } from "node:crypto";
+import { describeOnEachDatabase } from "../../../backend/test/support/databases.js";
+import { addPet, editPet, feed, join, sync } from "./doing.js";
 import { deliver, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
-import {
-  addPet,
-  editPet,
-  eventually,
-  feed,
-  join,
-  logOf,
-  outboxOf,
-  petOf,
-  setUpWorld,
-  sync,
-  viewOf,
-} from "./world.js";
+import { eventually, logOf, petOf, viewOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
-const world = setUpWorld();
+describeOnEachDatabase("A server restored from an older backup", ({ newStorage }) => {
+  const world = setUpWorld({ newStorage });
 
-/** What the server holds, as a phone with no past sees it. */
-async function newcomerOf(host) {
-  const newcomer = await world.newPhone({ keychain: host.keychain });
-  await sync(newcomer);
-  return newcomer;
-}
-
-async function expectAllEqualToServer(...phones) {
-  const server = await newcomerOf(phones[0]);
-  const contentsOf = async (phone) => {
-    const { household, pets, members } = viewOf(phone);
-    return { household, pets, members, log: await logOf(phone), outbox: outboxOf(phone) };
-  };
-  for (const phone of phones) expect(await contentsOf(phone)).toEqual(await contentsOf(server));
-}
-
-describe("a server restored from an older backup", () => {
   test("is sent again what was logged, edited and deleted since", async () => {
     const { sam, alex } = await world.couple();
     const [edited, deleted] = [await feed(sam), await feed(alex)];
@@ -52,7 +27,7 @@ describe("a server restored from an older backup", () => {
     await sync(sam, alex);
     expect(before).toMatchObject([{ id: edited.id, note: "Moved" }, { id: added.id }]);
     expect(await logOf(sam)).toEqual(before);
-    await expectAllEqualToServer(sam, alex);
+    await world.expectEqualToServer(sam, alex);
   });
 
   test("is noticed even after its counter has passed the phone's", async () => {
@@ -67,7 +42,7 @@ describe("a server restored from an older backup", () => {
     }
     await sync(sam, alex);
     expect(await logOf(alex)).toHaveLength(6);
-    await expectAllEqualToServer(sam, alex);
+    await world.expectEqualToServer(sam, alex);
   });
 
   test("is noticed by open apps with nobody touching them", async () => {
@@ -100,7 +75,7 @@ describe("a server restored from an older backup", () => {
     });
     expect(viewOf(alex).names.get(me.id)).toBe("Samira");
     expect(viewOf(alex).household.timeZone).toBe("Asia/Tokyo");
-    await expectAllEqualToServer(sam, alex);
+    await world.expectEqualToServer(sam, alex);
   });
 
   test("is told again of a deleted pet and of a removed member", async () => {
@@ -113,7 +88,7 @@ describe("a server restored from an older backup", () => {
     await sync(sam);
     await expect(sync(alex)).rejects.toMatchObject({ code: "member_removed" });
     expect([viewOf(sam).pets, viewOf(sam).members.length]).toEqual([[], 1]);
-    await expectAllEqualToServer(sam);
+    await world.expectEqualToServer(sam);
   });
 
   test("takes a feeding of a pet that it lost, sent before the restore was noticed", async () => {
@@ -126,7 +101,7 @@ describe("a server restored from an older backup", () => {
     await editPet(sam, { notes: "Shy" }, "Luna");
     await sync(sam);
     expect([petOf(sam, "Luna").notes, (await logOf(sam)).length]).toEqual(["Shy", 1]);
-    await expectAllEqualToServer(sam);
+    await world.expectEqualToServer(sam);
   });
 
   test("gets a feeding that it accepted and lost before any pull showed it", async () => {
@@ -138,7 +113,7 @@ describe("a server restored from an older backup", () => {
     await world.server.restore();
     const again = await world.relaunch(sam);
     await sync(again);
-    expect(await logOf(await newcomerOf(again))).toHaveLength(1);
+    expect(await logOf(await world.askServer(again))).toHaveLength(1);
   });
 
   test("never applies a lost edit after a later one from the same phone", async () => {
@@ -152,7 +127,7 @@ describe("a server restored from an older backup", () => {
     await editPet(sam, { notes: "Second" });
     await sync(sam);
     expect(petOf(sam)).toMatchObject({ notes: "Second", foodBrand: "Acme" });
-    await expectAllEqualToServer(sam);
+    await world.expectEqualToServer(sam);
   });
 
   test("lets a member whom it lacks rejoin by invite, as the same member", async () => {
@@ -172,11 +147,13 @@ describe("a server restored from an older backup", () => {
     await join(alex, sam, "Alex");
     await sync(sam);
     expect(await logOf(sam)).toMatchObject([{ memberId }, { memberId }]);
-    await expectAllEqualToServer(sam, alex);
+    await world.expectEqualToServer(sam, alex);
   });
 });
 
-describe("a server that has lost the whole household", () => {
+describeOnEachDatabase("A server that has lost the whole household", ({ newStorage }) => {
+  const world = setUpWorld({ newStorage });
+
   async function lose() {
     const { sam, alex } = await world.couple();
     await sam.queueing.editDocuments("households", [
@@ -198,7 +175,7 @@ describe("a server that has lost the whole household", () => {
     await join(alex, sam, "Alex");
     await sync(sam);
     expect([viewOf(alex).household.name, await logOf(alex)]).toEqual(["Home", before]);
-    await expectAllEqualToServer(sam, alex);
+    await world.expectEqualToServer(sam, alex);
   });
 
   test("does not strand a phone that starts again after a lost answer", async () => {
@@ -210,7 +187,7 @@ describe("a server that has lost the whole household", () => {
     await again.membership.startAgain({ serverUrl: "http://moved.test" });
     await sync(again);
     expect(again.store.getState().account.serverUrl).toBe("http://moved.test");
-    const server = await newcomerOf(again);
+    const server = await world.askServer(again);
     expect([viewOf(server).household.name, petOf(server).name]).toEqual(["Home", "Milo"]);
     expect(await logOf(server)).toMatchObject([{ memberId: viewOf(sam).me.id }]);
   });

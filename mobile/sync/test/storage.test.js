@@ -2,26 +2,17 @@ import { millisecondsInDay } from "date-fns/constants";
 import { readRecent } from "../store/reading.js";
 import { createMemoryKeychain } from "./device.js";
 import { createDisk } from "./disk.js";
+import { addPet, editPet, feed, sync } from "./doing.js";
 import { SERVER_URL as serverUrl } from "./line.js";
-import {
-  addPet,
-  editPet,
-  eventually,
-  feed,
-  logOf,
-  outboxOf,
-  petOf,
-  setUpWorld,
-  sync,
-  viewOf,
-} from "./world.js";
+import { eventually, logOf, outboxOf, petOf, viewOf } from "./seeing.js";
+import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
 
 /** A second phone with all that this one has on disk and in its keychain. */
 async function copyOf(phone) {
   const keychain = createMemoryKeychain(await phone.keychain.read());
-  return world.newPhone({ disk: createDisk(new Map(phone.disk.values)), keychain });
+  return world.newPhone({ disk: createDisk(new Map(phone.disk.cells)), keychain });
 }
 
 /** Runs `work` on copies of a phone, killed after 0, 1, 2… keys. Gives each one, relaunched. */
@@ -45,7 +36,7 @@ describe("a tap", () => {
     const sam = await world.founder();
     sam.disk.keysWritten.length = 0;
     let diskWhenShown;
-    sam.store.subscribe(() => (diskWhenShown ??= new Map(sam.disk.values)));
+    sam.store.subscribe(() => (diskWhenShown ??= new Map(sam.disk.cells)));
     const { id } = await feed(sam);
     expect(sam.disk.keysWritten).toEqual([`log/outbox/events.${id}`]);
 
@@ -64,13 +55,13 @@ describe("a tap", () => {
     expect(await logOf(sam)).toHaveLength(1);
   });
 
-  test("for two pets that is half saved makes the guard ask about that one", async () => {
+  test("for two pets is saved for both or for neither", async () => {
     const sam = await world.founder();
     await addPet(sam, "Luna");
     const feedings = viewOf(sam).pets.map((pet) => ({ pet, at: Date.now() }));
-    sam.disk.keysLeft = 1;
-    await expect(sam.feedings.log(feedings)).rejects.toThrow("could not save");
-    expect(await sam.feedings.findReasonsToAsk(feedings)).toMatchObject([{ kind: "fed" }, null]);
+    const survivors = await killedAtEveryKey(sam, (copy) => copy.feedings.log(feedings));
+    const logs = await Promise.all(survivors.map((survivor) => logOf(survivor)));
+    expect(logs.map((log) => log.length)).toEqual([0, 0, 0, 2]);
   });
 });
 
@@ -94,6 +85,23 @@ describe("an app killed between any two keys", () => {
     expect(await logOf(alex)).toHaveLength(3);
   });
 
+  test("of taking in a moved entry shows it once, with no connection", async () => {
+    const { sam, alex } = await world.couple();
+    const [then, now] = [Date.parse("2026-01-31T18:00Z"), Date.parse("2026-02-01T07:30Z")];
+    const moved = await feed(alex, { at: then });
+    await sync(alex, sam);
+    await alex.feedings.revise(moved, { at: now });
+    await sync(alex);
+
+    const times = new Set();
+    for (const survivor of await killedAtEveryKey(sam, sync)) {
+      const log = await logOf(survivor);
+      expect(log).toMatchObject([{ id: moved.id }]);
+      times.add(Date.parse(log[0].fedAt));
+    }
+    expect([...times]).toEqual([then, now]);
+  });
+
   test("of a sync still notices a restore to just before it", async () => {
     const sam = await world.founder();
     await world.server.backUp();
@@ -101,9 +109,7 @@ describe("an app killed between any two keys", () => {
     for (const survivor of await killedAtEveryKey(sam, sync)) {
       await world.server.restore();
       await sync(survivor);
-      const server = await world.newPhone({ keychain: sam.keychain });
-      await sync(server);
-      expect(await logOf(server)).toHaveLength(1);
+      expect(await logOf(await world.askServer(sam))).toHaveLength(1);
     }
   });
 
@@ -117,9 +123,9 @@ describe("an app killed between any two keys", () => {
 
     for (const survivor of await killedAtEveryKey(sam, restoreAndSync)) {
       await restoreAndSync(survivor);
-      const server = await world.newPhone({ keychain: sam.keychain });
-      await sync(server);
-      expect(await logOf(server)).toMatchObject([{ petId: petOf(sam, "Luna").id }]);
+      expect(await logOf(await world.askServer(sam))).toMatchObject([
+        { petId: petOf(sam, "Luna").id },
+      ]);
     }
   });
 
@@ -129,7 +135,7 @@ describe("an app killed between any two keys", () => {
     await sam.membership.removeMember(viewOf(alex).me.id);
     for (const survivor of await killedAtEveryKey(alex, sync)) {
       await expect(sync(survivor)).rejects.toThrow();
-      expect([...survivor.disk.values.keys()]).toEqual([]);
+      expect(await survivor.device.storage.keys()).toEqual([]);
       await survivor.membership.create({ serverUrl, displayName: "Alex", timeZone: "UTC" });
       await sync(survivor);
       expect([viewOf(survivor).pets, outboxOf(survivor)]).toEqual([[], []]);

@@ -1,64 +1,15 @@
-import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
-import { readEntries } from "../store/reading.js";
+import { sqliteStorages } from "../../../backend/test/support/databases.js";
 import { createMemoryKeychain, openPhone } from "./device.js";
 import { createDisk } from "./disk.js";
+import { addPet, join, sync } from "./doing.js";
 import { createLine, SERVER_URL } from "./line.js";
+import { logOf, outboxOf, viewOf } from "./seeing.js";
 import { startTestServer } from "./server.js";
 
-const GIVE_UP_MS = 15_000;
-
-/** Waits until `check` stops throwing. */
-export async function eventually(check) {
-  for (const deadline = Date.now() + GIVE_UP_MS; Date.now() < deadline; await sleep(5)) {
-    try {
-      return await check();
-    } catch {
-      // Not yet.
-    }
-  }
-  return check();
-}
-
-export const viewOf = (phone) => phone.store.getState().view;
-export const outboxOf = (phone) => phone.store.getState().outbox;
-export const logOf = (phone, range) => readEntries(phone.store.getState(), "events", range);
-export const petOf = (phone, name = "Milo") => viewOf(phone).pets.find((pet) => pet.name === name);
-export const failuresOf = (phone) => outboxOf(phone).flatMap((item) => item.failure?.code ?? []);
-
-export async function sync(...phones) {
-  for (const phone of phones) await phone.engine.syncOnce();
-}
-
-export async function addPet(phone, name) {
-  const slots = [
-    { id: randomUUID(), label: "Breakfast", timeOfDay: "07:30" },
-    { id: randomUUID(), label: "Dinner", timeOfDay: "18:00" },
-  ];
-  await phone.queueing.editDocuments("pets", [{ id: randomUUID(), name, slots }]);
-  return petOf(phone, name);
-}
-
-export const editPet = (phone, changes, name) =>
-  phone.queueing.editDocuments("pets", [{ id: petOf(phone, name).id, ...changes }]);
-
-export async function feed(phone, { name, at = phone.now() } = {}) {
-  const [event] = await phone.feedings.log([{ pet: petOf(phone, name), at }]);
-  return event;
-}
-
-export const buyPro = async (phone) => (await phone.session.connect()).purchase();
-
-export async function join(phone, host, displayName) {
-  const { code } = await host.membership.invite();
-  await phone.membership.join({ serverUrl: SERVER_URL, displayName, code });
-  await sync(phone);
-}
-
-/** Gives each test of a file a real server of its own, and phones that reach it. */
-export function setUpWorld(serverOptions) {
+/** Gives the ways to make phones that reach `getUrl()`. They stop when their test ends. */
+export function setUpPhones(getUrl) {
   const phones = [];
-  const world = { newPhone, relaunch, founder, couple };
+  afterEach(() => phones.splice(0).forEach((phone) => phone.engine.stop()));
 
   /** Passing another phone's `disk` and `keychain` opens a second tab. */
   async function newPhone({
@@ -66,7 +17,7 @@ export function setUpWorld(serverOptions) {
     keychain = createMemoryKeychain(),
     ...rest
   } = {}) {
-    const line = createLine(world.server);
+    const line = createLine(getUrl);
     const { createApi } = line;
     const device = { storage: disk.open(), keychain, createApi, retryDelay: () => 10, ...rest };
     const phone = { ...(await openPhone(device)), disk, keychain, line };
@@ -101,14 +52,31 @@ export function setUpWorld(serverOptions) {
     return { sam, alex };
   }
 
+  /** What the server holds of this phone's household, as a phone with no past sees it. */
+  async function askServer({ keychain }) {
+    const newcomer = await newPhone({ keychain });
+    await sync(newcomer);
+    return newcomer;
+  }
+
+  async function expectEqualToServer(...compared) {
+    const contentsOf = async (phone) => {
+      const { household, pets, members } = viewOf(phone);
+      return { household, pets, members, log: await logOf(phone), outbox: outboxOf(phone) };
+    };
+    const expected = await contentsOf(await askServer(compared[0]));
+    for (const phone of compared) expect(await contentsOf(phone)).toEqual(expected);
+  }
+
+  return { newPhone, relaunch, founder, couple, askServer, expectEqualToServer };
+}
+
+/** Gives each test a real server of its own, on SQLite by default, and phones that reach it. */
+export function setUpWorld({ newStorage = sqliteStorages(), now } = {}) {
+  const world = setUpPhones(() => world.server.getUrl());
   beforeEach(async () => {
-    world.server = await startTestServer(serverOptions);
+    world.server = await startTestServer(newStorage, { now });
   });
-
-  afterEach(async () => {
-    phones.splice(0).forEach((phone) => phone.engine.stop());
-    await world.server.close();
-  });
-
+  afterEach(() => world.server.close());
   return world;
 }

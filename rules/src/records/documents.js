@@ -1,9 +1,6 @@
 import { LIMITS } from "../limits.js";
 import { toIso } from "../time/dates.js";
-
-// Edits apply in the order in which the server receives them. Each leaves a `stamp` on the fields
-// that it set: the server's time, always above the document's last stamp. Stamps decide only when
-// a phone's copy meets a server restored from a backup.
+import { lastStampOf, slotFrom, uniteVersions, withEditStamps } from "./stamps.js";
 
 /** Each collection's editable fields, with the values of a new document. */
 const DEFAULTS = {
@@ -39,20 +36,20 @@ const NEW_SLOT = { windowMinutes: LIMITS.windowMinutes.default, active: true };
 
 export const editableFields = (collection) => Object.keys(DEFAULTS[collection]);
 
-const lastStampOf = (document) => Math.max(0, ...Object.values(document.stamps));
-
-/** A slot shows its latest settings, and keeps every version for judging earlier days. */
-function slotFrom(id, versions) {
-  const { label, timeOfDay, windowMinutes, active } = Object.assign({}, ...versions);
-  return { id, label, timeOfDay, windowMinutes, active, versions };
-}
+const blank = (collection, id) => ({
+  id,
+  ...DEFAULTS[collection],
+  deletedAt: null,
+  stamps: {},
+  editStamps: {},
+});
 
 function editSlots(slots, edits, version) {
   const byId = new Map(slots.map((slot) => [slot.id, slot]));
   for (const { id, ...settings } of edits) {
     const earlier = byId.get(id)?.versions;
     const added = { ...(earlier ? {} : NEW_SLOT), ...settings, ...version };
-    byId.set(id, slotFrom(id, [...(earlier ?? []), added]));
+    byId.set(id, slotFrom(id, uniteVersions(earlier, [added])));
   }
   return [...byId.values()];
 }
@@ -62,16 +59,20 @@ function withZones(household, zoneVersions) {
 }
 
 /**
- * The document after a change: `{ id, ...changed fields, effectiveFrom?, deletedAt? }`.
- * `held` is undefined for a new one. A deleted document comes back as it is: deleting wins.
+ * The document after a change: `{ id, ...changed fields, changeId?, effectiveFrom?, deletedAt? }`,
+ * with the `editStamps` that its sender has seen. `held` is undefined for a new one. A deleted
+ * document comes back as it is: deleting wins.
  */
 export function applyChange(collection, held, change, now) {
   if (held?.deletedAt) return held;
-  const base = held ?? { id: change.id, ...DEFAULTS[collection], deletedAt: null, stamps: {} };
-  const stamp = Math.max(now, lastStampOf(base) + 1);
+  const { changeId, slots, times, timeZone } = change;
+  const base = withEditStamps(held ?? blank(collection, change.id), change.editStamps);
+  const stamp = base.editStamps[changeId] ?? Math.max(now, lastStampOf(base) + 1);
   const version = { effectiveFrom: change.effectiveFrom ?? toIso(now), stamp };
-  const next = { ...base, stamps: { ...base.stamps }, updatedAt: toIso(now) };
+  const next = withEditStamps(base, changeId && { [changeId]: stamp });
+  next.updatedAt = toIso(now);
   const set = (field, value) => {
+    if (stamp < next.stamps[field]) return;
     next[field] = value;
     next.stamps[field] = stamp;
   };
@@ -82,22 +83,11 @@ export function applyChange(collection, held, change, now) {
   if (change.deletedAt) set("deletedAt", change.deletedAt);
   if (collection === "pets") {
     next.createdAt ??= version.effectiveFrom;
-    next.slots ??= [];
-    if (change.slots) set("slots", editSlots(next.slots, change.slots, version));
+    next.slots = editSlots(base.slots ?? [], slots ?? [], version);
   }
-  if (change.times) {
-    next.timeVersions = [...(base.timeVersions ?? []), { times: change.times, ...version }];
-  }
-  if (change.timeZone) {
-    set("timeZone", change.timeZone);
-    next.zoneVersions = [...(base.zoneVersions ?? []), { timeZone: change.timeZone, ...version }];
-  }
-  return next;
-}
-
-function uniteVersions(held = [], offered = []) {
-  const byStamp = new Map([...offered, ...held].map((version) => [version.stamp, version]));
-  return [...byStamp.values()].sort((a, b) => a.stamp - b.stamp);
+  if (times) next.timeVersions = uniteVersions(base.timeVersions, [{ times, ...version }]);
+  if (!timeZone) return next;
+  return withZones(next, uniteVersions(base.zoneVersions, [{ timeZone, ...version }]));
 }
 
 function uniteSlots(held, offered) {
@@ -112,9 +102,10 @@ function uniteSlots(held, offered) {
  * Merges a phone's copy of a document into what a restored server holds. Gives `held` itself when
  * the copy adds nothing.
  */
-export function mergeCopy(collection, held, copy) {
-  const { id, createdAt, updatedAt } = copy;
-  const base = held ?? { id, ...DEFAULTS[collection], deletedAt: null, createdAt, stamps: {} };
+export function mergeCopy(collection, held, offered) {
+  const { id, createdAt, updatedAt, editStamps } = offered;
+  const base = withEditStamps(held ?? { ...blank(collection, id), createdAt }, editStamps);
+  const copy = withEditStamps(offered, held?.editStamps);
   let merged = { ...base, stamps: { ...base.stamps } };
 
   for (const [field, stamp] of Object.entries(copy.stamps)) {
@@ -132,7 +123,7 @@ export function mergeCopy(collection, held, copy) {
   if (held && JSON.stringify(merged) === JSON.stringify(held)) return held;
   return {
     ...merged,
-    updatedAt: lastStampOf(copy) > lastStampOf(base) ? updatedAt : base.updatedAt,
+    updatedAt: held?.updatedAt > updatedAt ? held.updatedAt : updatedAt,
   };
 }
 

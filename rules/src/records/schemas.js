@@ -8,6 +8,7 @@ const stamp = Joi.number()
   .integer()
   .min(0)
   .max(2 ** 48);
+const editStamps = Joi.object().pattern(id, stamp).max(LIMITS.editsRemembered);
 const deletedAt = instant.allow(null);
 const listOf = (item) => Joi.array().items(item).max(LIMITS.versionsPerRecord);
 const versionsOf = (settings) =>
@@ -17,15 +18,16 @@ const versionsOf = (settings) =>
 
 /** A change to a document, or under `copy` the whole of it, for a server that lost some of it. */
 function documentSchema(own, { changeOnly = {}, copyOnly = {} }) {
-  const stamped = Object.keys({ ...own, ...changeOnly }).map((field) => [field, stamp]);
+  const stamped = Object.keys(own).map((field) => [field, stamp]);
   const copy = Joi.object({
     ...own,
     createdAt: instant,
     ...copyOnly,
     updatedAt: instant.required(),
     stamps: Joi.object(Object.fromEntries(stamped)).required(),
+    editStamps: editStamps.default({}),
   });
-  const envelope = { id: id.required(), changeId: id, effectiveFrom: instant };
+  const envelope = { id: id.required(), changeId: id, effectiveFrom: instant, editStamps };
   return Joi.object({ ...envelope, ...own, ...changeOnly, copy });
 }
 

@@ -1,4 +1,5 @@
 import fc from "fast-check";
+import { LIMITS } from "../../src/limits.js";
 import { applyChange, applyRecord, mergeCopy } from "../../src/records/documents.js";
 
 const NOW = Date.parse("2027-03-01T08:00:00Z");
@@ -39,6 +40,13 @@ describe("a change", () => {
 
   test("is stamped above the last one, even when the server's clock has gone back", () => {
     expect(edit(milo, { name: "Miles" }, -3600).stamps.name).toBe(NOW + 1);
+  });
+
+  test("is remembered by its id, until 50 others have followed it", () => {
+    const ids = Array.from({ length: LIMITS.editsRemembered + 1 }, (_, at) => `edit ${at}`);
+    const edited = ids.reduce((pet, changeId, at) => edit(pet, { changeId }, at + 1), milo);
+    expect(Object.keys(edited.editStamps)).toEqual(ids.slice(1));
+    expect(edited.editStamps["edit 1"]).toBe(NOW + 2000);
   });
 
   test("does nothing to a deleted document", () => {
@@ -96,6 +104,39 @@ describe("a phone's copy", () => {
       const expected = settingsOf(applyAll(copy, later, 100));
       expect(settingsOf(mergeCopy("pets", held, copy))).toEqual(expected);
       expect(settingsOf(mergeCopy("pets", copy, held))).toEqual(expected);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+
+  test.each([
+    [
+      "pets",
+      { name: "Milo", slots: [breakfast] },
+      (text) => ({ notes: text, slots: [{ id: "breakfast", label: text }] }),
+    ],
+    ["medications", { times: ["07:00"] }, (text) => ({ times: [text] })],
+    ["households", { timeZone: "UTC" }, (text) => ({ timeZone: text })],
+  ])("of %s puts repeats of lost edits back in their places", (collection, fields, changeTo) => {
+    const backup = applyChange(collection, undefined, { id: "one", ...fields }, NOW);
+    const lost = ["a", "b", "c"].map((text) => ({
+      changeId: text,
+      effectiveFrom: DELETED,
+      ...changeTo(text),
+    }));
+    const applyAll = (document, changes, from) =>
+      changes.reduce(
+        (held, change, at) => applyChange(collection, held, change, from + at),
+        document,
+      );
+    const copy = applyAll(backup, lost, NOW + 1000);
+
+    const repeats = fc.shuffledSubarray(lost);
+    const property = fc.property(repeats, repeats, (before, after) => {
+      const merged = mergeCopy(collection, applyAll(backup, before, NOW + 2000), copy);
+      expect(applyAll(merged, after, NOW + 3000)).toEqual({
+        ...copy,
+        updatedAt: expect.any(String),
+      });
     });
     fc.assert(property, { seed: 1 });
   });

@@ -48,8 +48,9 @@ function checkReminderRule(draft, _held, rule) {
 /** What the rest of the household has to say about a document that is sound in itself. */
 const CHECKS = { pets: checkPet, medications: checkMedication, reminderRules: checkReminderRule };
 
-function settingsOf({ stamps, updatedAt, zoneVersions, timeVersions, slots = [], ...fields }) {
-  return { ...fields, slots: slots.map(({ versions, ...slot }) => slot) };
+function settingsOf(document) {
+  const { stamps, editStamps, updatedAt, zoneVersions, timeVersions, ...fields } = document;
+  return { ...fields, slots: fields.slots?.map(({ versions, ...slot }) => slot) };
 }
 
 /** The document after this record, or `held` itself if the record changes nothing. */

@@ -1,11 +1,13 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { viewOf } from "../world.js";
+import { viewOf } from "../seeing.js";
 
 /** What people do in the app, as `[weight, action(phone)]`. Each tells the ledger once it is saved. */
 export function createActions({ random, ledger }) {
   const text = () => random.id().slice(0, 8);
   const someTime = (phone) => phone.now() - random.below(70 * millisecondsInDay);
-  const timeIn = (hour) => `${hour}:${10 + random.below(50)}`;
+  // The ledger knows an edit by its value, so no slot is given one time twice.
+  let timesMade = 0;
+  const timeIn = (hour) => `${hour}:${String(timesMade++ % 60).padStart(2, "0")}`;
 
   const withPet = (action) => (phone) => {
     const pet = random.pick(viewOf(phone).pets);
@@ -18,9 +20,9 @@ export function createActions({ random, ledger }) {
   };
 
   async function edit(phone, collection, change) {
-    const { id } = viewOf(phone).me;
+    const shown = viewOf(phone);
     const [record] = await phone.queueing.editDocuments(collection, [change]);
-    ledger.noteEdit(id, record);
+    ledger.noteEdit(shown, record);
   }
 
   const feed = withPet(async (phone, pet) =>
@@ -34,14 +36,9 @@ export function createActions({ random, ledger }) {
   const rename = (phone) =>
     edit(phone, "members", { id: viewOf(phone).me.id, displayName: text() });
 
-  function addPet(phone) {
-    const slots = ["07", "18"].map((hour) => ({
-      id: random.id(),
-      label: text(),
-      timeOfDay: timeIn(hour),
-    }));
-    return edit(phone, "pets", { id: random.id(), name: text(), slots });
-  }
+  const newSlot = (hour) => ({ id: random.id(), label: text(), timeOfDay: timeIn(hour) });
+  const addPet = (phone) =>
+    edit(phone, "pets", { id: random.id(), name: text(), slots: ["07", "18"].map(newSlot) });
   const editPet = withPet((phone, { id }) =>
     edit(phone, "pets", { id, [random.pick(["notes", "foodBrand"])]: text() }),
   );
@@ -49,6 +46,12 @@ export function createActions({ random, ledger }) {
     const { id, timeOfDay } = random.pick(pet.slots);
     const change = random.pick([{ label: text() }, { timeOfDay: timeIn(timeOfDay.slice(0, 2)) }]);
     return edit(phone, "pets", { id: pet.id, slots: [{ id, ...change }] });
+  });
+  // So few in all that no pet can pass its limit of meals.
+  const spareHours = ["10", "12", "14", "16"];
+  const addSlot = withPet((phone, { id }) => {
+    const hour = spareHours.pop();
+    return hour && edit(phone, "pets", { id, slots: [newSlot(hour)] });
   });
   const deletePet = withPet((phone, { id }) =>
     edit(phone, "pets", { id, deletedAt: new Date(phone.now()).toISOString() }),
@@ -64,6 +67,6 @@ export function createActions({ random, ledger }) {
   return {
     addPet,
     ofSitter,
-    ofOwner: [...ofSitter, [2, addPet], [7, editPet], [3, editSlot], [1, deletePet]],
+    ofOwner: [...ofSitter, [2, addPet], [7, editPet], [3, editSlot], [1, addSlot], [1, deletePet]],
   };
 }

@@ -8,11 +8,11 @@ const ignore = () => {};
  */
 export function createNetwork({ random, onPush }) {
   let packets = [];
+  const everyWrite = [];
 
   const take = (packet) => (packets = packets.filter((other) => other !== packet));
   const fail = (packet) => packet.reject(new UnreachableError());
-  const echo = ({ call, predatesRestore }) =>
-    predatesRestore || packets.push({ call, resolve: ignore, reject: ignore });
+  const echo = ({ call }) => packets.push({ call, resolve: ignore, reject: ignore });
 
   /** A pull is answered as if its wait had just run out, and no signal reaches the real request. */
   async function send({ name, args: [first, second], send: sendForReal }) {
@@ -46,7 +46,10 @@ export function createNetwork({ random, onPush }) {
   }
 
   return {
-    carry: (call) => new Promise((resolve, reject) => packets.push({ call, resolve, reject })),
+    carry(call) {
+      if (call.name === "push") everyWrite.push({ call });
+      return new Promise((resolve, reject) => packets.push({ call, resolve, reject }));
+    },
 
     async step() {
       const fate = random.weighted([
@@ -58,11 +61,8 @@ export function createNetwork({ random, onPush }) {
       if (packets.length > 0) await fate(random.pick(packets));
     },
 
-    /** No request, nor a repeat of one, outlasts the restore of its server. An answer may. */
-    cutRequests() {
-      packets.forEach((packet) => (packet.predatesRestore = true));
-      packets.filter((packet) => !packet.handOver).forEach(lose);
-    },
+    /** Any push ever made may turn up again, whatever has become of the server since. */
+    replay: () => everyWrite.length > 0 && echo(random.pick(everyWrite)),
 
     async advanceAll() {
       for (const packet of [...packets]) await advance(packet);

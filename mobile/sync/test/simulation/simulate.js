@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { SaveError } from "../../store/layout.js";
+import { buyPro, sync } from "../doing.js";
 import { deliver, loseAnswer, SERVER_URL as serverUrl } from "../line.js";
 import { createRandom } from "../random.js";
-import { buyPro, sync, viewOf } from "../world.js";
+import { viewOf } from "../seeing.js";
 import { createActions } from "./actions.js";
 import { createLedger } from "./ledger.js";
 import { createNetwork } from "./network.js";
@@ -50,12 +51,13 @@ export async function simulate(seed, world, clock) {
       phone.line.carry = (call) => (call.name === "join" ? treat : network.carry)(call);
       await phone.membership.join({ serverUrl, displayName, code }).catch(ignore);
     }
-    ledger.noteJoin(stateOf(phone).account.memberId);
+    ledger.noteJoin(stateOf(phone).account.memberId, displayName);
   }
 
   const phones = { sam: await world.newPhone(deviceOptions()) };
   await phones.sam.membership.create({ serverUrl, displayName: "Sam", timeZone: "Europe/Berlin" });
   await sync(phones.sam);
+  ledger.noteJoin(viewOf(phones.sam).me.id, "Sam");
   await actions.addPet(phones.sam);
   const samsApi = await (await asSam()).session.connect();
   phones.alex = await world.newPhone(deviceOptions());
@@ -97,18 +99,19 @@ export async function simulate(seed, world, clock) {
 
   async function restore() {
     if (!ledger.hasBackup()) return backUp();
-    network.cutRequests();
+    await ledger.noteRestore([phones.sam, phones.alex].map(stateOf));
     await world.server.restore();
-    ledger.noteRestore();
+    for (let count = random.below(6); count > 0; count -= 1) network.replay();
   }
 
   const restoreWeight = random.pick([0, 1, 2]);
   const happenings = [
     [220, network.step],
+    [4, network.replay],
     [50, useApp],
     [14, () => somePhone().engine.restart()],
     [3, () => somePhone().engine.syncOnce().catch(ignore) && null],
-    [4, () => (somePhone().disk.keysLeft = random.below(6))],
+    [4, () => (somePhone().disk.keysLeft = random.below(12))],
     [8, () => (somePhone().disk.keysLeft = Infinity)],
     [5, killApp],
     [5, letSitterIn],

@@ -1,0 +1,23 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { readEntries } from "../store/reading.js";
+
+const GIVE_UP_MS = 15_000;
+
+/** Waits until `check` stops throwing. */
+export async function eventually(check) {
+  for (const deadline = Date.now() + GIVE_UP_MS; Date.now() < deadline; await sleep(5)) {
+    try {
+      return await check();
+    } catch {
+      // Not yet.
+    }
+  }
+  return check();
+}
+
+export const viewOf = (phone) => phone.store.getState().view;
+export const outboxOf = (phone) => phone.store.getState().outbox;
+export const logOf = (phone, range) => readEntries(phone.store.getState(), "events", range);
+export const petOf = (phone, name = "Milo") => viewOf(phone).pets.find((pet) => pet.name === name);
+export const failuresOf = (phone) => outboxOf(phone).flatMap((item) => item.failure?.code ?? []);
+export const troubleOf = (phone) => phone.engine.getStatus().trouble;
