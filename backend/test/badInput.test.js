@@ -61,7 +61,11 @@ describeServer("Bad input", (server) => {
         { id: sam.householdId, copy: households[0] },
       ],
       members: [{ id: sam.memberId, displayName: "Sam" }],
-      pets: [newPet({ portionAmount: 1, notes: "" }), { id: newPet().id, copy: pets[0] }],
+      pets: [
+        newPet({ portionAmount: 1, notes: "" }),
+        { id: newPet().id, copy: pets[0] },
+        edit(milo, { notes: "", editStamps: { [newPet().id]: 1 } }),
+      ],
       medications: [newMedication(milo, { endDate: null })],
       reminderRules: [newRule(milo.slots[0], { leadMinutes: 5, recipientIds: [sam.memberId] })],
       events: [newEvent(milo, { ...meal, note: "", revision: 1, formerMonths: ["2027-01"] })],
@@ -82,13 +86,17 @@ describeServer("Bad input", (server) => {
   });
 
   test.each([
-    ["/households", { deviceId: "d", displayName: "Sam", timeZone: "UTC", memberId: newPet().id }],
-    ["/join", { code: "22222222", deviceId: "d", displayName: "Alex" }],
-    ["/recover", { recoveryKey: "2222", deviceId: "d" }],
-    ["/events", { events: [] }],
-  ])("a spoiled body to %s never makes a fault", (path, sound) => {
+    [
+      "POST /households",
+      { deviceId: "d", displayName: "Sam", timeZone: "UTC", memberId: newPet().id },
+    ],
+    ["POST /join", { code: "22222222", deviceId: "d", displayName: "Alex" }],
+    ["POST /recover", { recoveryKey: "2222", deviceId: "d" }],
+    ["PUT /recovery-key", { recoveryKey: "K".repeat(28) }],
+    ["POST /events", { events: [] }],
+  ])("a spoiled body to %s never makes a fault", (route, sound) => {
     const isAnswered = async (body) => {
-      const answer = await sam.send("POST", path, body);
+      const answer = await sam.send(...route.split(" "), body);
       expect(outcome(answer)).toMatch(SERVER_ANSWERS);
     };
     return fc.assert(fc.asyncProperty(spoiled(sound), isAnswered), RUNS);

@@ -32,6 +32,7 @@ test("the log is JSON lines that tell what happened, and hold no token, code or 
   await request(server, "DELETE", `/members/${key}%`);
   await request(server, "POST", "/recover", { text: `{"recoveryKey": ${key}}` });
   await request(server, "GET", `/sync?since=${sam.token}`, { token: sam.token });
+  await sam.send("PUT", "/recovery-key", { recoveryKey: `${key}!` });
   await join(server, code, { displayName: "" });
   const alex = (await join(server, code)).body;
   rmSync(dataDir, { recursive: true });

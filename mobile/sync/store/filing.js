@@ -4,7 +4,11 @@ import { shardKey } from "./layout.js";
 // An entry that has moved leaves `{ id, movedTo }` in each of its former months. A restored server
 // can send a revision from before the move, which must neither double the entry nor undo the move.
 
-const monthsOf = (collection, entry) => [monthOf(collection, entry), ...(entry.formerMonths ?? [])];
+/** The shards that an entry is in: its own month's, then its former months'. */
+function keysOf(collection, entry) {
+  const months = [monthOf(collection, entry), ...(entry.formerMonths ?? [])];
+  return months.map((month) => shardKey(collection, entry.petId, month));
+}
 
 /** Puts pulled entries in their months, in memory. `read(keys)` gives shard key → stored rows. */
 export function createFiling(read) {
@@ -20,29 +24,33 @@ export function createFiling(read) {
     }
   }
 
+  function put(collection, entry, keys) {
+    keys.forEach((key, at) => {
+      const row = at === 0 ? entry : { id: entry.id, movedTo: monthOf(collection, entry) };
+      shards.get(key).set(entry.id, row);
+      changedKeys.add(key);
+    });
+  }
+
+  /** `row` is what was found under the entry's id: an earlier or later revision, or a pointer. */
+  async function replace(collection, entry, row) {
+    const key = shardKey(collection, entry.petId, row.movedTo ?? monthOf(collection, row));
+    await open([key]);
+    const held = shards.get(key).get(entry.id);
+    if (supersedes(held, entry)) return;
+    const revised = reviseEntry(collection, held, entry);
+    const keys = keysOf(collection, revised);
+    await open(keys);
+    put(collection, revised, keys);
+  }
+
   async function add(collection, entries) {
-    const keyOf = ({ petId }, month) => shardKey(collection, petId, month);
-    const keysOf = (entry) => monthsOf(collection, entry).map((month) => keyOf(entry, month));
-    const rowIn = (key, { id }) => shards.get(key).get(id);
-
-    await open(entries.flatMap(keysOf));
-    for (const entry of entries) {
-      let held = keysOf(entry)
-        .map((key) => rowIn(key, entry))
-        .find(Boolean);
-      if (held?.movedTo) {
-        await open([keyOf(entry, held.movedTo)]);
-        held = rowIn(keyOf(entry, held.movedTo), entry);
-      }
-      if (held && supersedes(held, entry)) continue;
-
-      const filed = held ? reviseEntry(collection, held, entry) : entry;
-      if (held?.formerMonths) await open(keysOf(held));
-      const pointer = { id: entry.id, movedTo: monthOf(collection, entry) };
-      keysOf(filed).forEach((key, at) => {
-        shards.get(key).set(entry.id, at === 0 ? filed : pointer);
-        changedKeys.add(key);
-      });
+    const keyLists = entries.map((entry) => keysOf(collection, entry));
+    await open(keyLists.flat());
+    for (const [at, entry] of entries.entries()) {
+      const row = keyLists[at].map((key) => shards.get(key).get(entry.id)).find(Boolean);
+      if (row) await replace(collection, entry, row);
+      else put(collection, entry, keyLists[at]);
     }
   }
 
