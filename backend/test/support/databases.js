@@ -15,8 +15,8 @@ export function temporaryFolders() {
   return () => mkdtempSync(path.join(parent, "data-"));
 }
 
-// A storage has `options` and `environment`, which point a server or the command at it, `query` and
-// `run`, which look in from outside, `remove`, and `takeAway`, which gives the way to bring it back.
+// A storage's `options` and `environment` point a server or the command at it. `query` and `run`
+// look in from outside, and `takeAway` gives the function that brings it back.
 // `newStorage(storage)` copies one that no server has open.
 
 export function sqliteStorage(dataDir) {

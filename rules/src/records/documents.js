@@ -121,10 +121,7 @@ export function mergeCopy(collection, held, offered) {
   }
 
   if (held && JSON.stringify(merged) === JSON.stringify(held)) return held;
-  return {
-    ...merged,
-    updatedAt: held?.updatedAt > updatedAt ? held.updatedAt : updatedAt,
-  };
+  return { ...merged, updatedAt: held?.updatedAt > updatedAt ? held.updatedAt : updatedAt };
 }
 
 /** What a phone sends to the server, or lays over its own data: a change or a whole copy. */

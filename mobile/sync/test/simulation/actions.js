@@ -1,7 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { viewOf } from "../seeing.js";
 
-/** What people do in the app, as `[weight, action(phone)]`. Each tells the ledger once it is saved. */
+/** What people do in the app, as `[weight, action(phone)]`. Each tells the ledger once saved. */
 export function createActions({ random, ledger }) {
   const text = () => random.id().slice(0, 8);
   const someTime = (phone) => phone.now() - random.below(70 * millisecondsInDay);

@@ -4,7 +4,7 @@ const ignore = () => {};
 
 /**
  * Holds every request and every answer until the simulation says what becomes of it, so that a seed
- * decides the whole order of events. `onPush(collection, records, results)` sees what the server did.
+ * decides the order of events. `onPush(collection, records, results)` sees what the server did.
  */
 export function createNetwork({ random, onPush }) {
   let packets = [];
