@@ -13,7 +13,11 @@ export const bySeniority = (a, b) =>
 /** Member id → the name to show. Namesakes are numbered as they joined: "Sam", "Sam (2)". */
 export function distinctNames(members) {
   const taken = new Set();
-  const keyOf = (name) => name.normalize().toLowerCase();
+  const keyOf = (name) =>
+    name
+      .normalize("NFKC")
+      .replace(/[\s\p{Cf}]/gu, "")
+      .toLowerCase();
   const entries = [...members].sort(bySeniority).map(({ id, displayName }) => {
     let shown = displayName;
     for (let turn = 2; taken.has(keyOf(shown)); turn += 1) shown = `${displayName} (${turn})`;

@@ -117,3 +117,17 @@ test("members with one name are told apart, in the order in which they joined", 
   });
   expect([...distinctNames(members.reverse()).values()]).toEqual(["Sam", "Sam (2)", "sam (3)"]);
 });
+
+test.each(["Sam\u00a0B", "sam  b", "Sam B\u200b"])("%j is told apart from Sam B", (displayName) => {
+  const first = { id: "a", displayName: "Sam B", joinedAt: "2027-01-01" };
+  const names = distinctNames([first, { id: "b", displayName, joinedAt: "2027-01-02" }]);
+  expect(names.get("b")).toBe(`${displayName} (2)`);
+});
+
+test.each(["90", " 90\u00a0", "９０", "٩٠", 90])("%j is read as 90 minutes", (typed) => {
+  expect(fields.slotFields.windowMinutes.validate(typed)).toEqual({ value: 90 });
+});
+
+test.each(["“ABCD-2345”", "*ABCD-2345*", "`ABCD_2345`,"])("%s from a chat is a code", (typed) => {
+  expect(normalizeCode(typed)).toBe("ABCD2345");
+});

@@ -11,12 +11,21 @@ const toWords = (text) =>
     .toLowerCase()
     .trimEnd();
 
-const PLACES = ZONES.map(({ name, group, countryName, mainCities, alternativeName }) => ({
-  names: [name, ...group],
-  where: [...mainCities.slice(0, 3), countryName].filter(Boolean).join(", "),
-  cities: toWords([name.split("/").pop(), ...mainCities].join(" ")),
-  words: toWords([name, ...group, ...mainCities, countryName, alternativeName].join(" ")),
-}));
+/** What people call a country besides its name, by its code. */
+const NICKNAMES = { GB: "UK Britain England Scotland Wales", US: "USA", AE: "UAE" };
+
+const PLACES = ZONES.map(
+  ({ name, group, countryCode, countryName, mainCities, alternativeName }) => ({
+    names: [name, ...group],
+    where: [...mainCities.slice(0, 3), countryName].filter(Boolean).join(", "),
+    cities: toWords([name.split("/").pop(), ...mainCities, NICKNAMES[countryCode]].join(" ")),
+    words: toWords(
+      [name, ...group, ...mainCities, countryName, NICKNAMES[countryCode], alternativeName].join(
+        " ",
+      ),
+    ),
+  }),
+);
 
 /** Up to `limit` of `{ zone, where }` that match what was typed, cities first. */
 export function findZones(typed, limit) {

@@ -3,15 +3,16 @@ import { TextField } from "@/components/forms/TextField";
 import { canChooseServer } from "@/platform/server";
 import { t } from "@/utils/translate";
 
-const ADDRESS = /^(https?:\/\/)?([^\s/?#@]+)([/?#]\S*)?$/i;
+const ADDRESS = /^(https?:\/\/)?([\p{L}\d_.-]+?|\[[\da-f:]+\])(:\d+)?([/?#]\S*|[.,]?)$/iu;
 
 /** Takes "pets.example.org" or any link on that server, and gives "https://pets.example.org". */
 export const serverUrlSchema = Joi.string()
   .trim()
   .label(t("onboarding.server.label"))
   .custom((typed, helpers) => {
-    const [, scheme = "https://", host] = ADDRESS.exec(typed) ?? [];
-    return host ? `${scheme}${host}`.toLowerCase() : helpers.error("string.empty");
+    const [, scheme = "https://", host, port = ""] =
+      ADDRESS.exec(typed.normalize("NFKC").replace(/\p{Cf}/gu, "")) ?? [];
+    return host ? `${scheme}${host}${port}`.toLowerCase() : helpers.error("string.empty");
   })
   .messages({ "string.empty": t("onboarding.server.invalid") });
 

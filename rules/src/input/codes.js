@@ -5,7 +5,8 @@ export const RECOVERY_KEY_LENGTH = 28;
 
 const INVITE_LINK = /(?:(https?:\/\/[^\s/]+))?\/join\/([a-z\d-]+)/i;
 const APP_LINK_SERVER = /\/join\/[a-z\d-]+\?server=(https?:\/\/[^\s/&]+)/i;
-const SEPARATORS = /[\s\p{Pd}\p{Cf}.]/gu;
+/** Also the quotes and emphasis that come along with a code copied from a chat. */
+const SEPARATORS = /[\s\p{Pd}\p{Cf}\p{Quotation_Mark}.,*_`]/gu;
 
 /** An invite code or recovery key as typed or pasted, link and all, in its stored form. */
 export function normalizeCode(typed) {

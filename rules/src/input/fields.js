@@ -2,7 +2,7 @@ import Joi from "joi";
 import { LIMITS } from "../limits.js";
 import { toIso } from "../time/dates.js";
 import { isKnownZone } from "../time/zones.js";
-import { parsePortion } from "./portion.js";
+import { parsePortion, toPlainDigits } from "./portion.js";
 import { name, text } from "./text.js";
 
 // Each input's rules, declared once for the forms and the server.
@@ -51,10 +51,17 @@ export const timeZone = matching(/^[A-Za-z][\w+/-]{0,63}$/, "an IANA time zone")
     isKnownZone(value) ? value : helpers.message("{#label} must be an IANA time zone"),
 );
 
+/** A numeric keypad types the digits of the phone's language. */
+const typedNumber = Joi.extend({
+  type: "number",
+  base: Joi.number(),
+  prepare: (value) => ({ value: typeof value === "string" ? toPlainDigits(value) : value }),
+}).number();
+
 const minutes = ({ min, max }) => {
   const outOfRange = `{#label} must be a whole number from ${min} to ${max}`;
   const problems = ["base", "integer", "min", "max", "unsafe", "infinity"];
-  return Joi.number()
+  return typedNumber
     .integer()
     .min(min)
     .max(max)

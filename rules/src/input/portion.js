@@ -8,7 +8,7 @@ const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const roundToThousandths = (amount) => Math.round(amount * 1000) / 1000;
 
 /** Spells "1½" as "1 1/2", and full-width or Arabic digits as 0 to 9. */
-function toPlainDigits(typed) {
+export function toPlainDigits(typed) {
   return typed
     .replace(/[¼-¾⅐-⅞¹²³⁴-⁹]/g, " $&")
     .normalize("NFKC")
