@@ -1,6 +1,7 @@
 import { CameraView } from "expo-camera";
 import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { afterFirstFrame } from "@/platform/cameraFrames";
 import { prepareQrReader } from "@/platform/qrReader";
 
 const QR_ONLY = { barcodeTypes: ["qr"] };
@@ -21,7 +22,7 @@ export default function CameraFeed({ ref, onQrCode, onReady, onFailure }) {
       style={StyleSheet.absoluteFill}
       barcodeScannerSettings={wantsQr ? QR_ONLY : undefined}
       onBarcodeScanned={canReadQr ? ({ data }) => onQrCode(data) : undefined}
-      onCameraReady={onReady}
+      onCameraReady={onReady && (() => afterFirstFrame(onReady))}
       onMountError={onFailure}
     />
   );

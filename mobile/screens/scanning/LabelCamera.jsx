@@ -18,9 +18,6 @@ export function LabelCamera({ onRead, manualEntry }) {
       const { uri } = await camera.current.takePictureAsync({ shutterSound: false });
       return parseLabel(await readText(uri));
     },
-    // In a browser, the camera says that it is ready before its first frame has come.
-    retry: (failures, { code }) => code === "ERR_CAMERA_NOT_READY" && failures < 20,
-    retryDelay: 200,
   });
   const problem = error?.name === "ReaderError" ? "readerMissing" : "unreadable";
 
