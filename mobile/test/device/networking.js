@@ -6,6 +6,8 @@ import { DeviceEventEmitter, Platform } from "react-native";
 const open = new Map();
 let lastId = 0;
 
+export const countOpenRequests = () => open.size;
+
 function send(id, { method, url, headers, data, timeout }) {
   // Android refuses a call whose arguments are not of the declared types.
   if (typeof timeout !== "number") throw new Error(`Expected a number, but got ${timeout}`);

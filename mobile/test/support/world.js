@@ -1,4 +1,4 @@
-import { cleanup, configure } from "@testing-library/react-native";
+import { cleanup, configure, waitFor } from "@testing-library/react-native";
 import { useArrival } from "@/hooks/store/arrival";
 import { usePreferences } from "@/hooks/store/preferences";
 import { updateReminderAccess } from "@/hooks/store/reminderAccess";
@@ -6,6 +6,7 @@ import { client, openClient } from "@/runtime/client";
 import { refresh } from "@/runtime/refresh";
 import { setAppState } from "../device/appState";
 import { resetRegion } from "../device/localization";
+import { countOpenRequests } from "../device/networking";
 import { notifications } from "../device/notifications";
 
 // The server and the other phones run as plain Node, outside the React Native that Jest sets up.
@@ -40,6 +41,8 @@ export function setUpWorld(serverOptions) {
     notifications.reset();
     resetRegion();
     await world.close();
+    // One that ended after the file's last test would call into a React Native that is gone.
+    await waitFor(() => expect(countOpenRequests()).toBe(0));
   });
 
   return world;
