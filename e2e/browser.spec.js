@@ -73,6 +73,13 @@ test("a phone that cannot save says so, and does not show the pet as fed", async
   await expect(shown(page, "This phone couldn't save that")).toBeVisible();
   await expect(mealRow(page, "Breakfast")).toContainText("Due now");
   await expect(button(page, "Undo")).toBeHidden();
+
+  await mealRow(page, "Dinner").click();
+  await button(page, "Skip this meal").click();
+  await field(page, "Reason").fill("Vet");
+  await button(page, "Skip meal").click();
+  await expect(page.getByRole("dialog").getByRole("alert")).toContainText("couldn't save that");
+  await expect(field(page, "Reason")).toHaveValue("Vet");
 });
 
 test.describe("an update", () => {

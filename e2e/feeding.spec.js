@@ -88,7 +88,7 @@ test("Fed earlier takes two taps, from the card or from a missed meal", async ({
 
   await expect(mealRow(page, "Breakfast")).toContainText("Missed");
   await mealRow(page, "Breakfast").click();
-  await button(page, "Fed at 07:30").click();
+  await button(page, "Log as fed at 07:30").click();
   await expect(mealRow(page, "Breakfast")).toContainText("Fed by Sam at 07:30");
 
   await button(page, "Fed earlier…").click();
@@ -118,6 +118,21 @@ test("a late feeding can be counted as Breakfast", async ({ world }) => {
   await button(page, "Count as Breakfast").click();
   await expect(mealRow(page, "Breakfast")).toContainText(/Sam at 09:20.*Fed late/);
   await expect(shown(page, /^Extra feeding$/)).toBeHidden();
+});
+
+test("feeding one of two pets leaves the other's button where it was, clear of the toast", async ({
+  world,
+}) => {
+  const { sam } = await morning(world, { portionAmount: 1, foodName: "Chicken" });
+  await sam.addPet("Luna");
+  const page = await sam.open();
+  const before = await button(page, "Fed Luna").boundingBox();
+  await button(page, "Fed Milo").click();
+  const undo = await button(page, "Undo").boundingBox();
+  await expect(button(page, "Fed all")).toBeHidden();
+  const after = await button(page, "Fed Luna").boundingBox();
+  expect(Math.abs(after.y - before.y)).toBeLessThan(8);
+  expect(after.y + after.height).toBeLessThan(undo.y);
 });
 
 test("Fed all logs every pet with a meal open, with one undo", async ({ world }) => {

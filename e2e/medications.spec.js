@@ -76,7 +76,7 @@ test("a dose is marked with one tap, undone, and asked about a second time", asy
   // Past the moment in which Sam's next tap would count as the second half of the first.
   await page.clock.fastForward(1000);
   await doseRow(page, "08:00").click();
-  await button(page, "It was given again just now").click();
+  await button(page, "Log as given again now").click();
   await expect(dialog(page)).toContainText("Already given by Alex at 08:02. Log again?");
   await button(page, "Cancel").click();
   expect(await givingsOf(sam)).toHaveLength(1);
@@ -147,12 +147,12 @@ test("a dose hours away is asked about, and one overdue says to check first", as
   await expect(shown(page, "Check with the household: someone may have given it.")).toBeVisible();
 
   await doseRow(page, "20:00").click();
-  await button(page, "It was given just now").click();
+  await button(page, "Log as given now").click();
   await expect(dialog(page)).toContainText("This dose is not due until 20:00.");
   await button(page, "Cancel").click();
 
   await doseRow(page, "08:00").click();
-  await button(page, "It was given at 08:00").click();
+  await button(page, "Log as given at 08:00").click();
   await expect(doseRow(page, "08:00")).toContainText("Given by Sam at 08:00");
   await expect.poll(() => givingsOf(sam)).toHaveLength(1);
 });

@@ -54,7 +54,7 @@ test("a pet has 1 to 6 meals, each with its own window", async ({ world }) => {
   for (const number of [6, 5, 4, 3, 2]) await button(page, `Remove meal ${number}`).click();
   await expect(button(page, "Remove meal 1")).toBeHidden();
 
-  await button(page, "Window: 90 min either side").click();
+  await button(page, "Counts within 90 min").click();
   await page.getByLabel("Meal 1: Window").fill("5");
   await button(page, "Save").click();
   await expect(button(page, "Fed Milo")).toContainText("Logs an extra feeding");

@@ -52,6 +52,24 @@ test("one member's purchase gives Pro to the whole household", async ({ world })
   await expect.poll(() => petNamesOf(sam)).toEqual(["Milo", "Luna", "Pip"]);
 });
 
+test("Settings shows the plan, restores it, and ends a test purchase once asked", async ({
+  world,
+}) => {
+  const { sam } = await morning(world);
+  const page = await sam.open("/settings");
+  await expect(shown(page, "Room for 2 pets")).toBeVisible();
+  await expect(button(page, "End test purchase")).toHaveCount(0);
+
+  await buyPro(sam);
+  await expect(shown(page, /For the whole household, until 07:4\d on Thu 11 Feb/)).toBeVisible();
+  await button(page, "Restore purchase").click();
+  await expect(shown(page, "Pro is restored")).toBeVisible();
+  await button(page, "End test purchase").click();
+  await button(page, "End Pro").click();
+  await page.getByRole("button", { name: /^Free plan Pro ended at 07:4\d/ }).click();
+  await expect(button(page, "Buy Pro")).toBeVisible();
+});
+
 test("a cancelled or failed purchase changes nothing", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await sam.open("/pro");

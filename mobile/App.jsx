@@ -9,7 +9,7 @@ import { GestureRoot } from "@/components/overlays/SwipeAway";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import { useLaunch } from "@/hooks/queries/launch";
 import { queryClient } from "@/hooks/queries/queryClient";
-import { showToast } from "@/hooks/store/overlays";
+import { closeModals, showToast } from "@/hooks/store/overlays";
 import { AppNavigator } from "@/navigation/AppNavigator";
 import { watchForUpdates } from "@/platform/updates";
 import { t } from "@/utils/translate";
@@ -43,7 +43,7 @@ export default function App() {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
             <OverlayHost>
-              <ErrorBoundary>
+              <ErrorBoundary onReset={closeModals}>
                 <Launch />
               </ErrorBoundary>
             </OverlayHost>

@@ -1,5 +1,6 @@
 // Cuts the icon font down to the glyphs that the app uses: the whole font is 1.3 MB.
 // To add icons: node scripts/subset-icons.js NAME... (names are Material Design Icons').
+// To drop one, delete its line from glyphs.json and run this with no names.
 import { readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import subsetFont from "subset-font";

@@ -1,3 +1,4 @@
+import { PixelRatio } from "react-native";
 import { moderateScale } from "react-native-size-matters";
 import { textScale } from "@/platform/textScale";
 
@@ -70,6 +71,13 @@ export const TOUCH_TARGET = 44;
 export const COLUMN = { width: "100%", maxWidth: 560, alignSelf: "center" };
 
 export const CARD_SHADOW = "0 2px 4px rgba(0, 0, 0, 0.1)";
+
+const fontScale = textScale * PixelRatio.getFontScale();
+
+export const HAS_LARGE_TEXT = fontScale >= 1.5;
+
+/** A width in body-text letters, so that things side by side stack when the text is large. */
+export const ems = (count) => count * 15 * fontScale;
 
 const type = (size, fontWeight) => ({
   fontSize: size * textScale,

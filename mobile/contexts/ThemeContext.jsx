@@ -4,11 +4,15 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 // By their own path: taken from the package's index, these two would bundle all of it.
 import { MD3DarkTheme, MD3LightTheme } from "react-native-paper/lib/module/styles/themes";
+import { Glyph } from "@/components/common/Glyph";
 import { PALETTES } from "@/constants/theme";
 import { usePreferences } from "@/hooks/store/preferences";
 import { shareTheme } from "@/platform/appearance";
 
 const ThemeContext = createContext({ colors: PALETTES.light, isDark: false });
+
+// Paper's own icons are read out as unnamed images.
+const PAPER_SETTINGS = { icon: (props) => <Glyph {...props} /> };
 
 function toPaperTheme({ colors, isDark }) {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
@@ -44,7 +48,7 @@ export function ThemeProvider({ children }) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <StatusBar style={isDark ? "light" : "dark"} />
         {children}
       </PaperProvider>

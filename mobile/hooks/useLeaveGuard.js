@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
+import { warnBeforeUnload } from "@/platform/unload";
 import { t } from "@/utils/translate";
 import { ask } from "./store/overlays";
 
@@ -13,7 +14,11 @@ const askToDiscard = () =>
     icon: "pencil",
   });
 
-const useHasEdits = (form) => useStore(form.store, (state) => !state.isDefaultValue);
+function useHasEdits(form) {
+  const hasEdits = useStore(form.store, (state) => !state.isDefaultValue);
+  useEffect(() => (hasEdits ? warnBeforeUnload() : undefined), [hasEdits]);
+  return hasEdits;
+}
 
 /** Asks before a screen with unsaved edits is left. Returns `leave`, which goes back unasked. */
 export function useLeaveGuard(form) {

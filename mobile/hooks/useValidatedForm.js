@@ -1,21 +1,14 @@
 import { VALIDATION } from "@pet-feeding-log/rules/input/fields";
 import { revalidateLogic, useForm } from "@tanstack/react-form";
 import { useMemo, useState } from "react";
-import { Keyboard } from "react-native";
 import { describeError } from "@/utils/describeError";
-import { showToast } from "./store/overlays";
-
-function toastError(error) {
-  // The keyboard would cover the toast.
-  Keyboard.dismiss();
-  showToast(describeError(error));
-}
 
 /**
  * A TanStack form on a joi schema. Errors show after the first attempt to save, then follow the
- * typing. `onSubmit` gets trimmed, converted values. If it throws, what was typed stays.
+ * typing. `onSubmit` gets trimmed, converted values. If it throws, what was typed stays, and
+ * the `SubmitButton` says why unless there is an `onError`.
  */
-export function useValidatedForm({ schema, defaultValues, onSubmit, onError = toastError }) {
+export function useValidatedForm({ schema, defaultValues, onSubmit, onError }) {
   // Fixed at first, so that another phone's edit never replaces what is being typed.
   const [firstValues] = useState(defaultValues);
   const validator = useMemo(() => schema.prefs({ ...VALIDATION, abortEarly: false }), [schema]);
@@ -25,11 +18,12 @@ export function useValidatedForm({ schema, defaultValues, onSubmit, onError = to
     canSubmitWhenInvalid: true,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: validator },
-    async onSubmit({ value }) {
+    async onSubmit({ value, formApi }) {
       try {
         await onSubmit(validator.validate(value).value);
       } catch (error) {
-        onError(error);
+        if (onError) onError(error);
+        else formApi.setErrorMap({ onServer: describeError(error) });
       }
     },
   });

@@ -1,5 +1,6 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { BottomTabBar, createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useEffect } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph } from "@/components/common/Glyph";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -24,6 +25,12 @@ function prefetchTabs() {
   return () => clearTimeout(timer);
 }
 
+const tabBar = (props) => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
 export function Tabs({ navigation }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -32,14 +39,19 @@ export function Tabs({ navigation }) {
   useEffect(() => prefetchTabs(), []);
 
   useEffect(() => {
-    if (!startsWithPet) return;
-    useArrival.setState({ startsWithPet: false });
-    navigation.navigate("PetEditor");
+    if (!startsWithPet) return undefined;
+    // A moment later, once the browser's history has Today in it for Back to return to.
+    const timer = setTimeout(() => {
+      useArrival.setState({ startsWithPet: false });
+      navigation.navigate("PetEditor");
+    });
+    return () => clearTimeout(timer);
   }, [startsWithPet, navigation]);
 
   return (
     <Tab.Navigator
       backBehavior="history"
+      tabBar={tabBar}
       screenLayout={screenLayout}
       screenOptions={{
         ...HEADER_OPTIONS,

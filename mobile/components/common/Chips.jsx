@@ -9,12 +9,21 @@ import { Touchable } from "./Touchable";
 export function Chip({ label, icon, trailingIcon, selected = false, role = "button", ...props }) {
   const { colors } = useTheme();
   const tone = selected ? "onPrimary" : "text";
+
+  // react-native-web presses only buttons on Space.
+  function pressOnSpace(event) {
+    if (event.key !== " ") return;
+    event.preventDefault();
+    props.onPress();
+  }
+
   return (
     <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : selected}
       style={[styles.chip, { backgroundColor: selected ? colors.primary : colors.muted }]}
+      onKeyDown={role === "button" ? undefined : pressOnSpace}
       {...props}
     >
       {icon && <Glyph name={icon} size={18} color={colors[tone]} />}

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { Copy, Heading } from "./Copy";
 import { Scroller } from "./Scroller";
 
 /** Room to scroll the last thing on a page clear of a toast. */
@@ -37,7 +38,7 @@ export function Page({ children, footer }) {
         >
           {children}
         </Scroller>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, { borderColor: colors.hairline }]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,10 +47,30 @@ export function Page({ children, footer }) {
 /** Things that belong together on a page, closer to each other than to the rest. */
 export const Stack = ({ style, ...props }) => <View style={[styles.stack, style]} {...props} />;
 
+/** A part of a page under its own heading, with a `hint` if it needs a word of explanation. */
+export const Section = ({ title, hint, children }) => (
+  <Stack style={styles.section}>
+    <Heading>{title}</Heading>
+    {hint && (
+      <Copy variant="caption" tone="secondary">
+        {hint}
+      </Copy>
+    )}
+    {children}
+  </Stack>
+);
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...COLUMN, flexGrow: 1, gap: SPACE.l, padding: SPACE.l },
   clearance: { paddingBottom: SCROLL_CLEARANCE },
-  footer: { ...COLUMN, gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
+  footer: {
+    ...COLUMN,
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  section: { marginTop: SPACE.xs },
   stack: { gap: SPACE.s },
 });

@@ -26,7 +26,7 @@ export function Placeholder({ icon, title, message, action, children }) {
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1, justifyContent: "center", gap: SPACE.s, padding: SPACE.xl },
+  placeholder: { flexGrow: 1, justifyContent: "center", gap: SPACE.s, padding: SPACE.s },
   icon: { alignSelf: "center", opacity: 0.35, marginBottom: SPACE.s },
   action: { marginTop: SPACE.l },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/theme";
+import { ems, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Copy } from "./Copy";
 import { Glyph } from "./Glyph";
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.s,
     rowGap: SPACE.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: "50%", gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(8), gap: 1 },
 });

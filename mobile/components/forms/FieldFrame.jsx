@@ -3,7 +3,7 @@ import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { Copy } from "@/components/common/Copy";
 import { KeptInView } from "@/components/common/Scroller";
-import { RADIUS, SPACE, TYPE } from "@/constants/theme";
+import { ems, RADIUS, SPACE, TYPE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
 export const errorOf = (field) => field.state.meta.errors[0]?.message;
@@ -61,7 +61,7 @@ export function FieldFrame({ ref, label, error, hint, isFocused, style, children
 export const FieldPair = (props) => <View style={styles.pair} {...props} />;
 
 /** Give each field of a `FieldPair` this style. */
-export const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 9 };
+export const HALF = { flexGrow: 1, flexShrink: 1, flexBasis: ems(9) };
 
 const OUTLINE = {
   minHeight: 48,
@@ -74,7 +74,7 @@ const OUTLINE = {
 };
 
 const styles = StyleSheet.create({
-  frame: { gap: SPACE.xs },
+  frame: { gap: SPACE.xs, marginBottom: SPACE.xs },
   footnote: { minHeight: TYPE.caption.lineHeight },
   pair: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.m },
 });

@@ -1,10 +1,13 @@
 import { useState } from "react";
+import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { errorOf, FieldFrame, useFocusOnError, useOutline } from "./FieldFrame";
 
 const RESET = {
   boxSizing: "border-box",
   width: "100%",
+  // The browser's icon brings room of its own, and a date needs all the rest at 320 wide.
+  paddingRight: SPACE.xs,
   borderStyle: "solid",
   outline: "none",
   background: "transparent",
@@ -30,7 +33,7 @@ export function PickerField({ field, mode, label, hint, style, "aria-label": nam
         onChange={(event) => field.handleChange(event.target.value)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={{ ...RESET, ...outline, colorScheme: isDark ? "dark" : "light" }}
+        style={{ ...outline, ...RESET, colorScheme: isDark ? "dark" : "light" }}
       />
     </FieldFrame>
   );

@@ -1,5 +1,6 @@
 import { useStore } from "@tanstack/react-form";
 import { Button } from "@/components/common/Button";
+import { Copy } from "@/components/common/Copy";
 import { t } from "@/utils/translate";
 
 /** For the keyboard's return key too. A second press while saving does nothing. */
@@ -7,5 +8,16 @@ export const submitOnce = (form) => form.state.isSubmitting || form.handleSubmit
 
 export function SubmitButton({ form, label = t("common.save"), ...props }) {
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  return <Button label={label} busy={isSubmitting} onPress={() => submitOnce(form)} {...props} />;
+  // Not a toast, which a sheet or the keyboard would cover.
+  const failure = useStore(form.store, (state) => state.errorMap.onServer);
+  return (
+    <>
+      {failure && (
+        <Copy role="alert" tone="error">
+          {failure}
+        </Copy>
+      )}
+      <Button label={label} busy={isSubmitting} onPress={() => submitOnce(form)} {...props} />
+    </>
+  );
 }

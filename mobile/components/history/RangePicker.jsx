@@ -1,46 +1,44 @@
 import { periodBetween } from "@pet-feeding-log/rules/history/ranges";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { getLocales } from "expo-localization";
-import { useState } from "react";
-import { DatePickerModal, en, registerTranslation } from "react-native-paper-dates";
+import { useMemo, useState } from "react";
+import { Calendar } from "react-native-paper-dates";
+import { Button } from "@/components/common/Button";
+import { Sheet } from "@/components/overlays/Sheet";
 import { fromLocalDate, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
-
-// The phone's own locale orders the day and month of a typed date.
-const LOCALE = getLocales()[0].languageTag;
-registerTranslation(LOCALE, en);
+import { formatPeriod } from "./wording";
 
 /** A calendar for one day or a run of days. `onPick` gets them as a period. */
 export default function RangePicker({ range: { from, to }, today, onPick, onClose }) {
-  // The picker forgets what has been tapped whenever it is handed new `Date` objects.
-  const [dates] = useState(() => ({
+  const [picked, setPicked] = useState({
     startDate: from && toLocalDate(from, "00:00"),
     endDate: to && toLocalDate(to),
-    validRange: {
-      startDate: new Date(LIMITS.years.min, 0),
-      endDate: toLocalDate(today, "23:59"),
-    },
-  }));
+  });
+  const validRange = useMemo(
+    () => ({ startDate: new Date(LIMITS.years.min, 0), endDate: toLocalDate(today, "23:59") }),
+    [today],
+  );
+  const ends = [picked.startDate, picked.endDate].filter(Boolean).map(fromLocalDate);
+  const period = ends.length > 0 && periodBetween(...ends);
 
-  function confirm({ startDate, endDate }) {
-    const picked = [startDate, endDate].filter(Boolean).map(fromLocalDate);
-    if (picked.length > 0) onPick(periodBetween(...picked));
-    else onClose();
-  }
-
+  // The library's own modal has unlabelled fields and no name, so only its calendar is used.
   return (
-    <DatePickerModal
-      visible
-      mode="range"
-      locale={LOCALE}
-      label={t("history.filter.pickTitle")}
-      saveLabel={t("history.filter.apply")}
-      startWeekOnMonday
-      editIcon="pencil"
-      calendarIcon="calendar"
-      onConfirm={confirm}
-      onDismiss={onClose}
-      {...dates}
-    />
+    <Sheet
+      isTall
+      title={t("history.filter.dates")}
+      subtitle={period ? formatPeriod(period, today) : t("history.filter.pickTitle")}
+      onClose={onClose}
+    >
+      <Calendar
+        mode="range"
+        locale={getLocales()[0].languageTag}
+        startWeekOnMonday
+        validRange={validRange}
+        onChange={setPicked}
+        {...picked}
+      />
+      <Button label={t("history.filter.apply")} disabled={!period} onPress={() => onPick(period)} />
+    </Sheet>
   );
 }

@@ -1,25 +1,17 @@
 import { isInWindow } from "@pet-feeding-log/rules/meals/matching";
+import { STATUS_LOOKS } from "@/components/common/statusLooks";
 import { describeSyncState } from "@/components/today/wording";
 import { formatDate, formatTime, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 // How medications and doses read, wherever they show. `context` is `{ names, calendar, now }`.
 
-const LOOKS = {
-  due: { icon: "clock-outline", tone: "secondary" },
-  dueNow: { icon: "pill", tone: "primary" },
-  given: { icon: "check", tone: "fed" },
-  givenTwice: { icon: "check-all", tone: "attention" },
-  overdue: { icon: "clock-alert-outline", tone: "attention" },
-  untracked: { icon: "minus", tone: "secondary" },
-};
-
 export const isDueNow = (dose, now) => dose.status === "due" && isInWindow(dose, now);
 
 /** Props for a `Pill`. */
 export function doseLook(dose, now) {
   const key = isDueNow(dose, now) ? "dueNow" : dose.status;
-  return { ...LOOKS[key], label: t(`medications.status.${key}`) };
+  return { ...STATUS_LOOKS[key], label: t(`medications.status.${key}`) };
 }
 
 /** The log knows only what was logged, so no remark ever says to give a dose. */

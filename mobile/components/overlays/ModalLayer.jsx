@@ -1,31 +1,21 @@
-import { useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
-import { useOverlays } from "@/hooks/store/overlays";
-
-const countModals = (change) =>
-  useOverlays.setState(({ modalCount }) => ({ modalCount: modalCount + change }));
+import { useModal } from "./useModal";
 
 /** Covers the app while mounted. Not a native Modal: iOS shows only one of those at a time. */
 export function ModalLayer({ onDismiss, children }) {
-  const dismiss = useEffectEvent(onDismiss);
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    countModals(1);
-    const back = BackHandler.addEventListener("hardwareBackPress", () => {
-      dismiss();
-      return true;
-    });
-    return () => {
-      back.remove();
-      countModals(-1);
-    };
-  }, []);
+  const isCovered = useModal(onDismiss);
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>

@@ -1,24 +1,32 @@
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
 import { hideToast, useOverlays } from "@/hooks/store/overlays";
 import { Question } from "./Question";
 import { Toast } from "./Toast";
+
+const IS_WEB = Platform.OS === "web";
 
 /** Clears the tab bar, and a form's Save button. */
 const TOAST_LIFT = 72;
 
 // Phones announce a toast as it mounts. A browser reads out changes to a region that is always there.
-const LIVE_REGION = Platform.OS === "web" && { role: "status" };
+const LIVE_REGION = IS_WEB && { role: "status" };
 
 /** Draws the toast and the question above the app. */
 export function OverlayHost({ children }) {
-  const { toast, question, modalCount } = useOverlays();
+  const { toast, question, modals } = useOverlays();
+  const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
   return (
     <>
-      <View aria-hidden={modalCount > 0 || undefined} style={styles.app}>
+      <View
+        role="main"
+        aria-hidden={!IS_WEB && modals.length > 0}
+        style={[styles.app, { backgroundColor: colors.page }]}
+      >
         {children}
       </View>
       <View style={[styles.toastLane, { bottom: bottom + TOAST_LIFT }]}>

@@ -4,7 +4,7 @@ import { Button } from "@/components/common/Button";
 import { Copy, Heading } from "@/components/common/Copy";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Glyph } from "@/components/common/Glyph";
-import { RADIUS, SPACE, TYPE } from "@/constants/theme";
+import { ems, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { t } from "@/utils/translate";
 import { ModalLayer } from "./ModalLayer";
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.xs,
   },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginTop: SPACE.m },
-  button: { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.button.fontSize * 7 },
+  button: { flexGrow: 1, flexShrink: 1, flexBasis: ems(8) },
 });

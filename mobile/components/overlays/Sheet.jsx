@@ -12,32 +12,42 @@ import { Scrim } from "./Scrim";
 import { SwipeAway } from "./SwipeAway";
 import { TapShield } from "./TapShield";
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, subtitle, onClose, children }) {
+/** A bottom sheet, open for as long as it is mounted. A tall one's children do their own scrolling. */
+export function Sheet({ title, subtitle, isTall = false, onClose, children }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const padding = [styles.content, { paddingBottom: bottom + SPACE.l }];
+  const content = (
+    <>
+      {subtitle && <Copy tone="secondary">{subtitle}</Copy>}
+      {children}
+    </>
+  );
 
   return (
     <ModalLayer label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
         <Scrim onPress={onClose} />
-        <FadeIn rises style={[styles.sheet, { backgroundColor: colors.card }]}>
+        <FadeIn
+          rises
+          style={[styles.sheet, isTall && styles.fill, { backgroundColor: colors.card }]}
+        >
           <SwipeAway onSwipe={onClose}>
             <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
             <View style={styles.header}>
-              <View style={styles.titles}>
-                <Heading numberOfLines={2}>{title}</Heading>
-                {subtitle && <Copy tone="secondary">{subtitle}</Copy>}
-              </View>
+              <Heading numberOfLines={2} style={styles.title}>
+                {title}
+              </Heading>
               <IconButton label={t("common.close")} icon="close" onPress={onClose} />
             </View>
           </SwipeAway>
-          <Scroller
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.l }]}
-          >
-            {children}
-          </Scroller>
+          {isTall ? (
+            <View style={[padding, styles.fill]}>{content}</View>
+          ) : (
+            <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+              {content}
+            </Scroller>
+          )}
         </FadeIn>
         <TapShield />
       </KeyboardAvoidingView>
@@ -60,8 +70,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingLeft: SPACE.l,
     paddingRight: SPACE.s,
-    paddingTop: SPACE.s,
   },
-  titles: { flex: 1 },
-  content: { gap: SPACE.l, padding: SPACE.l, paddingTop: SPACE.m },
+  title: { flex: 1 },
+  fill: { flex: 1 },
+  content: { gap: SPACE.l, paddingHorizontal: SPACE.l },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Copy, Heading } from "@/components/common/Copy";
-import { SPACE } from "@/constants/theme";
+import { ems, SPACE } from "@/constants/theme";
 import { formatPetFood, formatPetPortion, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { PetAvatar } from "./PetAvatar";
@@ -21,6 +21,6 @@ export function PetProfile({ pet, photo, lastFed }) {
 }
 
 const styles = StyleSheet.create({
-  profile: { flexDirection: "row", alignItems: "center", gap: SPACE.l },
-  text: { flex: 1, gap: 2 },
+  profile: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.l },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(10), gap: 2 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Copy } from "@/components/common/Copy";
 import { Touchable } from "@/components/common/Touchable";
-import { RADIUS, SPACE, TYPE } from "@/constants/theme";
+import { ems, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { formatPetFood, formatPetPortion } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -36,36 +36,36 @@ function FedButton({ pet, openMeal, onPress }) {
   );
 }
 
-/** The portion sits beside the button, so that a sitter needs no other screen. */
+/** The portion sits by the button, so that a sitter needs no other screen. */
 export function FeedControls({ pet, openMeal, onFed, onFedEarlier }) {
   const portion = formatPetPortion(pet);
   const food = formatPetFood(pet);
   return (
     <View style={styles.controls}>
-      <View style={styles.pair}>
-        {Boolean(portion || food) && (
-          <View style={styles.portion}>
-            {Boolean(portion) && <Copy variant="section">{portion}</Copy>}
-            <Copy variant="caption" tone="secondary" numberOfLines={3}>
-              {food || t("today.portion")}
+      <FedButton pet={pet} openMeal={openMeal} onPress={onFed} />
+      <View style={styles.foot}>
+        <View style={styles.portion}>
+          {Boolean(portion) && <Copy variant="cardTitle">{portion}</Copy>}
+          {Boolean(food) && (
+            <Copy variant="caption" tone="secondary" numberOfLines={2}>
+              {food}
             </Copy>
-          </View>
-        )}
-        <FedButton pet={pet} openMeal={openMeal} onPress={onFed} />
+          )}
+        </View>
+        <Button
+          label={t("today.earlier.action")}
+          kind="plain"
+          style={styles.earlier}
+          onPress={onFedEarlier}
+        />
       </View>
-      <Button label={t("today.earlier.action")} kind="plain" onPress={onFedEarlier} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: 2, gap: 2 },
-  pair: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACE.m },
-  portion: { flexGrow: 1, flexShrink: 1, flexBasis: TYPE.body.fontSize * 5 },
+  controls: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
   fed: {
-    flexGrow: 2,
-    flexShrink: 1,
-    flexBasis: TYPE.body.fontSize * 10,
     alignItems: "center",
     justifyContent: "center",
     minHeight: 64,
@@ -73,4 +73,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   bold: { fontWeight: "700" },
+  foot: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACE.m,
+    paddingVertical: SPACE.xs,
+  },
+  portion: { flexGrow: 1, flexShrink: 1, flexBasis: ems(8), paddingVertical: 2 },
+  earlier: { paddingHorizontal: 0 },
 });

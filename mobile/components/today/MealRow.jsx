@@ -38,6 +38,7 @@ export const MealRow = memo(function MealRow({
             <Pill {...look} />
           </FadeIn>
         }
+        style={styles.row}
         onPress={() => onPress(meal)}
       />
       {myDouble && (
@@ -55,6 +56,7 @@ export function ExtraRow({ extra: { event, countAs }, context, onPress, onCountA
       <Row
         title={t("today.extra")}
         detail={describeEvent(event, context)}
+        style={styles.row}
         onPress={isMine ? () => onPress(event) : undefined}
       />
       {isMine && countAs && (
@@ -69,6 +71,8 @@ export function ExtraRow({ extra: { event, countAs }, context, onPress, onCountA
 }
 
 const styles = StyleSheet.create({
+  // Lower than other rows, so that a second pet's button is on screen and clear of the toast.
+  row: { minHeight: 50 },
   status: { maxWidth: "100%" },
   followUp: { alignSelf: "flex-start", marginHorizontal: SPACE.s, marginTop: -SPACE.s },
 });

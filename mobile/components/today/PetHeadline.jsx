@@ -4,7 +4,7 @@ import { FadeIn } from "@/components/common/FadeIn";
 import { Glyph } from "@/components/common/Glyph";
 import { Touchable } from "@/components/common/Touchable";
 import { PetAvatar } from "@/components/pets/PetAvatar";
-import { SPACE } from "@/constants/theme";
+import { HAS_LARGE_TEXT, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { joinDetails } from "@/utils/format";
 import { describeLastFeeding, describeSyncState } from "./wording";
@@ -14,7 +14,7 @@ export function PetHeadline({ day: { pet, lastFeeding }, photo, context, onPress
   const { colors } = useTheme();
   return (
     <Touchable style={styles.headline} onPress={onPress}>
-      <PetAvatar species={pet.species} photo={photo} />
+      {!HAS_LARGE_TEXT && <PetAvatar species={pet.species} photo={photo} />}
       <View style={styles.text}>
         <Copy variant="section" numberOfLines={2} style={styles.name}>
           {pet.name}
@@ -36,7 +36,13 @@ export function PetHeadline({ day: { pet, lastFeeding }, photo, context, onPress
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: "row", alignItems: "center", gap: SPACE.m, padding: SPACE.l },
+  headline: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+  },
   text: { flex: 1, gap: 2 },
   name: { fontWeight: "700" },
 });

@@ -1,25 +1,13 @@
 import { isInWindow } from "@pet-feeding-log/rules/meals/matching";
 import { fedAtOf, timingOf } from "@pet-feeding-log/rules/meals/status";
+import { STATUS_LOOKS } from "@/components/common/statusLooks";
 import { formatMoment, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 // How meals and events read, wherever they show. `context` is `{ names, calendar, now }`.
 
-/** Calm on purpose: a meal hours away is neutral, and a missed one is amber, not red. */
-const LOOKS = {
-  due: { icon: "clock-outline", tone: "secondary" },
-  dueNow: { icon: "bowl-mix", tone: "primary" },
-  fed: { icon: "check", tone: "fed" },
-  late: { icon: "check", tone: "fed" },
-  early: { icon: "check", tone: "fed" },
-  fedTwice: { icon: "check-all", tone: "attention" },
-  skipped: { icon: "skip-next-circle", tone: "secondary" },
-  missed: { icon: "clock-alert-outline", tone: "attention" },
-  untracked: { icon: "minus", tone: "secondary" },
-};
-
 /** Props for a `Pill`, by a key of `today.status`. */
-export const statusLook = (key) => ({ ...LOOKS[key], label: t(`today.status.${key}`) });
+export const statusLook = (key) => ({ ...STATUS_LOOKS[key], label: t(`today.status.${key}`) });
 
 export function mealLook(meal, now) {
   if (meal.status === "due" && isInWindow(meal, now)) return statusLook("dueNow");

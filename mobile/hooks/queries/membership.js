@@ -29,10 +29,11 @@ export const useJoin = () =>
   useSubmit(async ({ code, displayName, serverUrl }) => {
     if (code.length === RECOVERY_KEY_LENGTH) {
       await membership.recover({ serverUrl, recoveryKey: code });
+      arrive();
     } else {
       await membership.join({ serverUrl, displayName, code });
+      arrive({ joinedWith: code });
     }
-    arrive();
   });
 
 /** For a server that has lost the whole household. */

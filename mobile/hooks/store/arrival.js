@@ -1,14 +1,27 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
 
-/** What carries over from one stage of getting into a household to the next. */
-export const useArrival = create(() => ({
+const NOTHING_CARRIED = {
   displayName: "",
   /** As typed on Onboarding. */
   serverUrl: null,
-  /** `{ code, server? }` from a link opened while in another household, for Join after leaving. */
+  /** `{ code, server?, keptAt }` from a link opened while in another household, for after leaving. */
   invite: null,
+  /** The invite that this phone came in by. A sitter goes on opening the app through its link. */
+  joinedWith: null,
   /** Set by "Create household", which leads to the Pet Editor. */
   startsWithPet: false,
   /** Why this phone is back at Onboarding: "member_removed", "household_deleted", "left" or null. */
   endReason: null,
-}));
+};
+
+/** What carries over from one stage of getting into a household to the next. */
+export const useArrival = create(
+  persist(() => NOTHING_CARRIED, {
+    name: "arrival",
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ invite, joinedWith }) => ({ invite, joinedWith }),
+  }),
+);

@@ -2,8 +2,11 @@ import { create } from "zustand";
 
 const NOTHING_OPEN = { toast: null, question: null, sheet: null };
 
-/** What floats above the screens: at most one toast, one question and one sheet. */
-export const useOverlays = create(() => ({ ...NOTHING_OPEN, modalCount: 0 }));
+/**
+ * What floats above the screens: at most one toast, one question and one named sheet. `modals` has
+ * the id of every sheet and dialog that shows, the topmost last.
+ */
+export const useOverlays = create(() => ({ ...NOTHING_OPEN, modals: [] }));
 
 let lastKey = 0;
 

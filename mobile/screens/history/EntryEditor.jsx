@@ -4,10 +4,10 @@ import { isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { useStore } from "@tanstack/react-form";
 import Joi from "joi";
 import { useMemo } from "react";
-import { Button } from "@/components/common/Button";
 import { Choice } from "@/components/common/Chips";
 import { Stack } from "@/components/common/Page";
 import { ChoiceField } from "@/components/forms/ChoiceField";
+import { DeleteButton } from "@/components/forms/DeleteButton";
 import { PastMomentFields, pastMomentKeys } from "@/components/forms/PastMomentFields";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
@@ -107,13 +107,7 @@ export function EntryEditor({ pet, event, heading, onClose }) {
           )}
         </form.Field>
         <SubmitButton form={form} />
-        <Button
-          label={t("history.entry.delete")}
-          icon="delete"
-          kind="plain"
-          tone="error"
-          onPress={remove}
-        />
+        <DeleteButton label={t("history.entry.delete")} onDelete={remove} />
       </Stack>
     </Sheet>
   );

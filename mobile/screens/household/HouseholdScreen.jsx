@@ -2,8 +2,7 @@ import { householdName } from "@pet-feeding-log/rules/input/fields";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useHousehold } from "@/hooks/queries/household";
 import {
@@ -42,7 +41,7 @@ function WayOut() {
     <Button
       label={t(`household.${way}.action`)}
       icon={icon}
-      kind="tinted"
+      kind="plain"
       tone="error"
       busy={action.isPending}
       onPress={confirm}
@@ -58,8 +57,7 @@ export default function HouseholdScreen({ navigation }) {
   return (
     <Page>
       <MemberList />
-      <Stack>
-        <Heading>{t("household.details")}</Heading>
+      <Section title={t("household.details")}>
         <Card>
           <Row
             icon="home"
@@ -80,7 +78,7 @@ export default function HouseholdScreen({ navigation }) {
             onPress={() => navigation.navigate("RecoveryKey")}
           />
         </Card>
-      </Stack>
+      </Section>
       <WayOut />
       {isRenaming && (
         <RenameSheet

@@ -2,8 +2,8 @@ import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Copy } from "@/components/common/Copy";
+import { Section } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { useHousehold } from "@/hooks/queries/household";
@@ -47,8 +47,7 @@ export function MemberList() {
 
   return (
     <>
-      <Stack>
-        <Heading>{t("household.members.heading")}</Heading>
+      <Section title={t("household.members.heading")}>
         <Card>
           {members.map(({ id, joinedAt }) => (
             <Row
@@ -66,7 +65,7 @@ export function MemberList() {
             />
           ))}
         </Card>
-      </Stack>
+      </Section>
       {members.length < limit ? (
         <Button
           label={t("household.invite.action")}

@@ -55,6 +55,7 @@ export default function DoseSheet({ medicationId, petId, date, timeOfDay, onClos
           <Row
             icon="clock-outline"
             title={t("medications.sheet.givenOnTime", { time })}
+            trailing={null}
             onPress={() => log(dose.at)}
           />
         )}
@@ -62,10 +63,13 @@ export default function DoseSheet({ medicationId, petId, date, timeOfDay, onClos
           <Row
             icon="check"
             title={t(isGiven ? "medications.sheet.givenAgain" : "medications.sheet.givenNow")}
+            trailing={null}
             onPress={() => log(Date.now())}
           />
         )}
-        {myLatest && <Row icon="undo" title={t("today.removeMine")} onPress={removeMine} />}
+        {myLatest && (
+          <Row icon="undo" title={t("today.removeMine")} trailing={null} onPress={removeMine} />
+        )}
       </Card>
     </Sheet>
   );

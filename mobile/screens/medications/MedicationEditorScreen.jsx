@@ -2,14 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section, Stack } from "@/components/common/Page";
+import { DeleteButton } from "@/components/forms/DeleteButton";
 import { PickerField } from "@/components/forms/PickerField";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useDeleteMedication, useSaveMedication } from "@/hooks/queries/medications";
-import { ask } from "@/hooks/store/overlays";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { t } from "@/utils/translate";
@@ -20,8 +19,7 @@ import { TimesEditor } from "./TimesEditor";
 function CourseEditor({ form }) {
   const hasEnd = useStore(form.store, ({ values }) => values.endDate !== "");
   return (
-    <Stack>
-      <Heading>{t("medications.editor.course")}</Heading>
+    <Section title={t("medications.editor.course")}>
       {["startDate", "endDate"].map((name) => (
         <form.Field key={name} name={name}>
           {(field) => (
@@ -41,7 +39,7 @@ function CourseEditor({ form }) {
           onPress={() => form.setFieldValue("endDate", "")}
         />
       )}
-    </Stack>
+    </Section>
   );
 }
 
@@ -64,14 +62,7 @@ function MedicationEditor({ pet, medication }) {
   });
   const leave = useLeaveGuard(form);
 
-  async function confirmDelete() {
-    const isConfirmed = await ask({
-      title: t("medications.editor.deleteTitle", { medication: medication.name }),
-      message: t("medications.editor.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      icon: "delete",
-    });
-    if (!isConfirmed) return;
+  function remove() {
     deleteMedication(medication.id);
     leave(() => navigation.popTo("Medications", { petId: pet.id }));
   }
@@ -99,12 +90,13 @@ function MedicationEditor({ pet, medication }) {
       <TimesEditor form={form} hint={original && t("medications.editor.timesHint")} />
       <CourseEditor form={form} />
       {original && (
-        <Button
+        <DeleteButton
           label={t("medications.editor.delete")}
-          icon="delete"
-          kind="tinted"
-          tone="error"
-          onPress={confirmDelete}
+          question={{
+            title: t("medications.editor.deleteTitle", { medication: medication.name }),
+            message: t("medications.editor.deleteMessage"),
+          }}
+          onDelete={remove}
         />
       )}
     </Page>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Copy, Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section, Stack } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { describeGiving, describeMedication, doseLook } from "@/components/medications/wording";
@@ -25,8 +25,7 @@ function PastDoses({ medication }) {
   const today = context.calendar.dateOf(context.now);
 
   return (
-    <Stack>
-      <Heading>{t("medications.detail.past")}</Heading>
+    <Section title={t("medications.detail.past")}>
       {doses.length === 0 ? (
         <Copy tone="secondary">{t("medications.detail.noDoses")}</Copy>
       ) : (
@@ -49,7 +48,7 @@ function PastDoses({ medication }) {
           onPress={() => setDays(days + DAYS_A_PAGE)}
         />
       )}
-    </Stack>
+    </Section>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { useIsPro } from "@/hooks/queries/household";
 import { useMedications } from "@/hooks/queries/medications";
@@ -14,13 +13,11 @@ export function MedicationsLink({ petId }) {
     isPro ? navigation.navigate("Medications", { petId }) : navigation.navigate("Paywall");
 
   return (
-    <Card>
-      <Row
-        icon="pill"
-        title={t("medications.title")}
-        detail={isPro ? names.join(", ") || t("medications.link.none") : t("medications.link.free")}
-        onPress={open}
-      />
-    </Card>
+    <Row
+      icon="pill"
+      title={t("medications.title")}
+      detail={isPro ? names.join(", ") || t("medications.link.none") : t("medications.link.free")}
+      onPress={open}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { hasEndedBy } from "@pet-feeding-log/rules/medications/schedule";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { Row } from "@/components/common/Row";
 import { describeMedication } from "@/components/medications/wording";
@@ -17,8 +16,7 @@ function Group({ title, medications, today }) {
   const open = ({ id, petId }) => navigation.navigate("Medication", { petId, medicationId: id });
   if (medications.length === 0) return null;
   return (
-    <Stack>
-      <Heading>{title}</Heading>
+    <Section title={title}>
       <Card>
         {medications.map((medication) => (
           <Row
@@ -29,7 +27,7 @@ function Group({ title, medications, today }) {
           />
         ))}
       </Card>
-    </Stack>
+    </Section>
   );
 }
 

@@ -1,8 +1,7 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Section } from "@/components/common/Page";
 import { PickerField } from "@/components/forms/PickerField";
 import { SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
@@ -31,13 +30,7 @@ export function TimesEditor({ form, hint }) {
   return (
     <form.Field name="times" mode="array">
       {(times) => (
-        <Stack>
-          <Heading>{t("medications.editor.times")}</Heading>
-          {hint && (
-            <Copy variant="caption" tone="secondary">
-              {hint}
-            </Copy>
-          )}
+        <Section title={t("medications.editor.times")} hint={hint}>
           {times.state.value.map((_time, index, all) => (
             <TimeEditor
               key={index}
@@ -54,7 +47,7 @@ export function TimesEditor({ form, hint }) {
               onPress={() => times.pushValue(suggestTime(form.state.values.times))}
             />
           )}
-        </Stack>
+        </Section>
       )}
     </form.Field>
   );

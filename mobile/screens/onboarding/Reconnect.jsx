@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect } from "react";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
 import { Notice } from "@/components/common/Notice";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useHousehold } from "@/hooks/queries/household";
@@ -60,8 +59,7 @@ export function Reconnect({ invite }) {
       />
       <JoinFields {...joining} />
       <SubmitButton form={joining.form} label={t("joining.submit")} />
-      <Stack>
-        <Heading>{t("joining.reconnect.otherWays")}</Heading>
+      <Section title={t("joining.reconnect.otherWays")}>
         <Card>
           <Row
             icon="restore"
@@ -78,7 +76,7 @@ export function Reconnect({ invite }) {
             onPress={confirmClear}
           />
         </Card>
-      </Stack>
+      </Section>
     </Page>
   );
 }

@@ -1,7 +1,6 @@
 import { PORTION_UNITS } from "@pet-feeding-log/rules/input/fields";
 import { Platform } from "react-native";
-import { Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Section, Stack } from "@/components/common/Page";
 import { ChoiceField } from "@/components/forms/ChoiceField";
 import { TextField } from "@/components/forms/TextField";
 import { ScanLabelButton } from "@/screens/scanning/ScanLabelButton";
@@ -46,9 +45,8 @@ export function FoodFields({ form }) {
 }
 
 export const FoodEditor = ({ form }) => (
-  <Stack>
-    <Heading>{t("pets.editor.food")}</Heading>
+  <Section title={t("pets.editor.food")}>
     <ScanLabelButton form={form} />
     <FoodFields form={form} />
-  </Stack>
+  </Section>
 );

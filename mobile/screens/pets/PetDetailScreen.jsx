@@ -1,9 +1,8 @@
 import { useLayoutEffect } from "react";
 import { IconButton } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
 import { Notice } from "@/components/common/Notice";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { PetProfile } from "@/components/pets/PetProfile";
 import { MealRow } from "@/components/today/MealRow";
 import { describeLastFeeding } from "@/components/today/wording";
@@ -56,14 +55,11 @@ export default function PetDetailScreen({ navigation, route }) {
           message={pet.notes}
         />
       )}
-      <Stack>
-        <Heading>{t("pets.detail.today")}</Heading>
+      <Section title={t("pets.detail.today")}>
         <MealCard day={day} />
-      </Stack>
-      <MedicationsLink petId={petId} />
-      <ReminderRulesLink petId={petId} />
-      <Stack>
-        <Heading>{t("pets.detail.tomorrow")}</Heading>
+      </Section>
+      <LastFeedings petId={petId} />
+      <Section title={t("pets.detail.tomorrow")}>
         <Card>
           {day.tomorrow.map((meal) => (
             <MealRow
@@ -76,8 +72,11 @@ export default function PetDetailScreen({ navigation, route }) {
             />
           ))}
         </Card>
-      </Stack>
-      <LastFeedings petId={petId} />
+      </Section>
+      <Card>
+        <MedicationsLink petId={petId} />
+        <ReminderRulesLink petId={petId} />
+      </Card>
     </Page>
   );
 }

@@ -1,15 +1,14 @@
 import { SPECIES } from "@pet-feeding-log/rules/input/fields";
 import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
-import { Button } from "@/components/common/Button";
 import { Page, Stack } from "@/components/common/Page";
 import { ChoiceField } from "@/components/forms/ChoiceField";
+import { DeleteButton } from "@/components/forms/DeleteButton";
 import { SubmitButton, submitOnce } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { SPECIES_ICONS } from "@/components/pets/PetAvatar";
 import { usePet } from "@/hooks/queries/household";
 import { useDeletePet, useSavePet } from "@/hooks/queries/pets";
-import { ask } from "@/hooks/store/overlays";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { t } from "@/utils/translate";
@@ -47,14 +46,7 @@ function PetEditor({ pet }) {
   });
   const leave = useLeaveGuard(form);
 
-  async function confirmDelete() {
-    const isConfirmed = await ask({
-      title: t("pets.editor.deleteTitle", { pet: pet.name }),
-      message: t("pets.editor.deleteMessage"),
-      confirmLabel: t("common.delete"),
-      icon: "delete",
-    });
-    if (!isConfirmed) return;
+  function remove() {
     deletePet.mutate(pet.id);
     leave(() => navigation.popTo("Tabs", { screen: "Today" }));
   }
@@ -79,7 +71,10 @@ function PetEditor({ pet }) {
           )}
         </form.Field>
       </Stack>
-      <SlotsEditor form={form} />
+      <SlotsEditor
+        form={form}
+        hint={t(pet ? "pets.editor.changesHint" : "pets.editor.mealsHint")}
+      />
       <FoodEditor form={form} />
       <form.Field name="notes">
         {(field) => (
@@ -92,12 +87,13 @@ function PetEditor({ pet }) {
         )}
       </form.Field>
       {pet && (
-        <Button
+        <DeleteButton
           label={t("pets.editor.delete")}
-          icon="delete"
-          kind="tinted"
-          tone="error"
-          onPress={confirmDelete}
+          question={{
+            title: t("pets.editor.deleteTitle", { pet: pet.name }),
+            message: t("pets.editor.deleteMessage"),
+          }}
+          onDelete={remove}
         />
       )}
     </Page>

@@ -3,12 +3,11 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, IconButton } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Section } from "@/components/common/Page";
 import { errorOf, FieldPair, HALF } from "@/components/forms/FieldFrame";
 import { PickerField } from "@/components/forms/PickerField";
 import { TextField } from "@/components/forms/TextField";
-import { SPACE } from "@/constants/theme";
+import { ems, SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
 import { suggestSlot } from "./petForm";
 
@@ -22,7 +21,14 @@ function WindowField({ field, ...names }) {
   }
   const summary = t("pets.editor.slot.windowSummary", { minutes: field.state.value });
   return (
-    <Button label={summary} kind="plain" style={styles.summary} onPress={() => setIsOpen(true)} />
+    <Button
+      label={summary}
+      icon="pencil"
+      kind="plain"
+      tone="secondary"
+      style={styles.summary}
+      onPress={() => setIsOpen(true)}
+    />
   );
 }
 
@@ -37,7 +43,7 @@ function SlotEditor({ form, index, onRemove }) {
     <View style={styles.slot}>
       <FieldPair>
         <form.Field name={`slots[${index}].label`}>
-          {(field) => <TextField field={field} style={HALF} {...names("label")} />}
+          {(field) => <TextField field={field} style={styles.label} {...names("label")} />}
         </form.Field>
         <form.Field name={`slots[${index}].timeOfDay`}>
           {(field) => <PickerField field={field} mode="time" style={HALF} {...names("time")} />}
@@ -59,15 +65,11 @@ function SlotEditor({ form, index, onRemove }) {
   );
 }
 
-export function SlotsEditor({ form }) {
+export function SlotsEditor({ form, hint }) {
   return (
     <form.Field name="slots" mode="array">
       {(slots) => (
-        <Stack>
-          <Heading>{t("pets.editor.meals")}</Heading>
-          <Copy variant="caption" tone="secondary">
-            {t("pets.editor.mealsHint")}
-          </Copy>
+        <Section title={t("pets.editor.meals")} hint={hint}>
           <Card>
             {slots.state.value.map(({ id }, index, all) => (
               <SlotEditor
@@ -86,7 +88,7 @@ export function SlotsEditor({ form }) {
               onPress={() => slots.pushValue(suggestSlot(form.state.values.slots))}
             />
           )}
-        </Stack>
+        </Section>
       )}
     </form.Field>
   );
@@ -94,12 +96,13 @@ export function SlotsEditor({ form }) {
 
 const styles = StyleSheet.create({
   slot: { paddingHorizontal: SPACE.m, paddingTop: SPACE.m },
+  label: { ...HALF, flexBasis: ems(7) },
   foot: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    marginTop: -SPACE.s,
+    marginTop: -SPACE.m,
   },
-  window: { flex: 1, marginTop: SPACE.s },
+  window: { flex: 1, marginTop: SPACE.m },
   summary: { flexShrink: 1, paddingHorizontal: 0 },
 });

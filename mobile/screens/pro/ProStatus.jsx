@@ -1,8 +1,7 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useEndTestPurchase, useRestorePurchase } from "@/hooks/queries/billing";
 import { useIsPro } from "@/hooks/queries/household";
@@ -26,8 +25,7 @@ export function ProStatus() {
     : t("pro.status.freeDetail", { count: LIMITS.freePets });
 
   return (
-    <Stack>
-      <Heading>{t("pro.title")}</Heading>
+    <Section title={t("pro.title")}>
       <Card>
         <Row
           icon="crown"
@@ -45,6 +43,6 @@ export function ProStatus() {
           />
         )}
       </Card>
-    </Stack>
+    </Section>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { useIsPro } from "@/hooks/queries/household";
 import { t } from "@/utils/translate";
@@ -9,13 +8,11 @@ export function ReminderRulesLink({ petId }) {
   const navigation = useNavigation();
   const isPro = useIsPro();
   return (
-    <Card>
-      <Row
-        icon="bell"
-        title={t("reminders.rules.title")}
-        detail={t(isPro ? "reminders.rules.link" : "reminders.rules.linkFree")}
-        onPress={() => navigation.navigate(...(isPro ? ["ReminderRules", { petId }] : ["Paywall"]))}
-      />
-    </Card>
+    <Row
+      icon="bell"
+      title={t("reminders.rules.title")}
+      detail={t(isPro ? "reminders.rules.link" : "reminders.rules.linkFree")}
+      onPress={() => navigation.navigate(...(isPro ? ["ReminderRules", { petId }] : ["Paywall"]))}
+    />
   );
 }

@@ -5,8 +5,8 @@ import { useStore } from "@tanstack/react-form";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Chip, ChipRow } from "@/components/common/Chips";
-import { Copy, Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Copy } from "@/components/common/Copy";
+import { Section, Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
 import { FieldPair, HALF } from "@/components/forms/FieldFrame";
@@ -74,8 +74,7 @@ export function RuleEditor({ form, index, pet, slot }) {
   };
 
   return (
-    <Stack>
-      <Heading>{joinDetails(slot.label, formatTime(slot.timeOfDay))}</Heading>
+    <Section title={joinDetails(slot.label, formatTime(slot.timeOfDay))}>
       <Summary pet={pet} slot={slot} values={values} />
       <Card>
         <Stack style={styles.part}>
@@ -123,7 +122,7 @@ export function RuleEditor({ form, index, pet, slot }) {
           {(field) => <Recipients field={field} {...names("recipients")} />}
         </form.Field>
       </Card>
-    </Stack>
+    </Section>
   );
 }
 

@@ -1,9 +1,9 @@
 import { formatPortion } from "@pet-feeding-log/rules/input/portion";
 import Joi from "joi";
 import { Button } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Copy } from "@/components/common/Copy";
 import { Notice } from "@/components/common/Notice";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { FoodFields } from "@/screens/pets/FoodEditor";
@@ -41,10 +41,9 @@ export function LabelReview({ label: { brand, product, portion, guide }, onConfi
 
   return (
     <Page footer={<SubmitButton form={form} label={t("scanning.label.confirm")} />}>
-      <Stack>
-        <Heading>{t("scanning.label.check")}</Heading>
+      <Section title={t("scanning.label.check")}>
         <Copy tone="secondary">{t("scanning.label.checkMessage")}</Copy>
-      </Stack>
+      </Section>
       <FoodFields form={form} />
       {guide && (
         <Notice

@@ -1,8 +1,7 @@
 import { Platform } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
 import { Notice } from "@/components/common/Notice";
-import { Stack } from "@/components/common/Page";
+import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
 import { useAction } from "@/hooks/queries/action";
@@ -37,8 +36,7 @@ export function ReminderSettings() {
   const openExactAlarms = useAction(openExactAlarmSettings).mutate;
 
   return (
-    <Stack>
-      <Heading>{say("title")}</Heading>
+    <Section title={say("title")}>
       <Card>
         <Row
           icon="bell"
@@ -65,6 +63,6 @@ export function ReminderSettings() {
         )}
       </Card>
       {isReminding && access && access !== "granted" && <NotificationsOff access={access} />}
-    </Stack>
+    </Section>
   );
 }

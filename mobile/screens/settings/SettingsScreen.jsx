@@ -2,8 +2,7 @@ import { displayName } from "@pet-feeding-log/rules/input/fields";
 import { useState } from "react";
 import { Card } from "@/components/common/Card";
 import { Choice } from "@/components/common/Chips";
-import { Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useHousehold } from "@/hooks/queries/household";
 import { useRenameMe } from "@/hooks/queries/settings";
@@ -36,15 +35,14 @@ export default function SettingsScreen() {
         />
       </Card>
       <ReminderSettings />
-      <Stack>
-        <Heading>{t("settings.theme.title")}</Heading>
+      <Section title={t("settings.theme.title")}>
         <Choice
           label={t("settings.theme.label")}
           options={THEMES}
           value={theme}
           onChange={(chosen) => usePreferences.setState({ theme: chosen })}
         />
-      </Stack>
+      </Section>
       <ProStatus />
       <WidgetHelp />
       {isRenaming && (

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
-import { Stack } from "@/components/common/Page";
+import { Copy } from "@/components/common/Copy";
+import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { t } from "@/utils/translate";
 
@@ -10,8 +10,7 @@ const SYSTEMS = IS_WEB ? ["ios", "android"] : [Platform.OS];
 
 export function WidgetHelp() {
   return (
-    <Stack>
-      <Heading>{t("settings.widget.title")}</Heading>
+    <Section title={t("settings.widget.title")}>
       <Copy tone="secondary">{t(`settings.widget.${IS_WEB ? "phoneOnly" : "what"}`)}</Copy>
       <Card>
         {SYSTEMS.map((system) => (
@@ -23,6 +22,6 @@ export function WidgetHelp() {
           />
         ))}
       </Card>
-    </Stack>
+    </Section>
   );
 }

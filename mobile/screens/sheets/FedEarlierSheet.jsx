@@ -9,6 +9,7 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { Sheet } from "@/components/overlays/Sheet";
 import { logFeedings, usePetDay } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
+import { useCloseGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { formatTime } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -39,6 +40,7 @@ export default function FedEarlierSheet({ petId, meal, onClose }) {
     defaultValues: calendar.wallClockOf(Math.min(meal?.at ?? now, now)),
     onSubmit: ({ date, time }) => log(calendar.instantOf(date, time)),
   });
+  const closeUnlessEdited = useCloseGuard(form, onClose);
   if (!day) return null;
 
   const unfed = meal ? [] : day.meals.filter((one) => one.at <= now && one.feedings.length === 0);
@@ -47,7 +49,7 @@ export default function FedEarlierSheet({ petId, meal, onClose }) {
     <Sheet
       title={t("today.earlier.title", { pet: day.pet.name })}
       subtitle={meal && t("today.logs.meal", { meal: meal.label })}
-      onClose={onClose}
+      onClose={closeUnlessEdited}
     >
       <ChipRow>
         {unfed.map((one) => (

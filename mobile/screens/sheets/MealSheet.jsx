@@ -55,6 +55,7 @@ export default function MealSheet({ petId, slotId, date, onClose }) {
           <Row
             icon="check"
             title={t("today.meal.fedOnTime", { time: timeOf(meal.at) })}
+            trailing={null}
             onPress={closeAnd(() => logFeedings([{ pet, at: meal.at, countAs: meal }]))}
           />
         )}
@@ -76,6 +77,7 @@ export default function MealSheet({ petId, slotId, date, onClose }) {
           <Row
             icon="undo"
             title={t("today.removeMine")}
+            trailing={null}
             onPress={closeAnd(() => removeEvent(myLatest))}
           />
         )}

@@ -1,6 +1,7 @@
 import { offsetAt } from "@pet-feeding-log/rules/time/zones";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Copy } from "@/components/common/Copy";
+import { ems, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useClockGapMinutes } from "@/hooks/queries/sync";
 import { formatLongDate, formatTime, formatZone } from "@/utils/format";
@@ -8,8 +9,11 @@ import { t } from "@/utils/translate";
 
 const TOLERATED_CLOCK_GAP_MINUTES = 5;
 
-/** The household's date, and a quiet word if this phone's clock says something else. */
-export function DayLine() {
+/**
+ * The household's date, and a quiet word if this phone's clock says something else. It keeps room
+ * for a button beside it, so that the cards stay put under a finger when that goes.
+ */
+export function DayLine({ children }) {
   const { calendar, now } = useMealContext();
   const minutes = Math.abs(useClockGapMinutes());
   const { date, time } = calendar.wallClockOf(now);
@@ -22,15 +26,32 @@ export function DayLine() {
   ].filter(Boolean);
 
   return (
-    <View>
-      <Copy variant="strong" tone="secondary" centered>
-        {formatLongDate(date)}
-      </Copy>
-      {remarks.map((remark) => (
-        <Copy key={remark} variant="caption" tone="secondary" centered>
-          {remark}
+    <View style={styles.line}>
+      <View style={styles.text}>
+        <Copy variant="strong" tone="secondary">
+          {formatLongDate(date)}
         </Copy>
-      ))}
+        {remarks.map((remark) => (
+          <Copy key={remark} variant="caption" tone="secondary">
+            {remark}
+          </Copy>
+        ))}
+      </View>
+      {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    gap: SPACE.s,
+    minHeight: TOUCH_TARGET,
+    marginTop: -SPACE.l,
+    marginBottom: -SPACE.s,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(10) },
+});

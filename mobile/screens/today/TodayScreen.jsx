@@ -6,6 +6,7 @@ import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { PetHeadline } from "@/components/today/PetHeadline";
+import { TOUCH_TARGET } from "@/constants/theme";
 import { tapFed, usePetDays } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
@@ -58,6 +59,7 @@ function FedAllButton({ days }) {
       accessibilityHint={t("today.fedAllHint", { pets: waiting.map((pet) => pet.name).join(", ") })}
       icon="check-all"
       kind="tinted"
+      style={styles.fedAll}
       onPress={() => tapFed(waiting.map((pet) => ({ pet, at: Date.now() })))}
     />
   );
@@ -73,14 +75,15 @@ export default function TodayScreen() {
 
   return (
     <Page>
-      <DayLine />
+      <DayLine>
+        <FedAllButton days={days} />
+      </DayLine>
       <SyncNotice />
       <LapseNotice />
       {refusals.filter(hasNoCard).map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
       <ReminderBanner />
-      <FedAllButton days={days} />
       <PetCards days={days} refusals={refusals} />
       {days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
       {days.length > 0 && <ReminderPrompt />}
@@ -97,4 +100,7 @@ export default function TodayScreen() {
   );
 }
 
-const styles = StyleSheet.create({ inCard: { borderRadius: 0 } });
+const styles = StyleSheet.create({
+  fedAll: { minHeight: TOUCH_TARGET, paddingVertical: 0 },
+  inCard: { borderRadius: 0 },
+});
