@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
+import { test } from "./support/camera.js";
 import { morning } from "./support/scenes.js";
-import { button, expect, field, mealRow, test } from "./support/test.js";
+import { button, expect, field, mealRow } from "./support/test.js";
 import { TOURS } from "./support/tours.js";
 
 const PAGE_COLOURS = { light: "rgb(255, 255, 255)", dark: "rgb(18, 18, 18)" };
@@ -29,7 +30,7 @@ async function checkWithAxe(page, name, sign) {
 }
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  test(`axe finds nothing: ${name}`, ({ world }) => tour(world, checkWithAxe));
+  test(`axe finds nothing: ${name}`, ({ world, camera }) => tour(world, checkWithAxe, camera));
 }
 
 test("the tabs are the navigation, and the screen is the main landmark", async ({ world }) => {

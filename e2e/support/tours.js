@@ -1,10 +1,11 @@
-import { inviteOf } from "./joining.js";
+import { packFront, WITH_CAMERA } from "./camera.js";
+import { inviteOf, joinWith } from "./joining.js";
 import { buyPro, doseRow, endPro, markButton, onMedication } from "./pro.js";
 import { button, field, mealRow, shown } from "./test.js";
 
 // Between them, these tours pass every screen, sheet and dialog. Each takes the `world` and
 // `stop(page, name, sign)`, which it awaits wherever there is something new to see. `sign` is a
-// locator that shows once that place is drawn.
+// locator that shows once that place is drawn. The third argument is the fake `camera`.
 
 const row = (scope, name) => scope.getByRole("button", { name });
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
@@ -173,6 +174,35 @@ export const TOURS = {
     await stop(page, "Edit medication", field(page, "Dose"));
     await endPro(sam);
     await stop(page, "Medications, locked", button(page, "See Pro"));
+  },
+
+  async scanning(world, stop, camera) {
+    await camera.show(
+      packFront([
+        ["<b>BRAMBLEWICK</b>", 56],
+        ["Chicken and Rice Recipe", 32],
+      ]),
+    );
+    const page = await (await world.household()).open("/scan-label", WITH_CAMERA);
+    await stop(page, "Label camera", page.getByRole("img", { name: "Scan label" }));
+    await button(page, "Read label").click();
+    await field(page, "Food brand").waitFor({ timeout: 40_000 });
+    await stop(page, "Label review", button(page, "Use these details"));
+  },
+
+  async "out of reach"(world, stop) {
+    const { sam } = await couple(world);
+    const page = await world.newPhone();
+    await page.route(/\/sync\b/, (route) => route.abort());
+    await joinWith(world, await inviteOf(sam), "Robin", page);
+    await stop(page, "First sync, offline", button(page, "Retry"));
+
+    const member = await sam.open();
+    await member.route(/\/invites|PetDetailScreen/, (route) => route.abort());
+    await row(member, /^Milo/).click();
+    await stop(member, "A screen's fault", button(member, "Try again"));
+    await member.goto("/invite");
+    await stop(member, "Invite, offline", shown(member, "No invite yet"));
   },
 
   async "a refused change"(world, stop) {
