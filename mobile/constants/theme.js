@@ -61,7 +61,6 @@ export const SPACE = {
   m: scaled(12),
   l: scaled(16),
   xl: scaled(24),
-  xxl: scaled(40),
 };
 
 export const RADIUS = { row: 6, card: 10, control: 12, photo: 14, dialog: 16, sheet: 20 };

@@ -24,6 +24,8 @@ export function OverlayHost({ children }) {
     <>
       <View
         role="main"
+        // Flattened, a phone would move every screen to a new parent each time this is hidden.
+        collapsable={false}
         aria-hidden={!IS_WEB && modals.length > 0}
         style={[styles.app, { backgroundColor: colors.page }]}
       >

@@ -9,7 +9,7 @@ import { t } from "@/utils/translate";
 const UNITS = PORTION_UNITS.map((value) => ({ value, label: t(`pets.unit.${value}`) }));
 
 /** A decimal keypad has no "/", which "1/2" needs. */
-export const PORTION_KEYBOARD = Platform.select({
+const PORTION_KEYBOARD = Platform.select({
   ios: "numbers-and-punctuation",
   default: "default",
 });
