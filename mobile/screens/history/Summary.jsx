@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Copy, Heading } from "@/components/common/Copy";
-import { Page, Stack } from "@/components/common/Page";
+import { Page, Section } from "@/components/common/Page";
 import { AppetiteChart } from "@/components/history/AppetiteChart";
 import { Figures } from "@/components/history/Figures";
 import { MealGrid } from "@/components/history/MealGrid";
@@ -39,13 +39,6 @@ function Subject({ pet, span }) {
     </View>
   );
 }
-
-const Section = ({ title, children }) => (
-  <Stack style={styles.section}>
-    <Heading>{title}</Heading>
-    {children}
-  </Stack>
-);
 
 /** How one pet has been eating, for the vet. */
 export function Summary({ filter: { pet, range, today }, whenEmpty }) {
@@ -83,5 +76,4 @@ export function Summary({ filter: { pet, range, today }, whenEmpty }) {
 const styles = StyleSheet.create({
   subject: { flexDirection: "row", alignItems: "center", gap: SPACE.m, padding: SPACE.l },
   subjectText: { flex: 1, gap: 1 },
-  section: { marginTop: SPACE.s },
 });
