@@ -4,6 +4,7 @@ import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { hideToast, useOverlays } from "@/hooks/store/overlays";
 import { Question } from "./Question";
+import { TapShield } from "./TapShield";
 import { Toast } from "./Toast";
 
 const IS_WEB = Platform.OS === "web";
@@ -16,7 +17,7 @@ const LIVE_REGION = IS_WEB && { role: "status" };
 
 /** Draws the toast and the question above the app. */
 export function OverlayHost({ children }) {
-  const { toast, question, modals } = useOverlays();
+  const { toast, question, modals, shieldKey } = useOverlays();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
 
@@ -43,6 +44,7 @@ export function OverlayHost({ children }) {
           )}
         </View>
       </View>
+      {shieldKey && <TapShield key={shieldKey} />}
       {question && <Question key={question.key} {...question.content} answer={question.answer} />}
     </>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 const SHIELD_MS = 350;
 
-/** Swallows the second half of a double tap, which would land on whatever has just opened. */
+/** Swallows the second half of a double tap, which would land on what has just come into view. */
 export function TapShield() {
   const [isUp, setIsUp] = useState(true);
   useEffect(() => {

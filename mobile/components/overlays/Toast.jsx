@@ -5,6 +5,7 @@ import { FadeIn } from "@/components/common/FadeIn";
 import { Touchable } from "@/components/common/Touchable";
 import { CARD_SHADOW, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { shieldScreen } from "@/hooks/store/overlays";
 import { SwipeAway } from "./SwipeAway";
 
 const UNDO_MS = 10_000;
@@ -22,6 +23,7 @@ export function Toast({ message, actions, onHide }) {
 
   const press = (action) => {
     onHide();
+    shieldScreen();
     action.onPress();
   };
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useId } from "react";
-import { useOverlays } from "@/hooks/store/overlays";
+import { shieldScreen, useOverlays } from "@/hooks/store/overlays";
 import { interceptBack } from "@/platform/backButton";
 
 const changeModals = (change) => useOverlays.setState(({ modals }) => ({ modals: change(modals) }));
@@ -14,6 +14,7 @@ export function useModal(onDismiss) {
     const release = interceptBack(() => dismiss());
     return () => {
       release();
+      shieldScreen();
       changeModals((modals) => modals.filter((other) => other !== id));
     };
   }, [id]);

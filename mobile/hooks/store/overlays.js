@@ -6,9 +6,12 @@ const NOTHING_OPEN = { toast: null, question: null, sheet: null };
  * What floats above the screens: at most one toast, one question and one named sheet. `modals` has
  * the id of every sheet and dialog that shows, the topmost last.
  */
-export const useOverlays = create(() => ({ ...NOTHING_OPEN, modals: [] }));
+export const useOverlays = create(() => ({ ...NOTHING_OPEN, modals: [], shieldKey: null }));
 
 let lastKey = 0;
+
+/** For an overlay that a tap may have closed: a second tap must not reach the "Fed" beneath it. */
+export const shieldScreen = () => useOverlays.setState({ shieldKey: ++lastKey });
 
 /** `actions` are `{ label, onPress }`. Pressing one also closes the toast. */
 export function showToast(message, actions = []) {
