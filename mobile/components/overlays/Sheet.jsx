@@ -17,6 +17,17 @@ export function Sheet({ title, subtitle, isTall = false, onClose, children }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const padding = [styles.content, { paddingBottom: bottom + SPACE.l }];
+  const header = (
+    <>
+      <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
+      <View style={styles.header}>
+        <Heading numberOfLines={2} style={styles.title}>
+          {title}
+        </Heading>
+        <IconButton label={t("common.close")} icon="close" onPress={onClose} />
+      </View>
+    </>
+  );
   const content = (
     <>
       {subtitle && <Copy tone="secondary">{subtitle}</Copy>}
@@ -28,26 +39,20 @@ export function Sheet({ title, subtitle, isTall = false, onClose, children }) {
     <ModalLayer label={title} onDismiss={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
         <Scrim onPress={onClose} />
-        <FadeIn
-          rises
-          style={[styles.sheet, isTall && styles.fill, { backgroundColor: colors.card }]}
-        >
-          <SwipeAway onSwipe={onClose}>
-            <View style={[styles.handle, { backgroundColor: colors.hairline }]} />
-            <View style={styles.header}>
-              <Heading numberOfLines={2} style={styles.title}>
-                {title}
-              </Heading>
-              <IconButton label={t("common.close")} icon="close" onPress={onClose} />
-            </View>
+        <FadeIn rises style={[styles.frame, isTall && styles.fill]}>
+          <SwipeAway
+            grip={header}
+            onSwipe={onClose}
+            style={[styles.sheet, { backgroundColor: colors.card }]}
+          >
+            {isTall ? (
+              <View style={[padding, styles.fill]}>{content}</View>
+            ) : (
+              <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+                {content}
+              </Scroller>
+            )}
           </SwipeAway>
-          {isTall ? (
-            <View style={[padding, styles.fill]}>{content}</View>
-          ) : (
-            <Scroller keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-              {content}
-            </Scroller>
-          )}
         </FadeIn>
         <TapShield />
       </KeyboardAvoidingView>
@@ -57,10 +62,10 @@ export function Sheet({ title, subtitle, isTall = false, onClose, children }) {
 
 const styles = StyleSheet.create({
   bottom: { flex: 1, justifyContent: "flex-end" },
+  frame: { ...COLUMN, flexShrink: 1, maxHeight: "90%" },
   sheet: {
-    ...COLUMN,
+    flexGrow: 1,
     flexShrink: 1,
-    maxHeight: "90%",
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

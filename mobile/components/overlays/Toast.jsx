@@ -27,24 +27,23 @@ export function Toast({ message, actions, onHide }) {
     action.onPress();
   };
 
-  return (
-    <SwipeAway onSwipe={onHide}>
-      <FadeIn rises style={[styles.toast, { backgroundColor: colors.toast }]}>
-        <Copy tone="onToast" style={styles.message}>
-          {message}
-        </Copy>
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <Touchable key={action.label} style={styles.action} onPress={() => press(action)}>
-              <Copy variant="strong" tone="toastAction">
-                {action.label}
-              </Copy>
-            </Touchable>
-          ))}
-        </View>
-      </FadeIn>
-    </SwipeAway>
+  const toast = (
+    <FadeIn rises style={[styles.toast, { backgroundColor: colors.toast }]}>
+      <Copy tone="onToast" style={styles.message}>
+        {message}
+      </Copy>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable key={action.label} style={styles.action} onPress={() => press(action)}>
+            <Copy variant="strong" tone="toastAction">
+              {action.label}
+            </Copy>
+          </Touchable>
+        ))}
+      </View>
+    </FadeIn>
   );
+  return <SwipeAway grip={toast} onSwipe={onHide} />;
 }
 
 const styles = StyleSheet.create({
