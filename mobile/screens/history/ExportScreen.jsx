@@ -1,10 +1,10 @@
 import { Button } from "@/components/common/Button";
 import { Copy } from "@/components/common/Copy";
 import { Page } from "@/components/common/Page";
-import { Placeholder } from "@/components/common/Placeholder";
 import { FilterFields } from "@/components/history/FilterFields";
 import { useExport, useRowCount } from "@/hooks/queries/export";
 import { useIsPro } from "@/hooks/queries/household";
+import { NeedsPro } from "@/screens/pro/NeedsPro";
 import { t } from "@/utils/translate";
 import { useFilter } from "./useFilter";
 
@@ -38,17 +38,5 @@ function ExportForm({ navigation, route }) {
 
 export default function ExportScreen({ navigation, route }) {
   if (useIsPro()) return <ExportForm navigation={navigation} route={route} />;
-  return (
-    <Page>
-      <Placeholder
-        icon="crown"
-        title={t("history.export.needsPro.title")}
-        message={t("history.export.needsPro.message")}
-        action={{
-          label: t("history.export.needsPro.action"),
-          onPress: () => navigation.navigate("Paywall"),
-        }}
-      />
-    </Page>
-  );
+  return <NeedsPro words="history.export.needsPro" />;
 }

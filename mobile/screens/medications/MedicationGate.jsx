@@ -4,15 +4,8 @@ import { Placeholder } from "@/components/common/Placeholder";
 import { useIsPro, usePet } from "@/hooks/queries/household";
 import { useMedication } from "@/hooks/queries/medications";
 import { PetGone } from "@/screens/pets/PetGone";
+import { NeedsPro } from "@/screens/pro/NeedsPro";
 import { t } from "@/utils/translate";
-
-function Stop({ words: { action, ...words }, onPress }) {
-  return (
-    <Page>
-      <Placeholder icon="pill" {...words} action={{ label: action, onPress }} />
-    </Page>
-  );
-}
 
 /** Calls `children({ pet, medication })` for as long as both exist and the household has Pro. */
 export function MedicationGate({ petId, medicationId, children }) {
@@ -22,12 +15,17 @@ export function MedicationGate({ petId, medicationId, children }) {
   const isPro = useIsPro();
 
   if (!pet) return <PetGone />;
-  if (!isPro) {
-    return <Stop words={t("medications.locked")} onPress={() => navigation.navigate("Paywall")} />;
-  }
-  if (medicationId && !medication) {
-    const toList = () => navigation.popTo("Medications", { petId });
-    return <Stop words={t("medications.gone")} onPress={toList} />;
-  }
-  return children({ pet, medication });
+  if (!isPro) return <NeedsPro words="medications.needsPro" />;
+  if (medication || !medicationId) return children({ pet, medication });
+
+  const toList = () => navigation.popTo("Medications", { petId });
+  return (
+    <Page>
+      <Placeholder
+        icon="pill"
+        title={t("medications.gone.title")}
+        action={{ label: t("medications.gone.action"), onPress: toList }}
+      />
+    </Page>
+  );
 }

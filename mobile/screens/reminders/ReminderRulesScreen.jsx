@@ -2,7 +2,6 @@ import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
 import { useState } from "react";
 import { Copy } from "@/components/common/Copy";
 import { Page } from "@/components/common/Page";
-import { Placeholder } from "@/components/common/Placeholder";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useHousehold, useIsPro, usePet } from "@/hooks/queries/household";
 import { useSaveReminderRules } from "@/hooks/queries/reminders";
@@ -10,6 +9,7 @@ import { showToast } from "@/hooks/store/overlays";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { PetGone } from "@/screens/pets/PetGone";
+import { NeedsPro } from "@/screens/pro/NeedsPro";
 import { t } from "@/utils/translate";
 import { RuleEditor } from "./RuleEditor";
 import { ruleOf, rulesSchema, valuesOfRule } from "./ruleForm";
@@ -42,22 +42,9 @@ function RulesForm({ pet }) {
   );
 }
 
-export default function ReminderRulesScreen({ navigation, route }) {
+export default function ReminderRulesScreen({ route }) {
   const pet = usePet(route.params.petId);
   const isPro = useIsPro();
   if (!pet) return <PetGone />;
-  if (isPro) return <RulesForm pet={pet} />;
-  return (
-    <Page>
-      <Placeholder
-        icon="crown"
-        title={t("reminders.rules.needsPro")}
-        message={t("reminders.rules.kept")}
-        action={{
-          label: t("reminders.rules.seePro"),
-          onPress: () => navigation.navigate("Paywall"),
-        }}
-      />
-    </Page>
-  );
+  return isPro ? <RulesForm pet={pet} /> : <NeedsPro words="reminders.rules.needsPro" />;
 }
