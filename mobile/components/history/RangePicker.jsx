@@ -2,9 +2,11 @@ import { periodBetween } from "@pet-feeding-log/rules/history/ranges";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { getLocales } from "expo-localization";
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/overlays/Sheet";
+import { SPACE } from "@/constants/theme";
 import { fromLocalDate, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
@@ -30,15 +32,20 @@ export default function RangePicker({ range: { from, to }, today, onPick, onClos
       subtitle={period ? formatPeriod(period, today) : t("history.filter.pickTitle")}
       onClose={onClose}
     >
-      <Calendar
-        mode="range"
-        locale={getLocales()[0].languageTag}
-        startWeekOnMonday
-        validRange={validRange}
-        onChange={setPicked}
-        {...picked}
-      />
+      <View style={styles.calendar}>
+        <Calendar
+          mode="range"
+          locale={getLocales()[0].languageTag}
+          startWeekOnMonday
+          validRange={validRange}
+          onChange={setPicked}
+          {...picked}
+        />
+      </View>
       <Button label={t("history.filter.apply")} disabled={!period} onPress={() => onPick(period)} />
     </Sheet>
   );
 }
+
+// Seven days need the whole width of a small phone.
+const styles = StyleSheet.create({ calendar: { flex: 1, marginHorizontal: -SPACE.l } });
