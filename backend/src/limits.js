@@ -4,6 +4,8 @@ export const SERVER_LIMITS = {
   changesErasedAtOnce: 1000,
   entriesPerPage: 4000,
   heldSyncsPerPhone: 32,
+  /** How far a stamp that a phone reports can be ahead of this clock: about a century. */
+  stampLeadMs: 100 * 365 * 86_400_000,
   openInvites: 100,
   /** Of one kind in one household, deleted ones included. */
   documentsEverMade: 2000,

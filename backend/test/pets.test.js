@@ -35,6 +35,19 @@ describeServer("Pets", (server) => {
     });
   });
 
+  test("no made-up stamp can keep the household from editing a pet", async () => {
+    const { sam, alex, milo } = await newFamily(server);
+    const stamped = (stamp) => edit(milo, { name: "Max", editStamps: { [randomUUID()]: stamp } });
+    expect(await sam.push("pets", stamped(2 ** 48))).toEqual(["400 invalid editStamps"]);
+    await sam.save("pets", stamped(Date.parse(START) + SERVER_LIMITS.stampLeadMs - 1));
+
+    for (const name of ["Rex", "Pip"]) {
+      const { editStamps } = await alex.find("pets", milo.id);
+      await alex.save("pets", edit(milo, { name, editStamps }));
+      expect(await sam.find("pets", milo.id)).toMatchObject({ name });
+    }
+  });
+
   test("a replayed edit does not undo a later one, in the same batch or another", async () => {
     const { sam, milo } = await newFamily(server);
     const [first, second] = ["Max", "Rex"].map((name) => edit(milo, { name }));

@@ -3,6 +3,7 @@ import { hasRoomForPet } from "@pet-feeding-log/rules/household";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { findProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
+import { lastStampOf } from "@pet-feeding-log/rules/records/stamps";
 import { invalid, Refusal } from "../../errors/refusal.js";
 import { SERVER_LIMITS } from "../../limits.js";
 import { findChangeIds } from "../../repositories/recordRepository.js";
@@ -53,10 +54,17 @@ function settingsOf(document) {
   return { ...fields, slots: fields.slots?.map(({ versions, ...slot }) => slot) };
 }
 
+/** A stamp at the schema's maximum would leave later edits none to take, so the bound moves on. */
+function assertRoomForStamps(held, edited, now) {
+  const highest = Math.max(now + SERVER_LIMITS.stampLeadMs, held ? lastStampOf(held) + 1 : 0);
+  if (lastStampOf(edited) > highest) throw invalid("editStamps", "No server gave out these stamps");
+}
+
 /** The document after this record, or `held` itself if the record changes nothing. */
 function edit(collection, held, record, now) {
   const edited = applyRecord(collection, held, record, now);
   if (edited === held) return held;
+  assertRoomForStamps(held, edited, now);
 
   // With no change id, a repeat is known only by its changing nothing.
   const mayBeRepeat = held && !record.changeId && !record.copy;
