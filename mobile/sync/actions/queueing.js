@@ -35,11 +35,11 @@ export function createQueueing({ store, now, newId }) {
   const addEntries = (collection, drafts) =>
     enqueue(collection, ({ account }) =>
       drafts.map((draft) => ({
+        createdAt: toIso(now()),
         ...draft,
         id: newId(),
         [COLLECTIONS[collection].author]: account.memberId,
         revision: 0,
-        createdAt: toIso(now()),
         deletedAt: null,
       })),
     );

@@ -88,7 +88,8 @@ describe("entries", () => {
     await sam.queueing.restoreEntry("events", event);
     await sync(sam, alex);
     const [copy, ...others] = await logOf(alex);
-    expect([copy.fedAt, others]).toEqual([event.fedAt, []]);
+    // When it was first logged decides which dose a giving is for, so the copy keeps that too.
+    expect([copy.fedAt, copy.createdAt, others]).toEqual([event.fedAt, event.createdAt, []]);
     expect(copy.id).not.toBe(event.id);
   });
 
