@@ -1,4 +1,5 @@
 import { readRecent } from "@/sync/store/reading";
+import { createTurns } from "@/sync/turns";
 import { showOnWidget } from "@/widgets";
 import { client, openClient } from "./client";
 import { reconcileReminders } from "./reminders";
@@ -20,14 +21,10 @@ async function run(options) {
   if (failed) throw failed.reason;
 }
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 /** Brings what shows outside the app, the reminders and the widget, into line with the store. */
-export function refresh({ rearm = false } = {}) {
-  const turn = lastTurn.then(() => run({ rearm }));
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+export const refresh = ({ rearm = false } = {}) => inTurn(() => run({ rearm }));
 
 /** The work of a phone whose app is not on screen. A failed sync still refreshes, then throws. */
 export async function syncAndRefresh() {

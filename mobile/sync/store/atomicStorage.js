@@ -1,3 +1,5 @@
+import { createTurns } from "../turns.js";
+
 // AsyncStorage cannot write several keys as one on iOS, where even overwriting one can lose it, and
 // cannot read a value of over 2 MB on Android. So a value lies in cells named `key@write.part`,
 // which are never overwritten. A write's cells count from the moment that COMMITTED has its number.
@@ -44,8 +46,8 @@ function createIndex(names, committed) {
 
 /** The storage that `layout.js` asks for, on top of AsyncStorage. */
 export function createAtomicStorage(asyncStorage) {
+  const takeTurn = createTurns();
   let known = null;
-  let lastTurn = Promise.resolve();
 
   async function scan() {
     const committed = Number(await asyncStorage.getItem(COMMITTED));
@@ -53,11 +55,15 @@ export function createAtomicStorage(asyncStorage) {
   }
 
   /** One job at a time, so that no read meets a cell that is being swept away. */
-  function inTurn(job) {
-    const turn = lastTurn.then(async () => job((known ??= await scan())));
-    lastTurn = turn.catch(() => (known = null));
-    return turn;
-  }
+  const inTurn = (job) =>
+    takeTurn(async () => {
+      try {
+        return await job((known ??= await scan()));
+      } catch (error) {
+        known = null;
+        throw error;
+      }
+    });
 
   async function remove(cells) {
     if (cells.length > 0) await asyncStorage.multiRemove(cells);

@@ -1,4 +1,5 @@
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { createTurns } from "../turns.js";
 import { createArchive } from "./archive.js";
 import {
   FORMAT_VERSION,
@@ -41,9 +42,9 @@ function writesOf({ queue = [], settle = [], shards = new Map(), ...values }) {
  */
 export function createStore(storage) {
   const listeners = new Set();
+  const takeTurn = createTurns();
   let state = null;
   let mustReload = true;
-  let lastTurn = Promise.resolve();
 
   function publish(next, change) {
     state = next;
@@ -88,9 +89,7 @@ export function createStore(storage) {
         throw error;
       });
     };
-    const turn = lastTurn.then(attempt);
-    lastTurn = turn.catch(() => {});
-    return turn;
+    return takeTurn(attempt);
   }
 
   async function write(changes) {
