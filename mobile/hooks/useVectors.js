@@ -1,11 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
+import { codeQuery } from "@/components/common/loadedLater";
 
-const VECTORS = {
-  queryKey: ["vectors"],
-  queryFn: () => import("@/components/common/vectors"),
-  gcTime: Infinity,
-  throwOnError: true,
-};
+const VECTORS = codeQuery(() => import("@/components/common/vectors"));
 
 /** `{ Svg, Path, QRCode }`, or undefined for the moment that they take to load. */
 export const useVectors = () => useQuery(VECTORS).data;
