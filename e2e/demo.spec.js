@@ -1,9 +1,7 @@
 import { createDemo } from "../scripts/demo.js";
 import { joinWith } from "./support/joining.js";
-import { button, expect, shown, test } from "./support/test.js";
+import { button, expect, row, shown, test } from "./support/test.js";
 import { ZONE } from "./support/world.js";
-
-const row = (scope, name) => scope.getByRole("button", { name });
 
 test("the demo has months of meals, and a tap on a month goes to that day", async ({ world }) => {
   const code = await createDemo(world.url, { timeZone: ZONE, now: world.now() });

@@ -1,5 +1,6 @@
 import { morning } from "./support/scenes.js";
 import { button, expect, mealRow, shown, test } from "./support/test.js";
+import { stopClock } from "./support/timing.js";
 
 test("acceptance 2: Fed shows who and when, here and on the other phone, with undo", async ({
   world,
@@ -27,7 +28,7 @@ test("acceptance 2: Fed shows who and when, here and on the other phone, with un
 test("undo is offered for 10 seconds", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await sam.open();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await stopClock(page, 5000);
   await button(page, "Fed Milo").click();
   await expect(button(page, "Undo")).toBeVisible();
   await page.clock.runFor(9900);

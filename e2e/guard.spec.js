@@ -2,6 +2,7 @@ import { GUARD_CASES } from "../rules/test/guardCases.js";
 import { readEntries } from "../mobile/sync/store/reading.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, mealRow, shown, test } from "./support/test.js";
+import { holdRequests, stopClock } from "./support/timing.js";
 
 const dialog = (page) => page.getByRole("dialog");
 
@@ -59,13 +60,11 @@ test("a tap the moment the app opens waits to hear of a feeding made while it wa
   await page.goto("about:blank");
   await sam.feed(milo, "07:40");
 
-  let letSyncThrough;
-  const tapped = new Promise((resolve) => (letSyncThrough = resolve));
-  await page.route("**/sync*", (route) => tapped.then(() => route.continue()));
+  const letSyncThrough = await holdRequests(page, "**/sync*");
   await page.goto("/");
   await expect(shown(page, "No feedings logged yet")).toBeVisible();
   // Stopped, so that the one-second wait cannot run out on a slow test machine.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await stopClock(page);
   await button(page, "Fed Milo").click();
   letSyncThrough();
   await expect(dialog(page)).toContainText("Already fed by Sam at 07:40");
@@ -95,7 +94,7 @@ test("after Sam's undo, a tap logs Breakfast", async ({ world }) => {
 test("a double tap logs once and opens no dialog", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await sam.open();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await stopClock(page);
   await button(page, "Fed Milo").click();
   await expect(button(page, "Undo")).toBeVisible();
   await page.clock.runFor(200);
@@ -119,7 +118,7 @@ test("a double tap on a sheet or on Undo does not feed the pet beneath it", asyn
 
   await button(page, "Fed earlier…").first().click();
   await button(page, "15 min ago").click({ trial: true });
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await stopClock(page);
   await button(page, "15 min ago").click();
   await expect(button(page, "Undo")).toBeVisible();
   await tapAgainOverLuna();

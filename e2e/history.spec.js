@@ -1,7 +1,6 @@
-import { button, expect, field, shown, test } from "./support/test.js";
+import { button, expect, field, row, shown, test } from "./support/test.js";
 import { at, TODAY } from "./support/world.js";
 
-const row = (page, name) => page.getByRole("button", { name });
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 
 async function setScene(world) {

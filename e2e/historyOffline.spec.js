@@ -1,10 +1,10 @@
 import { fillHousehold, LARGE_HOUSEHOLD } from "../mobile/sync/test/history.js";
 import { joinWith } from "./support/joining.js";
 import { morning } from "./support/scenes.js";
-import { button, expect, mealRow, shown, test } from "./support/test.js";
+import { button, expect, mealRow, row, shown, test } from "./support/test.js";
+import { holdRequests } from "./support/timing.js";
 import { ZONE } from "./support/world.js";
 
-const row = (page, name) => page.getByRole("button", { name });
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 const fillFiveYears = (world) =>
@@ -33,9 +33,7 @@ test("a row says that it is pending, then that it was not sent", async ({ world 
 test("a first sync shows its progress, and no Today until it is whole", async ({ world }) => {
   const { code } = await fillFiveYears(world);
   const page = await world.newPhone();
-  let letTheRestThrough;
-  const held = new Promise((resolve) => (letTheRestThrough = resolve));
-  await page.route(/\/sync\?.*since=/, (route) => held.then(() => route.continue()));
+  const letTheRestThrough = await holdRequests(page, /\/sync\?.*since=/);
   await joinWith(world, code, "Robin", page);
 
   await expect(shown(page, /\b[1-9]\d?%/)).toBeVisible();

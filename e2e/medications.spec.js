@@ -9,6 +9,7 @@ import {
 } from "./support/pro.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, shown, test } from "./support/test.js";
+import { holdRequests, stopClock } from "./support/timing.js";
 
 const dialog = (page) => page.getByRole("dialog");
 const rowOf = (page, start) => page.getByRole("button", { name: new RegExp(`^${start}`) });
@@ -86,7 +87,7 @@ test("a double tap marks once and opens nothing", async ({ world }) => {
   const { sam } = await onMedication(world);
   const page = await sam.open();
   const { x, y } = await markButton(page, "08:00").boundingBox();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await stopClock(page);
   await page.mouse.click(x + 20, y + 20);
   await expect(button(page, "Undo")).toBeVisible();
   await page.clock.runFor(200);
@@ -106,12 +107,10 @@ test("a tap the moment the app opens waits to hear of a dose given meanwhile", a
   await markButton(await sam.open(), "08:00").click();
   await expect.poll(() => givingsOf(sam)).toHaveLength(1);
 
-  let letSyncThrough;
-  const tapped = new Promise((resolve) => (letSyncThrough = resolve));
-  await page.route("**/sync*", (route) => tapped.then(() => route.continue()));
+  const letSyncThrough = await holdRequests(page, "**/sync*");
   await page.goto("/");
   await expect(markButton(page, "08:00")).toBeVisible();
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+  await stopClock(page);
   await markButton(page, "08:00").click();
   letSyncThrough();
   await expect(dialog(page)).toContainText("Already given by Sam");

@@ -17,6 +17,9 @@ export const test = base.extend({
 
 export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 
+/** A button by a part of its name, or by a pattern. */
+export const row = (scope, name) => scope.getByRole("button", { name });
+
 export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 
 /** Screens lower in the stack stay in the page, hidden. This finds only what shows. */

@@ -1,13 +1,12 @@
 import { packFront, WITH_CAMERA } from "./camera.js";
 import { inviteOf, joinWith } from "./joining.js";
 import { buyPro, doseRow, endPro, markButton, onMedication } from "./pro.js";
-import { button, field, mealRow, shown } from "./test.js";
+import { button, field, mealRow, row, shown } from "./test.js";
 
 // Between them, these tours pass every screen, sheet and dialog. Each takes the `world` and
 // `stop(page, name, sign)`, which it awaits wherever there is something new to see. `sign` is a
 // locator that shows once that place is drawn. The third argument is the fake `camera`.
 
-const row = (scope, name) => scope.getByRole("button", { name });
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const dialog = (page, name) => page.getByRole("dialog", { name });
 
