@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
@@ -22,9 +22,9 @@ export function Button(props) {
     >
       {busy && <ActivityIndicator aria-hidden color={colors[textTone]} />}
       {icon && !busy && <Glyph name={icon} color={colors[textTone]} />}
-      <Copy variant={kind === "plain" ? "strong" : "button"} tone={textTone} style={styles.label}>
+      <Text variant={kind === "plain" ? "strong" : "button"} tone={textTone} style={styles.label}>
         {label}
-      </Copy>
+      </Text>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
@@ -27,9 +27,9 @@ export function Chip({ label, icon, trailingIcon, selected = false, role = "butt
       {...props}
     >
       {icon && <Glyph name={icon} size={18} color={colors[tone]} />}
-      <Copy variant="strong" tone={tone} style={styles.label}>
+      <Text variant="strong" tone={tone} style={styles.label}>
         {label}
-      </Copy>
+      </Text>
       {trailingIcon && <Glyph name={trailingIcon} size={18} color={colors[tone]} />}
     </Touchable>
   );
@@ -41,9 +41,9 @@ export const ChipRow = (props) => <View style={styles.row} {...props} />;
 export function Choice({ label, options, value, onChange }) {
   return (
     <View style={styles.choice}>
-      <Copy variant="label" tone="secondary">
+      <Text variant="label" tone="secondary">
         {label}
-      </Copy>
+      </Text>
       <ChipRow role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Chip

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Button } from "./Button";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Glyph } from "./Glyph";
 
 /** A banner in the page. `tone` is a palette name; `actions` are `{ label, onPress }`. */
@@ -13,8 +13,8 @@ export function Notice({ icon, title, message, tone = "secondary", actions = [],
     <View role="status" aria-live="polite" style={[styles.notice, { backgroundColor }, style]}>
       <Glyph name={icon} color={colors[tone]} />
       <View style={styles.text}>
-        {title && <Copy variant="strong">{title}</Copy>}
-        {message && <Copy variant="caption">{message}</Copy>}
+        {title && <Text variant="strong">{title}</Text>}
+        {message && <Text variant="caption">{message}</Text>}
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Copy, Heading } from "./Copy";
+import { Text, Heading } from "./Text";
 import { Scroller } from "./Scroller";
 
 /** Room to scroll the last thing on a page clear of a toast. */
@@ -52,9 +52,9 @@ export const Section = ({ title, hint, children }) => (
   <Stack style={styles.section}>
     <Heading>{title}</Heading>
     {hint && (
-      <Copy variant="caption" tone="secondary">
+      <Text variant="caption" tone="secondary">
         {hint}
-      </Copy>
+      </Text>
     )}
     {children}
   </Stack>

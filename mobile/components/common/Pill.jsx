@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Glyph } from "./Glyph";
 
 /** A status as a word, an icon and a colour. `tone` is a palette name; "secondary" is neutral. */
@@ -10,9 +10,9 @@ export function Pill({ label, icon, tone = "secondary" }) {
   return (
     <View style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] ?? colors.muted }]}>
       {icon && <Glyph name={icon} size={15} color={colors[tone]} />}
-      <Copy variant="label" tone={tone} style={styles.label}>
+      <Text variant="label" tone={tone} style={styles.label}>
         {label}
-      </Copy>
+      </Text>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Button } from "./Button";
-import { Copy, Heading } from "./Copy";
+import { Text, Heading } from "./Text";
 import { Glyph } from "./Glyph";
 
 /** Fills a screen that has nothing to show: what that means, and one `action` to take next. */
@@ -15,9 +15,9 @@ export function Placeholder({ icon, title, message, action, children }) {
         {title}
       </Heading>
       {message && (
-        <Copy tone="secondary" centered>
+        <Text tone="secondary" centered>
           {message}
-        </Copy>
+        </Text>
       )}
       {children}
       {action && <Button style={styles.action} {...action} />}

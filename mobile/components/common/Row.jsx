@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { ems, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Copy } from "./Copy";
+import { Text } from "./Text";
 import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
@@ -19,13 +19,13 @@ export function Row({ icon, title, detail, trailing, tone = "text", onPress, sty
       {icon && <Glyph name={icon} size={22} color={colors[tone === "text" ? "primary" : tone]} />}
       <View style={styles.content}>
         <View style={styles.text}>
-          <Copy variant="strong" tone={tone}>
+          <Text variant="strong" tone={tone}>
             {title}
-          </Copy>
+          </Text>
           {details.map((line, index) => (
-            <Copy key={index} variant="caption" tone="secondary">
+            <Text key={index} variant="caption" tone="secondary">
               {line}
-            </Copy>
+            </Text>
           ))}
         </View>
         {trailing}

@@ -1,7 +1,7 @@
 import { useStore } from "@tanstack/react-form";
 import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { KeptInView } from "@/components/common/Scroller";
 import { ems, RADIUS, SPACE, TYPE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -40,11 +40,11 @@ export function useOutline({ error, isFocused }) {
 export function FieldFrame({ ref, label, error, hint, isFocused, style, children }) {
   return (
     <KeptInView ref={ref} isKept={isFocused} style={[styles.frame, style]}>
-      <Copy variant="label" tone="secondary">
+      <Text variant="label" tone="secondary">
         {label}
-      </Copy>
+      </Text>
       {children}
-      <Copy
+      <Text
         key={error}
         variant="caption"
         tone={error ? "error" : "secondary"}
@@ -52,7 +52,7 @@ export function FieldFrame({ ref, label, error, hint, isFocused, style, children
         style={styles.footnote}
       >
         {error ?? hint}
-      </Copy>
+      </Text>
     </KeptInView>
   );
 }

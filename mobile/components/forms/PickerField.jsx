@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { Sheet } from "@/components/overlays/Sheet";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -76,7 +76,7 @@ export function PickerField({ field, mode, label, hint, style, "aria-label": nam
         style={[outline, styles.box]}
         onPress={open}
       >
-        <Copy>{shown}</Copy>
+        <Text>{shown}</Text>
       </Touchable>
       {isOpen && (
         <WheelSheet

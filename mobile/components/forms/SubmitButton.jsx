@@ -1,6 +1,6 @@
 import { useStore } from "@tanstack/react-form";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { t } from "@/utils/translate";
 
 /** For the keyboard's return key too. A second press while saving does nothing. */
@@ -13,9 +13,9 @@ export function SubmitButton({ form, label = t("common.save"), ...props }) {
   return (
     <>
       {failure && (
-        <Copy role="alert" tone="error">
+        <Text role="alert" tone="error">
           {failure}
-        </Copy>
+        </Text>
       )}
       <Button label={label} busy={isSubmitting} onPress={() => submitOnce(form)} {...props} />
     </>

@@ -1,6 +1,6 @@
 import { daysBetween } from "@pet-feeding-log/rules/time/dates";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { joinDetails } from "@/utils/format";
@@ -34,10 +34,10 @@ function Lane({ appetite, dates, span, today, width }) {
   return (
     <View accessible role="listitem" style={styles.lane}>
       <CardLine>
-        <Copy variant="strong">{t(`history.appetite.${appetite}`)}</Copy>
-        <Copy variant="caption" tone="secondary" style={styles.when}>
+        <Text variant="strong">{t(`history.appetite.${appetite}`)}</Text>
+        <Text variant="caption" tone="secondary" style={styles.when}>
           {joinDetails(t("history.summary.times", { count: dates.length }), when)}
-        </Copy>
+        </Text>
       </CardLine>
       <View style={[styles.track, { backgroundColor: colors.muted }]}>
         <Drawing
@@ -53,7 +53,7 @@ function Lane({ appetite, dates, span, today, width }) {
 /** A lane for each appetite, with a tick on each day of the `span` that it was noted. */
 export function AppetiteChart({ appetites, span, today, width }) {
   if (Object.values(appetites).every((dates) => dates.length === 0)) {
-    return <Copy tone="secondary">{t("history.summary.noAppetite")}</Copy>;
+    return <Text tone="secondary">{t("history.summary.noAppetite")}</Text>;
   }
   return (
     <View style={styles.lane}>
@@ -64,9 +64,9 @@ export function AppetiteChart({ appetites, span, today, width }) {
       </View>
       <CardLine aria-hidden>
         {[...new Set([span.from, span.to])].map((date) => (
-          <Copy key={date} variant="caption" tone="secondary">
+          <Text key={date} variant="caption" tone="secondary">
             {formatSpan({ from: date, to: date }, today)}
-          </Copy>
+          </Text>
         ))}
       </CardLine>
     </View>

@@ -1,7 +1,7 @@
 import { judgeEntry } from "@pet-feeding-log/rules/history/entries";
 import { isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Pill } from "@/components/common/Pill";
 import { describeSyncState, statusLook } from "@/components/today/wording";
 import { SPACE } from "@/constants/theme";
@@ -47,11 +47,11 @@ export function EntryRow({ entry, pet, under, context: { names, calendar, now },
       time={joinDetails(day, formatTimeOf(event.fedAt, calendar))}
       onPress={() => onPress(event)}
     >
-      {Boolean(event.note) && <Copy numberOfLines={NOTE_LINES}>{event.note}</Copy>}
+      {Boolean(event.note) && <Text numberOfLines={NOTE_LINES}>{event.note}</Text>}
       <CardLine>
-        <Copy variant="caption" tone="secondary" style={styles.shrinks}>
+        <Text variant="caption" tone="secondary" style={styles.shrinks}>
           {t(isFeeding(event) ? "history.row.fedBy" : "today.skippedBy", { name })}
-        </Copy>
+        </Text>
         {pills.length > 0 && (
           <View style={[styles.pills, styles.shrinks]}>
             {pills.map((pill) => (

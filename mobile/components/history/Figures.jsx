@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { SPACE, TYPE } from "@/constants/theme";
 import { t } from "@/utils/translate";
 import { Drawing } from "./Drawing";
@@ -13,7 +13,7 @@ const KEY_BOX = { x: 0, y: 0, width: KEY_SIZE, height: KEY_SIZE };
 export function Figures({ totals }) {
   return (
     <View style={styles.figures}>
-      <Copy variant="header">{describeMealsFed(totals)}</Copy>
+      <Text variant="header">{describeMealsFed(totals)}</Text>
       <View role="list" style={styles.list}>
         {figuresOf(totals).map((figure) => (
           <View
@@ -24,19 +24,19 @@ export function Figures({ totals }) {
             style={styles.figure}
           >
             <Drawing {...KEY_BOX} shapes={[{ ...MARKS[figure.mark], box: KEY_BOX }]} />
-            <Copy tone={figure.count > 0 ? "text" : "secondary"} style={styles.label}>
-              <Copy variant="strong" tone={figure.count > 0 ? "text" : "secondary"}>
+            <Text tone={figure.count > 0 ? "text" : "secondary"} style={styles.label}>
+              <Text variant="strong" tone={figure.count > 0 ? "text" : "secondary"}>
                 {figure.count}
-              </Copy>{" "}
+              </Text>{" "}
               {t(`history.summary.marks.${figure.mark}`, { count: figure.count }).toLowerCase()}
-            </Copy>
+            </Text>
           </View>
         ))}
       </View>
       {totals.outcomes.notLogged > 0 && (
-        <Copy variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary">
           {t("history.summary.notLoggedMeans")}
-        </Copy>
+        </Text>
       )}
     </View>
   );

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { textScale } from "@/platform/textScale";
 import { t } from "@/utils/translate";
 import { rowsOf } from "./grid";
@@ -19,9 +19,9 @@ export function MealGrid({ summary, width, onPressDay }) {
   const order = t("history.summary.rowOrder", { rows: rows.map((row) => row.label).join(", ") });
   return (
     <>
-      <Copy variant="caption" tone="secondary">
+      <Text variant="caption" tone="secondary">
         {[!hasLabels && order, t("history.summary.tapADay")].filter(Boolean).join(" ")}
-      </Copy>
+      </Text>
       <Grid days={summary.days} {...{ rows, width, hasLabels, onPressDay }} />
     </>
   );

@@ -1,6 +1,6 @@
 import { tally } from "@pet-feeding-log/rules/history/summary";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
@@ -42,10 +42,10 @@ function Month({ days, rows, cell, onPressDay }) {
     >
       <View style={styles.month}>
         <CardLine>
-          <Copy variant="label">{name}</Copy>
-          <Copy variant="caption" tone="secondary">
+          <Text variant="label">{name}</Text>
+          <Text variant="caption" tone="secondary">
             {t("history.summary.outOf", { given: totals.given, count: totals.scheduled })}
-          </Copy>
+          </Text>
         </CardLine>
         <Drawing
           width={COLUMNS * cell.width}
@@ -64,9 +64,9 @@ export function MonthGrid({ days, rows, width, onPressDay }) {
     <View style={styles.months}>
       <View aria-hidden style={styles.ruler}>
         {RULER.map((day) => (
-          <Copy key={day} variant="caption" tone="secondary" style={{ minWidth: 7 * cell.width }}>
+          <Text key={day} variant="caption" tone="secondary" style={{ minWidth: 7 * cell.width }}>
             {day}
-          </Copy>
+          </Text>
         ))}
       </View>
       {toMonths(days).map((month) => (

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -14,10 +14,10 @@ export function StripedCard({ tone, title, time, onPress, children }) {
       <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />
       <View style={styles.content}>
         <CardLine>
-          <Copy variant="strong" style={styles.title}>
+          <Text variant="strong" style={styles.title}>
             {title}
-          </Copy>
-          <Copy style={styles.time}>{time}</Copy>
+          </Text>
+          <Text style={styles.time}>{time}</Text>
         </CardLine>
         {children}
       </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { useTheme } from "@/contexts/ThemeContext";
 import { t } from "@/utils/translate";
@@ -18,9 +18,9 @@ export function ViewSwitch({ value, onChange }) {
           style={[styles.view, { borderColor: view === value ? colors.primary : colors.hairline }]}
           onPress={() => onChange(view)}
         >
-          <Copy variant="strong" tone={view === value ? "primary" : "secondary"}>
+          <Text variant="strong" tone={view === value ? "primary" : "secondary"}>
             {t(`history.views.${view}`)}
-          </Copy>
+          </Text>
         </Touchable>
       ))}
     </View>

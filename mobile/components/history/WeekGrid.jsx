@@ -1,7 +1,7 @@
 import { addDays, datesBetween } from "@pet-feeding-log/rules/time/dates";
 import { daysInWeek } from "date-fns/constants";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { SPACE } from "@/constants/theme";
 import { formatLongDate } from "@/utils/format";
@@ -39,15 +39,15 @@ function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
   const months = [...new Set(days.map(({ date }) => formatAs("shortMonth", date)))].join("–");
   return (
     <View>
-      {labelWidth === 0 && <Copy variant="label">{months}</Copy>}
+      {labelWidth === 0 && <Text variant="label">{months}</Text>}
       <View style={styles.line}>
         {labelWidth > 0 && (
           <View aria-hidden style={{ width: labelWidth }}>
-            <Copy variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={1}>
               {months}
-            </Copy>
+            </Text>
             {rows.map(({ key, label }) => (
-              <Copy
+              <Text
                 key={key}
                 variant="caption"
                 tone="secondary"
@@ -55,7 +55,7 @@ function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
                 style={styles.rowLabel}
               >
                 {label}
-              </Copy>
+              </Text>
             ))}
           </View>
         )}
@@ -74,9 +74,9 @@ function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
             style={[styles.day, { width: cell.width, paddingBottom: height }]}
             onPress={() => onPressDay(day.date)}
           >
-            <Copy variant="label" centered>
+            <Text variant="label" centered>
               {dayOfMonth(day)}
-            </Copy>
+            </Text>
           </Touchable>
         ))}
       </View>
@@ -93,9 +93,9 @@ export function WeekGrid({ days, rows, width, hasLabels, onPressDay }) {
     <View style={styles.weeks}>
       <View aria-hidden style={[styles.line, styles.weekdays, { paddingLeft: labelWidth }]}>
         {datesBetween(addDays(lastDate, 1 - daysInWeek), lastDate).map((date) => (
-          <Copy key={date} variant="caption" tone="secondary" centered style={styles.weekday}>
+          <Text key={date} variant="caption" tone="secondary" centered style={styles.weekday}>
             {formatAs("weekday", date)}
-          </Copy>
+          </Text>
         ))}
       </View>
       {toWeeks(days).map((week) => (

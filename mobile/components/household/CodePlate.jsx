@@ -1,6 +1,6 @@
 import { formatCode } from "@pet-feeding-log/rules/input/codes";
 import { Platform, StyleSheet } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
@@ -8,14 +8,14 @@ import { useTheme } from "@/contexts/ThemeContext";
 export function CodePlate({ code, variant = "title" }) {
   const { colors } = useTheme();
   return (
-    <Copy
+    <Text
       selectable
       centered
       variant={variant}
       style={[styles.plate, { backgroundColor: colors.muted }]}
     >
       {formatCode(code)}
-    </Copy>
+    </Text>
   );
 }
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
 import { FollowUp } from "@/components/today/MealRow";
@@ -50,9 +50,9 @@ export function DoseRow({ dose, medication, context, onPress, onGiven, onRemove 
         />
       )}
       {Boolean(remark) && (
-        <Copy variant="caption" tone={look.tone} style={styles.remark}>
+        <Text variant="caption" tone={look.tone} style={styles.remark}>
           {remark}
-        </Copy>
+        </Text>
       )}
       {myDouble && (
         <FollowUp label={t("today.removeMine")} icon="undo" onPress={() => onRemove(myDouble)} />

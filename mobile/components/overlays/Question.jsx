@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Glyph } from "@/components/common/Glyph";
 import { ems, RADIUS, SPACE } from "@/constants/theme";
@@ -30,7 +30,7 @@ export function Question(props) {
               <Glyph name={icon} size={28} color={colors[tone]} />
             </View>
             <Heading centered>{title}</Heading>
-            <Copy centered>{message}</Copy>
+            <Text centered>{message}</Text>
             <View style={styles.buttons}>
               <Button
                 label={cancelLabel ?? t("common.cancel")}

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Scroller } from "@/components/common/Scroller";
 import { COLUMN, RADIUS, SPACE } from "@/constants/theme";
@@ -30,7 +30,7 @@ export function Sheet({ title, subtitle, isTall = false, onClose, children }) {
   );
   const content = (
     <>
-      {subtitle && <Copy tone="secondary">{subtitle}</Copy>}
+      {subtitle && <Text tone="secondary">{subtitle}</Text>}
       {children}
     </>
   );

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Touchable } from "@/components/common/Touchable";
 import { CARD_SHADOW, RADIUS, SPACE } from "@/constants/theme";
@@ -29,15 +29,15 @@ export function Toast({ message, actions, onHide }) {
 
   const toast = (
     <FadeIn rises style={[styles.toast, { backgroundColor: colors.toast }]}>
-      <Copy tone="onToast" style={styles.message}>
+      <Text tone="onToast" style={styles.message}>
         {message}
-      </Copy>
+      </Text>
       <View style={styles.actions}>
         {actions.map((action) => (
           <Touchable key={action.label} style={styles.action} onPress={() => press(action)}>
-            <Copy variant="strong" tone="toastAction">
+            <Text variant="strong" tone="toastAction">
               {action.label}
-            </Copy>
+            </Text>
           </Touchable>
         ))}
       </View>

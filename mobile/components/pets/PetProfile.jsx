@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { ems, SPACE } from "@/constants/theme";
 import { formatPetFood, formatPetPortion, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -11,10 +11,10 @@ export function PetProfile({ pet, photo, lastFed }) {
       <PetAvatar species={pet.species} photo={photo} size={64} />
       <View style={styles.text}>
         <Heading variant="header">{pet.name}</Heading>
-        <Copy>{lastFed}</Copy>
-        <Copy variant="caption" tone="secondary">
+        <Text>{lastFed}</Text>
+        <Text variant="caption" tone="secondary">
           {joinDetails(t(`pets.species.${pet.species}`), formatPetFood(pet), formatPetPortion(pet))}
-        </Copy>
+        </Text>
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { ems, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -26,12 +26,12 @@ function FedButton({ pet, openMeal, onPress }) {
       style={[styles.fed, { backgroundColor: isWaiting ? colors.primary : colors.primaryTint }]}
       onPress={onPress}
     >
-      <Copy variant="header" tone={tone} style={styles.bold}>
+      <Text variant="header" tone={tone} style={styles.bold}>
         {t("today.fed")}
-      </Copy>
-      <Copy variant="caption" tone={tone} centered>
+      </Text>
+      <Text variant="caption" tone={tone} centered>
         {target}
-      </Copy>
+      </Text>
     </Touchable>
   );
 }
@@ -45,11 +45,11 @@ export function FeedControls({ pet, openMeal, onFed, onFedEarlier }) {
       <FedButton pet={pet} openMeal={openMeal} onPress={onFed} />
       <View style={styles.foot}>
         <View style={styles.portion}>
-          {Boolean(portion) && <Copy variant="cardTitle">{portion}</Copy>}
+          {Boolean(portion) && <Text variant="cardTitle">{portion}</Text>}
           {Boolean(food) && (
-            <Copy variant="caption" tone="secondary" numberOfLines={2}>
+            <Text variant="caption" tone="secondary" numberOfLines={2}>
               {food}
-            </Copy>
+            </Text>
           )}
         </View>
         <Button

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Glyph } from "@/components/common/Glyph";
 import { Touchable } from "@/components/common/Touchable";
@@ -16,18 +16,18 @@ export function PetHeadline({ day: { pet, lastFeeding }, photo, context, onPress
     <Touchable style={styles.headline} onPress={onPress}>
       {!HAS_LARGE_TEXT && <PetAvatar species={pet.species} photo={photo} />}
       <View style={styles.text}>
-        <Copy variant="section" numberOfLines={2} style={styles.name}>
+        <Text variant="section" numberOfLines={2} style={styles.name}>
           {pet.name}
           {pet.syncState && (
-            <Copy variant="caption" tone="secondary">
+            <Text variant="caption" tone="secondary">
               {joinDetails(" ", describeSyncState(pet))}
-            </Copy>
+            </Text>
           )}
-        </Copy>
+        </Text>
         <FadeIn key={lastFeeding?.id}>
-          <Copy tone={lastFeeding ? "text" : "secondary"}>
+          <Text tone={lastFeeding ? "text" : "secondary"}>
             {describeLastFeeding(lastFeeding, context)}
-          </Copy>
+          </Text>
         </FadeIn>
       </View>
       <Glyph name="chevron-right" color={colors.secondary} />

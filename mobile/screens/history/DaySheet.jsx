@@ -1,7 +1,7 @@
 import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
 import { MARKS } from "@/components/history/marks";
 import { StripedCard } from "@/components/history/StripedCard";
@@ -18,9 +18,9 @@ const UnloggedMeal = ({ pet, meal }) => (
     title={joinDetails(pet.name, meal.label)}
     time={formatTime(meal.timeOfDay)}
   >
-    <Copy variant="caption" tone="secondary">
+    <Text variant="caption" tone="secondary">
       {describeOutcome(meal)}
-    </Copy>
+    </Text>
   </StripedCard>
 );
 
@@ -51,7 +51,7 @@ export function DaySheet({ pet, days, date, today, onChangeDate }) {
             <UnloggedMeal key={meal.slotId} pet={pet} meal={meal} />
           ),
         )}
-        {lines.length === 0 && <Copy tone="secondary">{t("history.summary.emptyDay")}</Copy>}
+        {lines.length === 0 && <Text tone="secondary">{t("history.summary.emptyDay")}</Text>}
       </Stack>
       <View style={styles.steps}>
         <Button label={t("history.summary.previousDay")} {...stepTo(days[index - 1])} />

@@ -2,7 +2,7 @@ import { withDayHeaders } from "@pet-feeding-log/rules/history/entries";
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Heading } from "@/components/common/Copy";
+import { Heading } from "@/components/common/Text";
 import { SCROLL_CLEARANCE } from "@/components/common/Page";
 import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";

@@ -1,7 +1,7 @@
 import { mealOfEvent } from "@pet-feeding-log/rules/meals/matching";
 import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Row } from "@/components/common/Row";
 import { nameMeal } from "@/components/history/wording";
 import { Sheet } from "@/components/overlays/Sheet";
@@ -34,9 +34,9 @@ export default function EntrySheet({ event, onClose }) {
         {event.appetite && <Row icon="bowl-mix" title={t(`history.appetite.${event.appetite}`)} />}
         {Boolean(event.note) && <Row icon="note-text" title={event.note} />}
       </Card>
-      <Copy tone="secondary">
+      <Text tone="secondary">
         {t("history.entry.readOnly", { name: nameOf(names, event.memberId) })}
-      </Copy>
+      </Text>
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Page } from "@/components/common/Page";
 import { FilterFields } from "@/components/history/FilterFields";
 import { useExport, useRowCount } from "@/hooks/queries/export";
@@ -16,9 +16,9 @@ function ExportForm({ navigation, route }) {
 
   const footer = (
     <>
-      <Copy tone="secondary" centered aria-live="polite">
+      <Text tone="secondary" centered aria-live="polite">
         {count === undefined ? t("common.loading") : t("history.export.count", { count })}
-      </Copy>
+      </Text>
       <Button
         label={t("history.export.action")}
         icon="export-variant"
@@ -30,7 +30,7 @@ function ExportForm({ navigation, route }) {
   );
   return (
     <Page footer={footer}>
-      <Copy>{t("history.export.explanation")}</Copy>
+      <Text>{t("history.export.explanation")}</Text>
       <FilterFields {...filter} onChange={navigation.setParams} />
     </Page>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Card } from "@/components/common/Card";
-import { Heading } from "@/components/common/Copy";
+import { Heading } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useLastFeedings } from "@/hooks/queries/history";

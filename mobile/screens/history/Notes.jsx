@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { t } from "@/utils/translate";
 import { Entry } from "./Entry";
 
@@ -10,7 +10,7 @@ const SHOWN_PER_TAP = 30;
 /** Entries with a note, oldest first. Years of them wait behind a button, the latest showing. */
 export function Notes({ notes }) {
   const [shownCount, setShownCount] = useState(FIRST_SHOWN);
-  if (notes.length === 0) return <Copy tone="secondary">{t("history.summary.noNotes")}</Copy>;
+  if (notes.length === 0) return <Text tone="secondary">{t("history.summary.noNotes")}</Text>;
   return (
     <>
       {notes.length > shownCount && (

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { Page, Section } from "@/components/common/Page";
 import { AppetiteChart } from "@/components/history/AppetiteChart";
 import { Figures } from "@/components/history/Figures";
@@ -27,13 +27,13 @@ function Subject({ pet, span }) {
       <PetAvatar species={pet.species} photo={photo} />
       <View style={styles.subjectText}>
         <Heading>{pet.name}</Heading>
-        <Copy variant="caption" tone="secondary">
+        <Text variant="caption" tone="secondary">
           {formatSpan(span)}
-        </Copy>
+        </Text>
         {diet.map(([name, value]) => (
-          <Copy key={name} variant="caption">
+          <Text key={name} variant="caption">
             {t("history.labelled", { label: t(`history.summary.${name}`), value })}
-          </Copy>
+          </Text>
         ))}
       </View>
     </View>

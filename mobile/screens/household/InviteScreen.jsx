@@ -1,6 +1,6 @@
 import { formatCode, inviteLink } from "@pet-feeding-log/rules/input/codes";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
@@ -31,15 +31,15 @@ function OpenInvite({ invite: { code, expiresAt, serverUrl }, renewal }) {
 
   return (
     <Page>
-      <Copy tone="secondary" centered>
+      <Text tone="secondary" centered>
         {t("household.invite.instructions")}
-      </Copy>
+      </Text>
       <InviteQr link={url} />
       <Stack>
         <CodePlate code={code} />
-        <Copy variant="caption" tone="secondary" centered>
+        <Text variant="caption" tone="secondary" centered>
           {t("household.invite.validUntil", { time })}
-        </Copy>
+        </Text>
       </Stack>
       <Stack>
         <Button

@@ -2,7 +2,7 @@ import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Section } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
@@ -73,7 +73,7 @@ export function MemberList() {
           onPress={() => navigation.navigate("Invite")}
         />
       ) : (
-        <Copy tone="secondary">{t("household.members.full", { limit })}</Copy>
+        <Text tone="secondary">{t("household.members.full", { limit })}</Text>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { formatCode } from "@pet-feeding-log/rules/input/codes";
 import { useEffect } from "react";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { AwaitingServer } from "@/components/household/AwaitingServer";
@@ -28,19 +28,19 @@ export default function RecoveryKeyScreen() {
   }
   return (
     <Page>
-      <Copy>{t("household.recovery.purpose")}</Copy>
+      <Text>{t("household.recovery.purpose")}</Text>
       <Stack>
         <CodePlate code={key} variant="header" />
-        <Copy variant="caption" tone="secondary" selectable centered>
+        <Text variant="caption" tone="secondary" selectable centered>
           {t("household.recovery.server", { server })}
-        </Copy>
+        </Text>
       </Stack>
       <Button
         label={t("household.recovery.copy")}
         icon="content-copy"
         onPress={() => copyText(formatCode(key))}
       />
-      <Copy>{t("household.recovery.use")}</Copy>
+      <Text>{t("household.recovery.use")}</Text>
       <Notice icon="key" tone="attention" message={t("household.recovery.warning")} />
     </Page>
   );

@@ -1,7 +1,7 @@
 import { toWallClock } from "@pet-feeding-log/rules/time/zones";
 import { useForm, useStore } from "@tanstack/react-form";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Page } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
@@ -67,8 +67,8 @@ export default function TimeZoneScreen({ navigation }) {
         )}
       </form.Field>
       {rows.length > 0 && <Card>{rows}</Card>}
-      {rows.length === 0 && <Copy tone="secondary">{t("household.zone.noMatch")}</Copy>}
-      {rows.length === MOST_SHOWN && <Copy tone="secondary">{t("household.zone.more")}</Copy>}
+      {rows.length === 0 && <Text tone="secondary">{t("household.zone.noMatch")}</Text>}
+      {rows.length === MOST_SHOWN && <Text tone="secondary">{t("household.zone.more")}</Text>}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { isDoseShownAt, judgeDoses } from "@pet-feeding-log/rules/medications/status";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Row } from "@/components/common/Row";
 import { describeGiving, latestGivingBy, remarkOn } from "@/components/medications/wording";
 import { Sheet } from "@/components/overlays/Sheet";
@@ -46,7 +46,7 @@ export default function DoseSheet({ medicationId, petId, date, timeOfDay, onClos
       subtitle={t("medications.sheet.when", { day, time })}
       onClose={onClose}
     >
-      {Boolean(remark) && <Copy>{remark}</Copy>}
+      {Boolean(remark) && <Text>{remark}</Text>}
       <Card>
         {dose.givings.map((giving) => (
           <Row key={giving.id} icon="account" title={describeGiving(giving, context)} />

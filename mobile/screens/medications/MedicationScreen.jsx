@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { Page, Section, Stack } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
@@ -27,7 +27,7 @@ function PastDoses({ medication }) {
   return (
     <Section title={t("medications.detail.past")}>
       {doses.length === 0 ? (
-        <Copy tone="secondary">{t("medications.detail.noDoses")}</Copy>
+        <Text tone="secondary">{t("medications.detail.noDoses")}</Text>
       ) : (
         <Card>
           {doses.map((dose) => (
@@ -65,8 +65,8 @@ function Medication({ pet, medication }) {
         <Heading variant="header">
           {t("medications.sheet.title", { medication: medication.name, pet: pet.name })}
         </Heading>
-        <Copy>{amounts}</Copy>
-        <Copy tone="secondary">{course}</Copy>
+        <Text>{amounts}</Text>
+        <Text tone="secondary">{course}</Text>
       </Stack>
       <Button label={t("medications.detail.edit")} icon="pencil" kind="tinted" onPress={edit} />
       <PastDoses medication={medication} />

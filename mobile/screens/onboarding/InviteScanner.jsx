@@ -1,7 +1,7 @@
 import { INVITE_CODE_LENGTH, normalizeCode } from "@pet-feeding-log/rules/input/codes";
 import { useEffect, useRef, useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
 import { CameraDenied } from "@/components/scanning/CameraDenied";
 import { Viewfinder } from "@/components/scanning/Viewfinder";
@@ -26,9 +26,9 @@ function LiveScanner({ onInvite }) {
   return (
     <Stack>
       <Viewfinder label={t("joining.scan")} onQrCode={onQrCode} />
-      <Copy variant="caption" tone="secondary" aria-live="polite" centered>
+      <Text variant="caption" tone="secondary" aria-live="polite" centered>
         {t(sawOtherCode ? "joining.notAnInvite" : "joining.scanHint")}
-      </Copy>
+      </Text>
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { millisecondsInHour } from "date-fns/constants";
 import { useEffect, useState } from "react";
 import { Linking } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { Page, Stack } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useStage } from "@/hooks/queries/household";
@@ -32,7 +32,7 @@ function Newcomer({ linked }) {
       {linked && (
         <Stack>
           <Heading variant="header">{t("joining.invited")}</Heading>
-          <Copy tone="secondary">{t("onboarding.promise")}</Copy>
+          <Text tone="secondary">{t("onboarding.promise")}</Text>
         </Stack>
       )}
       <JoinFields {...joining} opensCamera={!invite} />

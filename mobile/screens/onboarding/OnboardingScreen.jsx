@@ -3,7 +3,7 @@ import Joi from "joi";
 import { Image, StyleSheet, View } from "react-native";
 import icon from "@/public/icon-192.png";
 import { Button } from "@/components/common/Button";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
@@ -41,9 +41,9 @@ export default function OnboardingScreen({ navigation }) {
         <Heading variant="title" aria-level={1} centered>
           {t("common.appName")}
         </Heading>
-        <Copy tone="secondary" centered>
+        <Text tone="secondary" centered>
           {t("onboarding.promise")}
-        </Copy>
+        </Text>
       </View>
       {endReason && <Notice icon="information" message={t(`onboarding.ended.${endReason}`)} />}
       <Stack>

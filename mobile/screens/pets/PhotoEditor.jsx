@@ -2,7 +2,7 @@ import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Row } from "@/components/common/Row";
 import { Touchable } from "@/components/common/Touchable";
 import { Sheet } from "@/components/overlays/Sheet";
@@ -42,9 +42,9 @@ export function PhotoEditor({ field }) {
     <>
       <Touchable style={styles.photo} onPress={() => setIsChoosing(true)}>
         <PetAvatar species={species} photo={photo} size={80} />
-        <Copy variant="strong" tone="primary">
+        <Text variant="strong" tone="primary">
           {t(photo ? "pets.photo.change" : "pets.photo.add")}
-        </Copy>
+        </Text>
       </Touchable>
       {isChoosing && (
         <Sheet

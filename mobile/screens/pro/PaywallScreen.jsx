@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Copy, Heading } from "@/components/common/Copy";
+import { Text, Heading } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
@@ -31,12 +31,12 @@ function Purchase({ price, isOffline }) {
 
   return (
     <Stack>
-      <Copy variant="header" centered>
+      <Text variant="header" centered>
         {t("pro.price", { price })}
-      </Copy>
-      <Copy tone="secondary" centered>
+      </Text>
+      <Text tone="secondary" centered>
         {t("pro.testPurchase")}
-      </Copy>
+      </Text>
       <Button
         label={t(isPro ? "pro.renew" : "pro.buy")}
         disabled={isOffline}
@@ -86,9 +86,9 @@ export default function PaywallScreen() {
         <Heading variant="header" centered>
           {t(isPro ? "pro.status.pro" : "pro.headline")}
         </Heading>
-        <Copy tone="secondary" centered>
+        <Text tone="secondary" centered>
           {isPro ? t("pro.status.until", { time }) : t("pro.freePlan", { count: LIMITS.freePets })}
-        </Copy>
+        </Text>
       </Stack>
       {!isPro && time && <Notice icon="information" message={t("pro.status.ended", { time })} />}
       <Card>

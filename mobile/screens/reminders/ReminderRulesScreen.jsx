@@ -1,6 +1,6 @@
 import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
 import { useState } from "react";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Page } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useHousehold, useIsPro, usePet } from "@/hooks/queries/household";
@@ -34,7 +34,7 @@ function RulesForm({ pet }) {
 
   return (
     <Page footer={<SubmitButton form={form} />}>
-      <Copy tone="secondary">{t("reminders.rules.intro", { pet: pet.name })}</Copy>
+      <Text tone="secondary">{t("reminders.rules.intro", { pet: pet.name })}</Text>
       {slots.map((slot, index) => (
         <RuleEditor key={slot.id} form={form} index={index} pet={pet} slot={slot} />
       ))}

@@ -5,7 +5,7 @@ import { useStore } from "@tanstack/react-form";
 import { StyleSheet } from "react-native";
 import { Card } from "@/components/common/Card";
 import { Chip, ChipRow } from "@/components/common/Chips";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Section, Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
@@ -29,7 +29,7 @@ function Summary({ pet, slot, values }) {
     .join(t("reminders.rules.and"));
   const summary = t(times ? "reminders.rules.summary" : "reminders.rules.silent", { times });
   // A space keeps the line's height while what is typed does not add up.
-  return <Copy tone={times ? "secondary" : "attention"}>{error ? " " : summary}</Copy>;
+  return <Text tone={times ? "secondary" : "attention"}>{error ? " " : summary}</Text>;
 }
 
 function Recipients({ field, label, "aria-label": name }) {
@@ -40,9 +40,9 @@ function Recipients({ field, label, "aria-label": name }) {
 
   return (
     <Stack style={styles.part}>
-      <Copy variant="label" tone="secondary">
+      <Text variant="label" tone="secondary">
         {label}
-      </Copy>
+      </Text>
       <ChipRow role="group" aria-label={name}>
         <Chip
           role="checkbox"

@@ -2,7 +2,7 @@ import { parseLabel } from "@pet-feeding-log/rules/labels/parseLabel";
 import { useMutation } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { Viewfinder } from "@/components/scanning/Viewfinder";
@@ -40,9 +40,9 @@ export function LabelCamera({ onRead, manualEntry }) {
         <Notice icon="alert-circle" tone="attention" title={t(`scanning.label.${problem}`)} />
       )}
       <Viewfinder ref={camera} label={t("scanning.label.title")} onReady={() => setIsReady(true)} />
-      <Copy variant="caption" tone="secondary" centered>
+      <Text variant="caption" tone="secondary" centered>
         {t("scanning.label.aim")}
-      </Copy>
+      </Text>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { formatPortion } from "@pet-feeding-log/rules/input/portion";
 import Joi from "joi";
 import { Button } from "@/components/common/Button";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page, Section } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
@@ -42,7 +42,7 @@ export function LabelReview({ label: { brand, product, portion, guide }, onConfi
   return (
     <Page footer={<SubmitButton form={form} label={t("scanning.label.confirm")} />}>
       <Section title={t("scanning.label.check")}>
-        <Copy tone="secondary">{t("scanning.label.checkMessage")}</Copy>
+        <Text tone="secondary">{t("scanning.label.checkMessage")}</Text>
       </Section>
       <FoodFields form={form} />
       {guide && (

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { t } from "@/utils/translate";
@@ -11,7 +11,7 @@ const SYSTEMS = IS_WEB ? ["ios", "android"] : [Platform.OS];
 export function WidgetHelp() {
   return (
     <Section title={t("settings.widget.title")}>
-      <Copy tone="secondary">{t(`settings.widget.${IS_WEB ? "phoneOnly" : "what"}`)}</Copy>
+      <Text tone="secondary">{t(`settings.widget.${IS_WEB ? "phoneOnly" : "what"}`)}</Text>
       <Card>
         {SYSTEMS.map((system) => (
           <Row

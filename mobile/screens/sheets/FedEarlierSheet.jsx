@@ -2,7 +2,7 @@ import { millisecondsInHour, millisecondsInMinute, minutesInHour } from "date-fn
 import Joi from "joi";
 import { useMemo } from "react";
 import { Chip, ChipRow } from "@/components/common/Chips";
-import { Heading } from "@/components/common/Copy";
+import { Heading } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
 import { PastMomentFields, pastMomentKeys } from "@/components/forms/PastMomentFields";
 import { SubmitButton } from "@/components/forms/SubmitButton";

@@ -1,5 +1,5 @@
 import { Card } from "@/components/common/Card";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { Row } from "@/components/common/Row";
 import { Sheet } from "@/components/overlays/Sheet";
 import { describeEvent, eventsOf } from "@/components/today/wording";
@@ -41,7 +41,7 @@ export default function MealSheet({ petId, slotId, date, onClose }) {
       })}
       onClose={onClose}
     >
-      {REMARKS[meal.status] && <Copy>{t(REMARKS[meal.status])}</Copy>}
+      {REMARKS[meal.status] && <Text>{t(REMARKS[meal.status])}</Text>}
       <Card>
         {events.map((event) => (
           <Row

@@ -1,6 +1,6 @@
 import { offsetAt } from "@pet-feeding-log/rules/time/zones";
 import { StyleSheet, View } from "react-native";
-import { Copy } from "@/components/common/Copy";
+import { Text } from "@/components/common/Text";
 import { ems, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useClockGapMinutes } from "@/hooks/queries/sync";
@@ -28,13 +28,13 @@ export function DayLine({ children }) {
   return (
     <View style={styles.line}>
       <View style={styles.text}>
-        <Copy variant="strong" tone="secondary">
+        <Text variant="strong" tone="secondary">
           {formatLongDate(date)}
-        </Copy>
+        </Text>
         {remarks.map((remark) => (
-          <Copy key={remark} variant="caption" tone="secondary">
+          <Text key={remark} variant="caption" tone="secondary">
             {remark}
-          </Copy>
+          </Text>
         ))}
       </View>
       {children}
