@@ -2,7 +2,15 @@ import express from "express";
 import { addApiRoutes } from "../src/routes/apiRoutes.js";
 import { dump } from "./support/databases.js";
 import { newFamily, newSam, outcome, recover, request } from "./support/phone.js";
-import { DELETED_AT, edit, newDose, newEvent, newMedication, newRule } from "./support/records.js";
+import {
+  DELETED_AT,
+  edit,
+  newDose,
+  newEvent,
+  newMedication,
+  newRule,
+  newWeight,
+} from "./support/records.js";
 import { describeServer } from "./support/servers.js";
 
 const OPEN_ROUTES = ["POST /households", "POST /join", "POST /recover", "GET /health"];
@@ -46,6 +54,14 @@ const ROUTES = {
   "POST /events": {
     body: ({ event }) => ({ events: [{ ...event, deletedAt: DELETED_AT }] }),
     stranger: "404 unknown_pet",
+  },
+  "POST /weights": {
+    body: ({ milo }) => ({ weights: [newWeight(milo)] }),
+    stranger: "404 unknown_pet",
+  },
+  "POST /withheld-doses": {
+    body: ({ pills }) => ({ withheldDoses: [newDose(pills)] }),
+    stranger: "404 unknown_medication",
   },
   "POST /doses": {
     body: ({ pills }) => ({ doses: [newDose(pills)] }),

@@ -8,6 +8,7 @@ import {
   newMedication,
   newPet,
   newRule,
+  newWeight,
   times,
 } from "./support/records.js";
 import { describeServer } from "./support/servers.js";
@@ -70,6 +71,8 @@ describeServer("Bad input", (server) => {
       reminderRules: [newRule(milo.slots[0], { leadMinutes: 5, recipientIds: [sam.memberId] })],
       events: [newEvent(milo, { ...meal, note: "", revision: 1, formerMonths: ["2027-01"] })],
       doses: [newDose(pills, { revision: 1 })],
+      withheldDoses: [newDose(pills, { note: "Not eating" })],
+      weights: [newWeight(milo)],
     };
   });
 

@@ -17,6 +17,8 @@ const NOTHING = {
   reminderRules: [],
   events: [],
   doses: [],
+  withheldDoses: [],
+  weights: [],
   changeIds: [],
 };
 

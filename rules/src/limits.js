@@ -5,21 +5,33 @@ export const LIMITS = {
   petName: 40,
   slotLabel: 30,
   foodText: 80,
+  /** A food's brand and name, with a space between them. */
+  servingFood: 161,
+  vetName: 80,
+  phoneNumber: 40,
   note: 500,
   medicationName: 60,
   medicationDose: 60,
   portionAmount: 9999,
+  weightAmount: 99_999,
 
   slotsPerPet: 6,
   timesPerMedication: 12,
+  /** Of one pet or medication, removed ones included. */
+  slotsEverMade: 200,
+  servingsPerMeal: 3,
+  awaySpansPerPet: 200,
   membersPerHousehold: 10,
   freePets: 2,
   petsPerHousehold: 100,
   medicationsPerHousehold: 200,
   versionsPerRecord: 2000,
   editsRemembered: 50,
+  /** The other months that one entry has been moved through. */
+  formerMonths: 24,
 
   windowMinutes: { min: 5, max: 360, default: 90 },
+  everyDays: { min: 2, max: 365 },
   leadMinutes: { min: 0, max: 120 },
   followUpMinutes: { min: 15, max: 240 },
   years: { min: 2000, max: 2099 },

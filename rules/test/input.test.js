@@ -4,6 +4,7 @@ import { CODE_ALPHABET, normalizeCode, serverOfInviteLink } from "../src/input/c
 import * as fields from "../src/input/fields.js";
 import { formatPortion, parsePortion } from "../src/input/portion.js";
 import { findScheduleProblem } from "../src/records/consistency.js";
+import { SLOT_FIELDS } from "../src/records/declared.js";
 
 function read(rule, typed) {
   const { value, error } = rule.label("It").validate(typed, fields.VALIDATION);
@@ -107,8 +108,8 @@ describe("text", () => {
 
 test("of two slots at the same time, the second gets the message", () => {
   const slots = ["07:30", "18:00", "07:30"].map((timeOfDay) => ({ timeOfDay }));
-  expect(findScheduleProblem(slots).field).toBe("slots[2].timeOfDay");
-  expect(findScheduleProblem(slots.slice(1))).toBeNull();
+  expect(findScheduleProblem("pets", slots).field).toBe("slots[2].timeOfDay");
+  expect(findScheduleProblem("pets", slots.slice(1))).toBeNull();
 });
 
 test("members with one name are told apart, in the order in which they joined", () => {
@@ -125,7 +126,7 @@ test.each(["Sam\u00a0B", "sam  b", "Sam B\u200b"])("%j is told apart from Sam B"
 });
 
 test.each(["90", " 90\u00a0", "９０", "٩٠", 90])("%j is read as 90 minutes", (typed) => {
-  expect(fields.slotFields.windowMinutes.validate(typed)).toEqual({ value: 90 });
+  expect(SLOT_FIELDS.pets.schemas.windowMinutes.validate(typed)).toEqual({ value: 90 });
 });
 
 test.each(["“ABCD-2345”", "*ABCD-2345*", "`ABCD_2345`,"])("%s from a chat is a code", (typed) => {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { petFields } from "../src/input/fields.js";
+import { FIELDS } from "../src/records/declared.js";
 import { parseLabel } from "../src/labels/parseLabel.js";
 
 // Made-up packs, but for the brands that the parser lists.
@@ -148,9 +148,9 @@ test("whatever is read, the suggestions are valid in the Pet Editor", () => {
   const text = fc.array(word).map((words) => words.join(" "));
   const property = fc.property(fc.array(fc.record({ text, height: fc.nat(99) })), (lines) => {
     const { brand = "", product = "", portion } = parseLabel(lines) ?? {};
-    expect(petFields.foodBrand.validate(brand).error).toBeUndefined();
-    expect(petFields.foodName.validate(product).error).toBeUndefined();
-    expect(petFields.portionAmount.validate(portion?.amount).error).toBeUndefined();
+    expect(FIELDS.pets.schemas.foodBrand.validate(brand).error).toBeUndefined();
+    expect(FIELDS.pets.schemas.foodName.validate(product).error).toBeUndefined();
+    expect(FIELDS.pets.schemas.portionAmount.validate(portion?.amount).error).toBeUndefined();
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });

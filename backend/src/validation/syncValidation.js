@@ -1,3 +1,4 @@
+import { number } from "@pet-feeding-log/rules/input/bounded";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import Joi from "joi";
 import { invalid, Refusal } from "../errors/refusal.js";
@@ -10,7 +11,7 @@ export const SYNC_QUERY = Joi.object({
       (text, helpers) =>
         parseCursor(text) ?? helpers.message("since must be the cursor of an earlier answer"),
     ),
-  wait: Joi.number()
+  wait: number
     .empty("")
     .min(0)
     .default(0)

@@ -42,4 +42,13 @@ export const newDose = (medication, fields) => ({
   ...fields,
 });
 
+export const newWeight = (pet, fields) => ({
+  id: randomUUID(),
+  petId: pet.id,
+  weighedAt: "2027-03-01T09:00:00.000Z",
+  amount: 4.25,
+  unit: "kg",
+  ...fields,
+});
+
 export const newRule = (slot, fields) => ({ id: slot.id, slotId: slot.id, ...fields });

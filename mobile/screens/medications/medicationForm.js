@@ -1,12 +1,14 @@
-import { medicationFields, timeOfDay } from "@pet-feeding-log/rules/input/fields";
+import { timeOfDay } from "@pet-feeding-log/rules/input/fields";
 import { findCourseProblem } from "@pet-feeding-log/rules/records/consistency";
+import { FIELDS } from "@pet-feeding-log/rules/records/declared";
 import Joi from "joi";
 import { newId } from "@/hooks/queries/household";
 import { t } from "@/utils/translate";
 
 const FIRST_TIMES = ["08:00", "20:00", "14:00"];
 
-const labelled = (field) => medicationFields[field].label(t(`medications.editor.${field}`));
+const labelled = (field) =>
+  FIELDS.medications.schemas[field].label(t(`medications.editor.${field}`));
 
 function checkCourse(endDate, { state, message }) {
   const problem = findCourseProblem({ startDate: state.ancestors[0].startDate, endDate });

@@ -1,8 +1,8 @@
-import { petFields, slotFields } from "@pet-feeding-log/rules/input/fields";
 import { formatPortion } from "@pet-feeding-log/rules/input/portion";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
 import { findScheduleProblem } from "@pet-feeding-log/rules/records/consistency";
+import { FIELDS, SLOT_FIELDS } from "@pet-feeding-log/rules/records/declared";
 import Joi from "joi";
 import { newId } from "@/hooks/queries/household";
 import { t } from "@/utils/translate";
@@ -22,10 +22,10 @@ function checkAgainstEarlierSlots(timeOfDay, { state, message }) {
   const [, slots] = state.ancestors;
   const index = state.path[state.path.length - 2];
   const twin = slots.slice(0, index).find((slot) => slot.timeOfDay === timeOfDay);
-  return twin ? message(findScheduleProblem([twin, { timeOfDay }]).message) : timeOfDay;
+  return twin ? message(findScheduleProblem("pets", [twin, { timeOfDay }]).message) : timeOfDay;
 }
 
-const labelled = Object.entries(petFields).map(([field, rule]) => [
+const labelled = Object.entries(FIELDS.pets.schemas).map(([field, rule]) => [
   field,
   rule.label(t(`pets.editor.${field}`)),
 ]);
@@ -37,11 +37,13 @@ export const petSchema = Joi.object({
   slots: Joi.array().items(
     Joi.object({
       id: Joi.any(),
-      label: slotFields.label.label(t("pets.editor.slot.label")),
-      timeOfDay: slotFields.timeOfDay
+      label: SLOT_FIELDS.pets.schemas.label.label(t("pets.editor.slot.label")),
+      timeOfDay: SLOT_FIELDS.pets.schemas.timeOfDay
         .label(t("pets.editor.slot.time"))
         .custom(checkAgainstEarlierSlots),
-      windowMinutes: slotFields.windowMinutes.label(t("pets.editor.slot.windowShort")),
+      windowMinutes: SLOT_FIELDS.pets.schemas.windowMinutes.label(
+        t("pets.editor.slot.windowShort"),
+      ),
     }),
   ),
 });

@@ -1,7 +1,9 @@
-import { reminderRuleFields as fields } from "@pet-feeding-log/rules/input/fields";
+import { FIELDS } from "@pet-feeding-log/rules/records/declared";
 import { BASIC_RULE } from "@pet-feeding-log/rules/reminders/rule";
 import Joi from "joi";
 import { t } from "@/utils/translate";
+
+const fields = FIELDS.reminderRules.schemas;
 
 const FIRST_QUIET_HOURS = { quietStart: "22:00", quietEnd: "07:00" };
 const BLANK = Joi.string().trim().valid("");

@@ -1,4 +1,4 @@
-import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { supersedes } from "@pet-feeding-log/rules/records/entries";
 
 // An outbox item is `{ id, order, collection, record, madeAt, failure? }`. It leaves the outbox
@@ -31,7 +31,9 @@ export const isCurable = (item) => CURABLE.test(item.failure?.code ?? "");
 export function settledBy(outbox, answer) {
   if (outbox.length === 0) return [];
   const changeIds = new Set(answer.changeIds);
-  const pulled = new Map([...answer.events, ...answer.doses].map((entry) => [entry.id, entry]));
+  const pulled = new Map(
+    ENTRY_COLLECTIONS.flatMap((name) => answer[name]).map((entry) => [entry.id, entry]),
+  );
   const isRemoved = (id) => answer.members.some((member) => member.id === id && member.removedAt);
 
   return outbox.filter((item) => {

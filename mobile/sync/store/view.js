@@ -1,8 +1,10 @@
 import { bySeniority, distinctNames } from "@pet-feeding-log/rules/household";
 import { compareCodes } from "@pet-feeding-log/rules/order";
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { findProblem } from "@pet-feeding-log/rules/records/consistency";
+import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
+import { mapValues } from "@pet-feeding-log/rules/records/declared";
 import { applyRecord } from "@pet-feeding-log/rules/records/documents";
+import { upgradeDocument } from "@pet-feeding-log/rules/records/upgrade";
 import { createCalendar } from "@pet-feeding-log/rules/time/calendar";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { REMOVALS } from "./outbox.js";
@@ -11,7 +13,10 @@ export const syncStateOf = (item) => (item.failure ? "failed" : "pending");
 
 function layOver(confirmed, outbox) {
   const documents = Object.fromEntries(
-    DOCUMENT_COLLECTIONS.map((collection) => [collection, { ...confirmed[collection] }]),
+    DOCUMENT_COLLECTIONS.map((collection) => [
+      collection,
+      mapValues(confirmed[collection], (stored) => upgradeDocument(collection, stored)),
+    ]),
   );
   for (const item of outbox) {
     const { collection, record, madeAt } = item;
@@ -19,7 +24,8 @@ function layOver(confirmed, outbox) {
       documents.members[record.id] = { ...documents.members[record.id], removedAt: toIso(madeAt) };
     } else if (collection in documents) {
       const held = documents[collection][record.id];
-      const edited = applyRecord(collection, held, record, madeAt);
+      const isOfRemovedSlot = findRemovedSlotProblem(collection, held, record);
+      const edited = isOfRemovedSlot ? held : applyRecord(collection, held, record, madeAt);
       if (!held && findProblem(collection, edited)?.isMissing) continue;
       const syncState = held?.syncState === "failed" ? "failed" : syncStateOf(item);
       documents[collection][record.id] = { ...edited, syncState };

@@ -95,8 +95,8 @@ describe("the pet that loses the race for the last free place", () => {
 describe("a schedule that clashes with another phone's", () => {
   async function clash() {
     const { sam, alex } = await world.couple();
-    const lunch = () => ({ id: randomUUID(), label: "Lunch", timeOfDay: "12:00" });
-    const [theirs, ours] = [lunch(), lunch()];
+    const atNoon = (label) => ({ id: randomUUID(), label, timeOfDay: "12:00" });
+    const [theirs, ours] = [atNoon("Lunch"), atNoon("Snack")];
     await editPet(alex, { slots: [theirs] });
     await sync(alex);
     await editPet(sam, { slots: [ours] });

@@ -1,133 +1,106 @@
 import Joi from "joi";
 import { LIMITS } from "../limits.js";
-import { toIso } from "../time/dates.js";
-import { isKnownZone } from "../time/zones.js";
-import { parsePortion, toPlainDigits } from "./portion.js";
-import { name, text } from "./text.js";
+import { listOf, mapOf, number } from "./bounded.js";
+import { parsePortion, parseWeight } from "./portion.js";
+import { matching, name, text } from "./text.js";
+import { date, timeOfDay } from "./times.js";
 
-// Each input's rules, declared once for the forms and the server.
+// The kinds of value that forms and records are made of. `records/collections.js` says which field
+// takes which.
+
+export * from "./times.js";
 
 export const SPECIES = ["dog", "cat", "other"];
-export const PORTION_UNITS = ["cup", "g", "can", "scoop"];
+export const PORTION_UNITS = ["cup", "g", "can", "scoop", "oz", "ml", "tbsp", "pouch", "piece"];
+export const WEIGHT_UNITS = ["kg", "lb", "g"];
 export const APPETITES = ["all", "some", "refused"];
+/** Monday is 1. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** Unknown keys are dropped, so that a client can never set what only the server may. */
 export const VALIDATION = { stripUnknown: true, errors: { wrap: { label: false } } };
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
-const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
-const { min: FIRST_YEAR, max: LAST_YEAR } = LIMITS.years;
-
-// `message`, since joi merges a schema's `messages` into its preferences for every value it checks.
-const matching = (pattern, expected) =>
-  Joi.string().pattern(pattern).message(`{#label} must be ${expected}`);
-
-/** `Date` rolls 30 February over into March, so the day must survive a round trip. */
-const isRealDate = (value) => new Date(value).getUTCDate() === Number(value.slice(8));
-
-function checkDate(value, helpers) {
-  const year = Number(value.slice(0, 4));
-  if (year < FIRST_YEAR || year > LAST_YEAR) {
-    return helpers.message(`{#label} must be in the years ${FIRST_YEAR} to ${LAST_YEAR}`);
-  }
-  const isReal = isRealDate(value.slice(0, 10)) && !Number.isNaN(Date.parse(value));
-  return isReal ? value : helpers.message("{#label} is not on the calendar");
-}
+const LONGEST_AMOUNT = 30;
 
 export const id = matching(UUID, "a UUID").lowercase();
 
-export const date = matching(/^\d{4}-\d\d-\d\d$/, "a date such as 2027-03-14").custom(checkDate);
-
-export const instant = matching(INSTANT, "an ISO 8601 time with a zone, such as 2027-03-14T07:40Z")
-  .custom(checkDate)
-  .custom((value) => toIso(Date.parse(value)));
-
-export const timeOfDay = matching(/^([01]\d|2[0-3]):[0-5]\d$/, "a time such as 07:30").messages({
-  "string.empty": "{#label} is required",
-});
-
-export const timeZone = matching(/^[A-Za-z][\w+/-]{0,63}$/, "an IANA time zone").custom(
-  (value, helpers) =>
-    isKnownZone(value) ? value : helpers.message("{#label} must be an IANA time zone"),
-);
-
-/** A numeric keypad types the digits of the phone's language. */
-const typedNumber = Joi.extend({
-  type: "number",
-  base: Joi.number(),
-  prepare: (value) => ({ value: typeof value === "string" ? toPlainDigits(value) : value }),
-}).number();
-
-const minutes = ({ min, max }) => {
+export function wholeNumber({ min, max }) {
   const outOfRange = `{#label} must be a whole number from ${min} to ${max}`;
   const problems = ["base", "integer", "min", "max", "unsafe", "infinity"];
-  return typedNumber
+  return number
     .integer()
     .min(min)
     .max(max)
     .messages(Object.fromEntries(problems.map((problem) => [`number.${problem}`, outOfRange])));
-};
+}
 
-export const portionAmount = Joi.any()
-  .custom((value, helpers) => {
-    if (typeof value === "string" && value.trim() === "") return null;
-    // A JSON number is never ambiguous, and four decimals never read as thousands.
-    const typed = typeof value === "number" ? value.toFixed(4) : value;
-    if (typeof typed !== "string" || typed.length > 30) return helpers.error("portion.notANumber");
-    const { amount, problem } = parsePortion(typed);
-    return problem ? helpers.error(`portion.${problem}`) : amount;
-  })
-  .allow(null)
-  .messages({
-    "portion.notANumber": "{#label} must be a number, such as 80, 0.5 or 1/2",
-    "portion.hasUnit": "{#label} takes only the number. Choose its unit separately",
-    "portion.notPositive": "{#label} must be more than zero",
-    "portion.tooLarge": `{#label} can be at most ${LIMITS.portionAmount}`,
-    "portion.ambiguous":
-      "{#label} could mean thousands or decimals. Leave out the separator, or use two decimals",
-  });
+/** A number as people type it. `parse(typed, unit)` gives `{ amount }` or `{ problem }`. */
+const amountOf = ({ parse, max, examples }) =>
+  Joi.any()
+    .custom((value, { error, state }) => {
+      // A JSON number is never ambiguous, and nine decimals never read as thousands.
+      const typed = typeof value === "number" ? value.toFixed(9) : value;
+      if (typeof typed !== "string" || typed.length > LONGEST_AMOUNT) {
+        return error("amount.notANumber");
+      }
+      const { amount, problem } = parse(typed, state.ancestors[0]?.unit);
+      return problem ? error(`amount.${problem}`) : amount;
+    })
+    .messages({
+      "amount.notANumber": `{#label} must be a number, such as ${examples}`,
+      "amount.hasUnit": "{#label} takes only the number. Choose its unit separately",
+      "amount.notPositive": "{#label} must be more than zero",
+      "amount.tooLarge": `{#label} can be at most ${max}`,
+      "amount.ambiguous":
+        "{#label} could mean thousands or decimals. Leave out the separator, or use two decimals",
+    });
+
+/** Null when it is left blank. */
+export const portionAmount = amountOf({
+  parse: (typed) => (typed.trim() === "" ? { amount: null } : parsePortion(typed)),
+  max: LIMITS.portionAmount,
+  examples: "80, 0.5 or 1/2",
+}).allow(null);
+
+/** For an object that also has the weight's `unit`. */
+export const weightAmount = amountOf({
+  parse: parseWeight,
+  max: LIMITS.weightAmount,
+  examples: "4.25 or 9 1/2",
+});
 
 export const displayName = name(LIMITS.displayName);
 export const householdName = name(LIMITS.householdName);
 export const note = text(LIMITS.note).allow("");
 
-export const petFields = {
-  name: name(LIMITS.petName),
-  species: Joi.valid(...SPECIES),
-  foodBrand: text(LIMITS.foodText).allow(""),
-  foodName: text(LIMITS.foodText).allow(""),
-  portionAmount,
-  portionUnit: Joi.valid(...PORTION_UNITS),
-  notes: note,
+/** One food and how much of it. Either may be unknown. */
+export const servingFields = {
+  food: text(LIMITS.servingFood).allow("").empty(null).default(""),
+  amount: portionAmount.default(null),
+  unit: Joi.valid(...PORTION_UNITS).when("amount", {
+    is: null,
+    then: Joi.allow(null).default(null),
+    otherwise: Joi.required(),
+  }),
 };
 
-export const slotFields = {
-  label: name(LIMITS.slotLabel),
-  timeOfDay,
-  windowMinutes: minutes(LIMITS.windowMinutes),
-  active: Joi.boolean(),
-};
+export const servings = listOf(Joi.object(servingFields), LIMITS.servingsPerMeal);
 
-export const medicationFields = {
-  petId: id,
-  name: name(LIMITS.medicationName),
-  dose: name(LIMITS.medicationDose),
-  times: Joi.array()
-    .items(timeOfDay)
-    .min(1)
-    .max(LIMITS.timesPerMedication)
-    .unique()
-    .prefs({ stripUnknown: false })
-    .messages({ "array.unique": "The same time is listed twice" }),
-  startDate: date,
-  endDate: date.allow(null),
-};
+export const weekdays = listOf(wholeNumber({ min: 1, max: 7 }), WEEKDAYS.length)
+  .min(1)
+  .message("{#label} needs at least one weekday")
+  .custom((days) => WEEKDAYS.filter((day) => days.includes(day)));
 
-export const reminderRuleFields = {
-  slotId: id,
-  leadMinutes: minutes(LIMITS.leadMinutes),
-  followUpMinutes: minutes(LIMITS.followUpMinutes).allow(null),
-  quietStart: timeOfDay.allow(null),
-  quietEnd: timeOfDay.allow(null),
-  recipientIds: Joi.array().items(id).max(LIMITS.membersPerHousehold).unique(),
-};
+export const timesByWeekday = mapOf(/^[1-7]$/, timeOfDay, WEEKDAYS.length);
+
+export const timesOfDay = listOf(timeOfDay, LIMITS.timesPerMedication)
+  .min(1)
+  .unique()
+  .message("The same time is listed twice");
+
+/** Both dates are included. */
+export const dateSpan = Joi.object({ from: date.required(), until: date.required() }).custom(
+  (span, { message }) =>
+    span.from <= span.until ? span : message("{#label} ends before it starts"),
+);

@@ -36,3 +36,9 @@ export function name(limit) {
     .replace(/[\t\r\n]+/g, " ")
     .custom((value, helpers) => (INVISIBLE.test(value) ? helpers.error("string.empty") : value));
 }
+
+/** Text of one form. `expected` finishes the sentence "… must be". */
+export function matching(pattern, expected) {
+  // `message`, since joi merges a schema's `messages` into its preferences for every value.
+  return Joi.string().pattern(pattern).message(`{#label} must be ${expected}`);
+}

@@ -1,101 +1,75 @@
-import { LIMITS } from "../limits.js";
 import { toIso } from "../time/dates.js";
-import { lastStampOf, slotFrom, uniteVersions, withEditStamps } from "./stamps.js";
-
-/** Each collection's editable fields, with the values of a new document. */
-const DEFAULTS = {
-  households: { name: undefined },
-  members: { displayName: undefined },
-  pets: {
-    name: undefined,
-    species: "other",
-    foodBrand: "",
-    foodName: "",
-    portionAmount: null,
-    portionUnit: "cup",
-    notes: "",
-  },
-  medications: {
-    petId: undefined,
-    name: undefined,
-    dose: undefined,
-    times: undefined,
-    startDate: undefined,
-    endDate: null,
-  },
-  reminderRules: {
-    slotId: undefined,
-    leadMinutes: 0,
-    followUpMinutes: null,
-    quietStart: null,
-    quietEnd: null,
-    recipientIds: [],
-  },
-};
-const NEW_SLOT = { windowMinutes: LIMITS.windowMinutes.default, active: true };
-
-export const editableFields = (collection) => Object.keys(DEFAULTS[collection]);
+import { COLLECTIONS } from "./collections.js";
+import { FIELDS, isSameValue, pick } from "./declared.js";
+import { slotEditsFor, withTimes } from "./doseTimes.js";
+import { editSlots, slotFrom, uniteSlots } from "./slots.js";
+import { lastStampOf, withEditStamps } from "./stamps.js";
+import { upgradeDocument } from "./upgrade.js";
+import { settingsAt, settingsOf, uniteVersions } from "./versions.js";
 
 const blank = (collection, id) => ({
   id,
-  ...DEFAULTS[collection],
+  ...FIELDS[collection].defaults,
+  ...(COLLECTIONS[collection].slots && { slots: [] }),
   deletedAt: null,
   stamps: {},
   editStamps: {},
 });
 
-function editSlots(slots, edits, version) {
-  const byId = new Map(slots.map((slot) => [slot.id, slot]));
-  for (const { id, ...settings } of edits) {
-    const earlier = byId.get(id)?.versions;
-    const added = { ...(earlier ? {} : NEW_SLOT), ...settings, ...version };
-    byId.set(id, slotFrom(id, uniteVersions(earlier, [added])));
-  }
-  return [...byId.values()];
+/** Works out again everything that the versions decide: dated fields, slots and dose times. */
+function settle(collection, document) {
+  const versions = document[COLLECTIONS[collection].versionsField] ?? [];
+  const next = { ...document, ...settingsOf(versions) };
+  next.slots &&= next.slots.map((slot) => slotFrom(collection, slot));
+  return collection === "medications" ? withTimes(next) : next;
 }
 
-function withZones(household, zoneVersions) {
-  return { ...household, zoneVersions, timeZone: zoneVersions[zoneVersions.length - 1].timeZone };
-}
+/** A pet or a medication with its dated fields as they stood at an instant. */
+export const asItStood = (document, instant) => ({
+  ...document,
+  ...settingsAt(document.versions, toIso(instant)),
+});
+
+/** The slot edits of a change, also of one that gives a medication's `times` as a plain list. */
+export const slotEditsOf = (document, { slots, times }) =>
+  slots ?? (times ? slotEditsFor(document, times) : []);
 
 /**
  * The document after a change: `{ id, ...changed fields, changeId?, effectiveFrom?, deletedAt? }`,
  * with the `editStamps` that its sender has seen. `held` is undefined for a new one. A deleted
- * document comes back as it is: deleting wins.
+ * document comes back as it is: deleting wins. No change takes effect later than `now`.
  */
 export function applyChange(collection, held, change, now) {
   if (held?.deletedAt) return held;
-  const { changeId, slots, times, timeZone } = change;
-  const base = withEditStamps(held ?? blank(collection, change.id), change.editStamps);
+  const { versionsField } = COLLECTIONS[collection];
+  const { names, dated, defaults } = FIELDS[collection];
+  const { changeId } = change;
+  const before = held ? upgradeDocument(collection, held) : blank(collection, change.id);
+  const base = withEditStamps(before, change.editStamps);
   const stamp = base.editStamps[changeId] ?? Math.max(now, lastStampOf(base) + 1);
-  const version = { effectiveFrom: change.effectiveFrom ?? toIso(now), stamp };
+  const updatedAt = toIso(now);
+  const effectiveFrom = change.effectiveFrom < updatedAt ? change.effectiveFrom : updatedAt;
+  const version = { effectiveFrom, stamp };
+
   const next = withEditStamps(base, changeId && { [changeId]: stamp });
-  next.updatedAt = toIso(now);
-  const set = (field, value) => {
-    if (stamp < next.stamps[field]) return;
+  next.stamps = { ...next.stamps };
+  next.updatedAt = updatedAt;
+  const values = pick(change, change.deletedAt ? [...names, "deletedAt"] : names);
+  for (const [field, value] of Object.entries(values)) {
+    if (stamp < next.stamps[field]) continue;
     next[field] = value;
     next.stamps[field] = stamp;
-  };
-
-  for (const field of editableFields(collection)) {
-    if (change[field] !== undefined) set(field, change[field]);
   }
-  if (change.deletedAt) set("deletedAt", change.deletedAt);
-  if (collection === "pets") {
-    next.createdAt ??= version.effectiveFrom;
-    next.slots = editSlots(base.slots ?? [], slots ?? [], version);
-  }
-  if (times) next.timeVersions = uniteVersions(base.timeVersions, [{ times, ...version }]);
-  if (!timeZone) return next;
-  return withZones(next, uniteVersions(base.zoneVersions, [{ timeZone, ...version }]));
-}
 
-function uniteSlots(held, offered) {
-  const versionsOf = (slots, id) => slots.find((slot) => slot.id === id)?.versions;
-  const ids = new Set([...held, ...offered].map((slot) => slot.id));
-  return [...ids].map((id) =>
-    slotFrom(id, uniteVersions(versionsOf(held, id), versionsOf(offered, id))),
-  );
+  const datedValues = pick(held ? change : { ...defaults, ...values }, dated);
+  if (Object.keys(datedValues).length > 0) {
+    next[versionsField] = uniteVersions(base[versionsField], [{ ...datedValues, ...version }]);
+  }
+  if (base.slots) {
+    next.createdAt ??= effectiveFrom;
+    next.slots = editSlots(collection, base.slots, slotEditsOf(base, change), version);
+  }
+  return settle(collection, next);
 }
 
 /**
@@ -103,25 +77,27 @@ function uniteSlots(held, offered) {
  * the copy adds nothing.
  */
 export function mergeCopy(collection, held, offered) {
-  const { id, createdAt, updatedAt, editStamps } = offered;
-  const base = withEditStamps(held ?? { ...blank(collection, id), createdAt }, editStamps);
-  const copy = withEditStamps(offered, held?.editStamps);
-  let merged = { ...base, stamps: { ...base.stamps } };
+  const { versionsField } = COLLECTIONS[collection];
+  const copy = withEditStamps(upgradeDocument(collection, offered), held?.editStamps);
+  const { id, createdAt, updatedAt } = copy;
+  const before = held ? upgradeDocument(collection, held) : { ...blank(collection, id), createdAt };
+  const base = withEditStamps(before, offered.editStamps);
+  const merged = { ...base, stamps: { ...base.stamps } };
 
   for (const [field, stamp] of Object.entries(copy.stamps)) {
     if (stamp <= (base.stamps[field] ?? -1)) continue;
     merged.stamps[field] = stamp;
-    if (field in DEFAULTS[collection]) merged[field] = copy[field];
+    if (FIELDS[collection].names.includes(field)) merged[field] = copy[field];
   }
   merged.deletedAt = base.deletedAt ?? copy.deletedAt ?? null;
-  if (copy.slots) merged.slots = uniteSlots(base.slots ?? [], copy.slots);
-  if (copy.timeVersions) merged.timeVersions = uniteVersions(base.timeVersions, copy.timeVersions);
-  if (copy.zoneVersions) {
-    merged = withZones(merged, uniteVersions(base.zoneVersions, copy.zoneVersions));
+  if (base.slots) merged.slots = uniteSlots(collection, base.slots, copy.slots);
+  if (copy[versionsField]) {
+    merged[versionsField] = uniteVersions(base[versionsField], copy[versionsField]);
   }
 
-  if (held && JSON.stringify(merged) === JSON.stringify(held)) return held;
-  return { ...merged, updatedAt: held?.updatedAt > updatedAt ? held.updatedAt : updatedAt };
+  const settled = settle(collection, merged);
+  if (held && isSameValue(settled, before)) return held;
+  return { ...settled, updatedAt: held?.updatedAt > updatedAt ? held.updatedAt : updatedAt };
 }
 
 /** What a phone sends to the server, or lays over its own data: a change or a whole copy. */

@@ -21,3 +21,15 @@ export function reviseEntry(collection, held, incoming) {
   months.delete(monthOf(collection, entry));
   return months.size > 0 ? { ...entry, formerMonths: [...months].sort() } : entry;
 }
+
+/**
+ * The declared fields of a pushed entry. A revision holds the whole entry, but its sender may not
+ * know of the fields added since version 1, so those keep their values unless it sends null.
+ */
+export function fieldsOfRevision(collection, held, record) {
+  const values = Object.entries(COLLECTIONS[collection].fields).map(([name, { since }]) => [
+    name,
+    record[name] === undefined && since > 1 ? held?.[name] : record[name],
+  ]);
+  return Object.fromEntries(values.filter(([, value]) => value !== undefined && value !== null));
+}

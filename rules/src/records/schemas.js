@@ -1,97 +1,80 @@
 import Joi from "joi";
-import * as fields from "../input/fields.js";
+import { listOf, mapOf, number } from "../input/bounded.js";
+import { id, recordedAt } from "../input/fields.js";
+import { matching } from "../input/text.js";
 import { LIMITS } from "../limits.js";
+import { COLLECTIONS } from "./collections.js";
+import { FIELDS, mapValues, pick, SLOT_FIELDS } from "./declared.js";
 
-const { id, instant, date } = fields;
+const countUpTo = (max) => number.integer().min(0).max(max);
+const stamp = countUpTo(2 ** 48);
+const editStamps = mapOf(id, stamp, LIMITS.editsRemembered);
+const deletedAt = recordedAt.allow(null);
 
-const stamp = Joi.number()
-  .integer()
-  .min(0)
-  .max(2 ** 48);
-const editStamps = Joi.object().pattern(id, stamp).max(LIMITS.editsRemembered);
-const deletedAt = instant.allow(null);
-const listOf = (item) => Joi.array().items(item).max(LIMITS.versionsPerRecord);
-const versionsOf = (settings) =>
-  listOf(Joi.object({ ...settings, effectiveFrom: instant.required(), stamp: stamp.required() }))
-    .min(1)
-    .required();
-
-/** A change to a document, or under `copy` the whole of it, for a server that lost some of it. */
-function documentSchema(own, { changeOnly = {}, copyOnly = {} }) {
-  const stamped = Object.keys(own).map((field) => [field, stamp]);
-  const copy = Joi.object({
-    ...own,
-    createdAt: instant,
-    ...copyOnly,
-    updatedAt: instant.required(),
-    stamps: Joi.object(Object.fromEntries(stamped)).required(),
-    editStamps: editStamps.default({}),
-  });
-  const envelope = { id: id.required(), changeId: id, effectiveFrom: instant, editStamps };
-  return Joi.object({ ...envelope, ...own, ...changeOnly, copy });
+function versionsOf(settings) {
+  const version = { ...settings, effectiveFrom: recordedAt.required(), stamp: stamp.required() };
+  return listOf(Joi.object(version), LIMITS.versionsPerRecord).min(1);
 }
 
-const entryFields = {
-  id: id.required(),
-  revision: Joi.number()
-    .integer()
-    .min(0)
-    .max(2 ** 30)
-    .default(0),
-  createdAt: instant,
-  deletedAt,
-  formerMonths: Joi.array()
-    .items(Joi.string().pattern(/^\d{4}-\d\d$/))
-    .max(1200),
+function slotsSchemas(collection) {
+  const { schemas } = SLOT_FIELDS[collection];
+  const { most } = COLLECTIONS[collection].slots;
+  const aliases = listOf(id, LIMITS.slotsEverMade);
+  const whole = { id: id.required(), versions: versionsOf({ ...schemas, aliases }).required() };
+  return {
+    // One edit may retire a full schedule and bring in another.
+    edited: listOf(Joi.object({ id: id.required(), ...schemas }), 2 * most).unique("id"),
+    whole: listOf(Joi.object(whole), LIMITS.versionsPerRecord),
+  };
+}
+
+/** What a whole document cannot do without, though it may come from an app of version 1. */
+const NEEDED_IN_A_COPY = {
+  households: ["zoneVersions"],
+  pets: ["createdAt", "slots"],
+  medications: ["timeVersions"],
 };
 
+/** A change to a document, or under `copy` the whole of it, for a server that lost some of it. */
+function documentSchema(collection) {
+  const { canBeDeleted, versionsField } = COLLECTIONS[collection];
+  const { schemas, dated } = FIELDS[collection];
+  const own = { ...schemas, ...(canBeDeleted && { deletedAt }) };
+  const slots = SLOT_FIELDS[collection] && slotsSchemas(collection);
+
+  const copy = Joi.object({
+    ...own,
+    ...(slots && { slots: slots.whole }),
+    ...(dated.length > 0 && { [versionsField]: versionsOf(pick(schemas, dated)) }),
+    ...(own.times && { timeVersions: versionsOf({ times: own.times.required() }) }),
+    createdAt: recordedAt,
+    updatedAt: recordedAt.required(),
+    stamps: Joi.object(mapValues(own, () => stamp)).required(),
+    editStamps: editStamps.default({}),
+  }).fork(NEEDED_IN_A_COPY[collection] ?? [], (field) => field.required());
+
+  const envelope = { id: id.required(), changeId: id, effectiveFrom: recordedAt, editStamps };
+  return Joi.object({ ...envelope, ...own, ...(slots && { slots: slots.edited }), copy });
+}
+
+function entrySchema(collection) {
+  const own = mapValues(COLLECTIONS[collection].fields, ({ schema, isRequired, byDefault }) => {
+    if (isRequired) return schema.required();
+    return byDefault === undefined ? schema : schema.default(byDefault);
+  });
+  return Joi.object({
+    id: id.required(),
+    revision: countUpTo(2 ** 30).default(0),
+    createdAt: recordedAt,
+    deletedAt,
+    formerMonths: listOf(matching(/^\d{4}-\d\d$/, "a month"), LIMITS.formerMonths),
+    ...own,
+  });
+}
+
+const SCHEMA_BY_TYPE = { document: documentSchema, entry: entrySchema };
+
 /** One pushed record of each collection. */
-export const RECORD_SCHEMAS = {
-  households: documentSchema(
-    { name: fields.householdName },
-    {
-      changeOnly: { timeZone: fields.timeZone },
-      copyOnly: { zoneVersions: versionsOf({ timeZone: fields.timeZone.required() }) },
-    },
-  ),
-  members: documentSchema({ displayName: fields.displayName }, {}),
-  pets: documentSchema(
-    { ...fields.petFields, deletedAt },
-    {
-      changeOnly: {
-        slots: Joi.array()
-          .items(Joi.object({ id: id.required(), ...fields.slotFields }))
-          // One edit may retire a full schedule and bring in another.
-          .max(2 * LIMITS.slotsPerPet)
-          .unique("id"),
-      },
-      copyOnly: {
-        createdAt: instant.required(),
-        slots: listOf(
-          Joi.object({ id: id.required(), versions: versionsOf(fields.slotFields) }),
-        ).required(),
-      },
-    },
-  ),
-  medications: documentSchema(
-    { ...fields.medicationFields, deletedAt },
-    { copyOnly: { timeVersions: versionsOf({ times: fields.medicationFields.times.required() }) } },
-  ),
-  reminderRules: documentSchema(fields.reminderRuleFields, {}),
-  events: Joi.object({
-    ...entryFields,
-    petId: id.required(),
-    fedAt: instant.required(),
-    kind: Joi.valid("fed", "skipped").default("fed"),
-    note: fields.note.empty(null).default(""),
-    appetite: Joi.valid(...fields.APPETITES, null),
-    slotId: id.allow(null),
-    mealDate: date.allow(null),
-  }),
-  doses: Joi.object({
-    ...entryFields,
-    medicationId: id.required(),
-    scheduledAt: instant.required(),
-    givenAt: instant.required(),
-  }),
-};
+export const RECORD_SCHEMAS = mapValues(COLLECTIONS, ({ type }, collection) =>
+  SCHEMA_BY_TYPE[type](collection),
+);

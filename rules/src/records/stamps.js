@@ -1,49 +1,54 @@
 import { LIMITS } from "../limits.js";
+import { mapValues } from "./declared.js";
+import { notAfterItsStamp, uniteVersions } from "./versions.js";
 
 // Edits apply in the order in which the server receives them. Each is given a `stamp`: the server's
 // time, always above the document's last. It is left on the fields and versions that the edit set,
 // and under its change id in `editStamps`.
 //
-// A server restored from a backup has forgotten some edits, and takes a repeat of one for news. The
-// phones remember, and tell it. An edit keeps the first stamp that it was ever given, so a repeat
-// never gets ahead of what followed the original.
+// A server restored from a backup has forgotten some edits, and would treat a repeat of one as a
+// new edit. Phones remember the stamps and send them along. An edit keeps the first stamp that it
+// was ever given, so a repeat never overrides the edits that followed the original.
 
-export function lastStampOf({ stamps, editStamps, slots = [], zoneVersions = [] }) {
-  const versions = [...zoneVersions, ...slots.flatMap((slot) => slot.versions)];
-  const ofVersions = versions.map(({ stamp }) => stamp);
-  return Math.max(0, ...Object.values(stamps), ...Object.values(editStamps), ...ofVersions);
+/** A document's dated fields are under one of these, and its slots have lists of their own. */
+const VERSION_LISTS = ["versions", "zoneVersions"];
+
+export const everyVersionOf = (document) => [
+  ...VERSION_LISTS.flatMap((list) => document[list] ?? []),
+  ...(document.slots ?? []).flatMap((slot) => slot.versions),
+];
+
+/** The document with `change(versions)` in place of each of its lists of versions. */
+export function mapVersions(document, change) {
+  const next = { ...document };
+  for (const list of VERSION_LISTS) if (next[list]) next[list] = change(next[list]);
+  next.slots &&= next.slots.map((slot) => ({ ...slot, versions: change(slot.versions) }));
+  return next;
 }
 
-/** One list in order of stamps. Where both have a version of the same edit, it is `held`'s. */
-export function uniteVersions(held = [], offered = []) {
-  const byStamp = new Map([...offered, ...held].map((version) => [version.stamp, version]));
-  return [...byStamp.values()].sort((a, b) => a.stamp - b.stamp);
+export function lastStampOf(document) {
+  const stamps = [
+    ...Object.values(document.stamps),
+    ...Object.values(document.editStamps),
+    ...everyVersionOf(document).map(({ stamp }) => stamp),
+  ];
+  return stamps.reduce((last, stamp) => Math.max(last, stamp), 0);
 }
-
-/** A slot shows its latest settings, and keeps every version for judging earlier days. */
-export function slotFrom(id, versions) {
-  const { label, timeOfDay, windowMinutes, active } = Object.assign({}, ...versions);
-  return { id, label, timeOfDay, windowMinutes, active, versions };
-}
-
-const mapValues = (object, change) =>
-  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
 
 function restamp(document, corrections) {
+  if (corrections.size === 0) return document;
   const correct = (stamp) => corrections.get(stamp) ?? stamp;
   const correctAll = (versions) =>
-    uniteVersions(versions.map((version) => ({ ...version, stamp: correct(version.stamp) })));
-  const { stamps, slots, timeVersions, zoneVersions } = document;
-  return {
-    ...document,
-    stamps: mapValues(stamps, correct),
-    ...(slots && { slots: slots.map(({ id, versions }) => slotFrom(id, correctAll(versions))) }),
-    ...(timeVersions && { timeVersions: correctAll(timeVersions) }),
-    ...(zoneVersions && { zoneVersions: correctAll(zoneVersions) }),
-  };
+    uniteVersions(
+      versions.map((version) => notAfterItsStamp({ ...version, stamp: correct(version.stamp) })),
+    );
+  return { ...mapVersions(document, correctAll), stamps: mapValues(document.stamps, correct) };
 }
 
-/** The document once it knows these edits' stamps. Any that it stamped later move back. */
+/**
+ * Adds stamps that a phone reports to the document. Where the document gave one of those edits a
+ * later stamp, everything that the edit set gets the original stamp back.
+ */
 export function withEditStamps(document, told = {}) {
   const known = { ...document.editStamps };
   const corrections = new Map();

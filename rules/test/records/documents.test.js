@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { LIMITS } from "../../src/limits.js";
-import { applyChange, applyRecord, mergeCopy } from "../../src/records/documents.js";
+import { applyChange, applyRecord, asItStood, mergeCopy } from "../../src/records/documents.js";
 
 const NOW = Date.parse("2027-03-01T08:00:00Z");
 const DELETED = "2027-03-02T08:00:00.000Z";
@@ -27,7 +27,7 @@ describe("a change", () => {
   });
 
   test("keeps each version of a slot, from when the phone made it", () => {
-    const effectiveFrom = "2027-03-05T12:00:00.000Z";
+    const effectiveFrom = "2027-03-01T08:00:00.500Z";
     const slots = [{ id: "breakfast", timeOfDay: "10:00" }];
     expect(edit(milo, { slots, effectiveFrom }, 1).slots).toMatchObject([
       {
@@ -36,6 +36,20 @@ describe("a change", () => {
         versions: [{ timeOfDay: "07:30" }, { timeOfDay: "10:00", effectiveFrom }],
       },
     ]);
+  });
+
+  test("made on a clock that is years fast takes effect when it arrives", () => {
+    const change = { foodName: "Lamb", effectiveFrom: "2035-01-01T00:00:00.000Z" };
+    expect(edit(milo, change, 1).versions[1].effectiveFrom).toBe("2027-03-01T08:00:01.000Z");
+  });
+
+  test("keeps the earlier food and portion", () => {
+    const first = edit(milo, { foodName: "Lamb", portionAmount: 80, portionUnit: "g" }, 10);
+    const second = edit(first, { foodName: "Duck" }, 20);
+    const stood = (seconds) => asItStood(second, NOW + seconds * 1000);
+    expect(stood(-5)).toMatchObject({ foodName: "", portionAmount: null });
+    expect(stood(15)).toMatchObject({ foodName: "Lamb", portionAmount: 80 });
+    expect(stood(20)).toMatchObject({ foodName: "Duck", portionAmount: 80, portionUnit: "g" });
   });
 
   test("is stamped above the last one, even when the server's clock has gone back", () => {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { upgradeDocument } from "@pet-feeding-log/rules/records/upgrade";
 import { LRUCache } from "lru-cache";
 import { Refusal } from "../../errors/refusal.js";
 import * as households from "../../repositories/householdRepository.js";
@@ -15,7 +16,7 @@ async function loadState(db, householdId) {
   const documents = Object.fromEntries(DOCUMENT_COLLECTIONS.map((name) => [name, new Map()]));
   let size = BYTES_PER_STATE;
   for (const { collection, body } of found.documents) {
-    const document = JSON.parse(body);
+    const document = upgradeDocument(collection, JSON.parse(body));
     documents[collection].set(document.id, document);
     size += body.length;
   }

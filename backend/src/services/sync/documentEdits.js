@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { hasRoomForPet } from "@pet-feeding-log/rules/household";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { findProblem } from "@pet-feeding-log/rules/records/consistency";
+import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
 import { lastStampOf } from "@pet-feeding-log/rules/records/stamps";
 import { invalid, Refusal } from "../../errors/refusal.js";
@@ -25,9 +25,6 @@ function checkPet(draft, held, pet) {
 }
 
 function checkMedication(draft, held, medication) {
-  if (held && held.petId !== medication.petId) {
-    throw invalid("petId", "A medication cannot move to another pet");
-  }
   if (!draft.get("pets", medication.petId)) throw new Refusal("unknown_pet", { field: "petId" });
   if (medication.deletedAt) return;
   if (!draft.isPro) throw new Refusal("pro_required");
@@ -50,7 +47,8 @@ function checkReminderRule(draft, _held, rule) {
 const CHECKS = { pets: checkPet, medications: checkMedication, reminderRules: checkReminderRule };
 
 function settingsOf(document) {
-  const { stamps, editStamps, updatedAt, zoneVersions, timeVersions, ...fields } = document;
+  const { stamps, editStamps, updatedAt, versions, zoneVersions, timeVersions, ...fields } =
+    document;
   return { ...fields, slots: fields.slots?.map(({ versions, ...slot }) => slot) };
 }
 
@@ -70,13 +68,15 @@ function edit(collection, held, record, now) {
   const mayBeRepeat = held && !record.changeId && !record.copy;
   if (mayBeRepeat && isDeepStrictEqual(settingsOf(edited), settingsOf(held))) return held;
 
-  const problem = findProblem(collection, edited);
+  const problem =
+    findRemovedSlotProblem(collection, held, record) ?? findProblem(collection, edited, held);
   if (!problem) return edited;
   // Deleting wins, also over whatever is wrong with the rest of the record.
   if (held && edited.deletedAt) {
     return applyChange(collection, held, { deletedAt: edited.deletedAt }, now);
   }
   if (!held && record.changeId && problem.isMissing) throw new Refusal("unknown_record");
+  if (problem.isUnknown) throw new Refusal("unknown_slot", { field: problem.field });
   throw invalid(problem.field, problem.message);
 }
 
