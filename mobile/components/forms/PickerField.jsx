@@ -1,5 +1,4 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format } from "date-fns/format";
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Button } from "@/components/common/Button";
@@ -8,22 +7,28 @@ import { Touchable } from "@/components/common/Touchable";
 import { Sheet } from "@/components/overlays/Sheet";
 import { useTheme } from "@/contexts/ThemeContext";
 import { uses24HourClock } from "@/platform/clock";
-import { formatDate, formatTime, fromLocalDate, toLocalDate } from "@/utils/format";
+import { formatDate, formatTime, fromLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { errorOf, FieldFrame, useFocusOnError, useOutline } from "./FieldFrame";
 
-/** No zone changes its clocks on this day, so every time of day exists on it. */
-const PLAIN_DAY = "2027-01-15";
+// The picker works in UTC. After the phone changes zone, Hermes keeps the old one while the native
+// picker takes the new one, so a `Date`'s local fields would differ from what the picker showed.
+const IN_UTC = { timeZoneName: "UTC" };
+
+const toUtcDate = (date, time) => new Date(`${date}T${time}:00Z`);
+
+/** A time of day is picked on this date, which plays no part in the result. */
+const ANY_DATE = "2027-01-15";
 
 const MODES = {
   time: {
-    toPicker: (time) => toLocalDate(PLAIN_DAY, time || "12:00"),
-    fromPicker: (local) => format(local, "HH:mm"),
+    toPicker: (time) => toUtcDate(ANY_DATE, time || "12:00"),
+    fromPicker: (picked) => picked.toISOString().slice(11, 16),
     show: formatTime,
   },
   date: {
-    toPicker: (date) => (date ? toLocalDate(date) : new Date()),
-    fromPicker: fromLocalDate,
+    toPicker: (date) => toUtcDate(date || fromLocalDate(new Date()), "12:00"),
+    fromPicker: (picked) => picked.toISOString().slice(0, 10),
     show: (date) => formatDate(date),
   },
 };
@@ -34,11 +39,12 @@ function WheelSheet({ title, mode, value, onPick, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <DateTimePicker
+        {...IN_UTC}
         mode={mode}
         display="spinner"
         themeVariant={isDark ? "dark" : "light"}
         value={shown}
-        onValueChange={(_event, local) => setShown(local)}
+        onValueChange={(_event, picked) => setShown(picked)}
         style={styles.wheel}
       />
       <Button label={t("common.done")} onPress={() => onPick(shown)} />
@@ -55,17 +61,23 @@ export function PickerField({ field, mode, label, hint, style, "aria-label": nam
   const { color, fontSize, ...outline } = useOutline({ error, isFocused: isOpen });
   const shown = value ? show(value) : t("common.fields.notSet");
 
-  const pick = (local) => {
+  const pick = (picked) => {
     setIsOpen(false);
-    field.handleChange(fromPicker(local));
+    field.handleChange(fromPicker(picked));
   };
 
   const open = () => {
     Keyboard.dismiss();
     if (Platform.OS === "ios") return setIsOpen(true);
-    const onValueChange = (_event, local) => pick(local);
+    const onValueChange = (_event, picked) => pick(picked);
     const is24Hour = uses24HourClock();
-    DateTimePickerAndroid.open({ mode, is24Hour, value: toPicker(value), onValueChange });
+    DateTimePickerAndroid.open({
+      ...IN_UTC,
+      mode,
+      is24Hour,
+      value: toPicker(value),
+      onValueChange,
+    });
   };
 
   return (
