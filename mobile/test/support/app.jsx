@@ -1,5 +1,7 @@
-import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
+import { toInstant } from "@pet-feeding-log/rules/time/zones";
+import * as androidPickers from "@react-native-community/datetimepicker/src/androidUtils";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { format } from "date-fns/format";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { DeviceEventEmitter, Platform } from "react-native";
@@ -38,13 +40,23 @@ export async function openTab(title) {
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
-/** Picks a local `Date` in a field's native picker: a dialog on Android, a wheel on iOS. */
+/** The phone has moved here since the app started, and only its native pickers know it. */
+const PICKER_ZONE = "Pacific/Auckland";
+
+/** Picks a `Date`'s local day and time in a field's picker: a dialog on Android, a wheel on iOS. */
 export async function pick(label, local) {
-  if (Platform.OS === "android") mockAndroidDialogDateChange(local);
+  const timestampFor = ({ timeZoneName = PICKER_ZONE }) =>
+    toInstant(format(local, "yyyy-MM-dd"), format(local, "HH:mm"), timeZoneName);
+
+  if (Platform.OS === "android") {
+    const open = async (options) => ({ action: "dateSetAction", timestamp: timestampFor(options) });
+    jest.spyOn(androidPickers, "getOpenPicker").mockReturnValue(open);
+    await tap(label);
+    return act(async () => {});
+  }
   await tap(label);
-  if (Platform.OS === "android") return act(async () => {});
   const wheel = screen.UNSAFE_getByProps({ displayIOS: "spinner" });
-  fireEvent(wheel, "change", { nativeEvent: { timestamp: local.getTime() } });
+  fireEvent(wheel, "change", { nativeEvent: { timestamp: timestampFor(wheel.props) } });
   await tap("Done");
 }
 
