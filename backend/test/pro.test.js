@@ -49,13 +49,16 @@ describeServer("Pro", (server) => {
       expect((await alex.send("POST", "/billing/restore")).body).toEqual({ proUntil: IN_30_DAYS });
     });
 
-    test("does not stack when retried, and renews from the day of a later purchase", async () => {
+    test("counts once when retried, and a renewal keeps the days that are left", async () => {
       const sam = await newSam(server);
       await sam.buyPro();
       server.time += 9000;
       expect(await sam.buyPro()).toBe(IN_30_DAYS);
-      server.time = Date.parse("2027-03-29T05:00Z");
-      expect(await sam.buyPro()).toBe("2027-04-28T05:00:00.000Z");
+      server.time = Date.parse("2027-03-21T05:00Z");
+      expect(await sam.buyPro()).toBe("2027-04-30T05:00:00.000Z");
+      expect(await sam.buyPro()).toBe("2027-04-30T05:00:00.000Z");
+      server.time = Date.parse("2027-06-01T05:00Z");
+      expect(await sam.buyPro()).toBe("2027-07-01T05:00:00.000Z");
     });
 
     test("can be ended, and neither that nor a restore grants anything", async () => {

@@ -5,11 +5,13 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const TEST_PRICE = "$2.99";
 const TERM_MS = 30 * DAY_MS;
 
-/** A term runs from the purchase, so none stacks. Within a day of one, another is its retry. */
+/** A renewal adds its term to the days that are left. Within a day of one, another is its retry. */
 function purchase(draft) {
-  const endsAt = draft.now + TERM_MS;
-  const isRetry = Date.parse(draft.household.proUntil) > endsAt - DAY_MS;
-  if (!isRetry) draft.amend("households", draft.id, { proUntil: toIso(endsAt) });
+  const { proUntil, proBoughtAt } = draft.household;
+  if (draft.isPro && draft.now - Date.parse(proBoughtAt) < DAY_MS) return;
+  const startsAt = draft.isPro ? Date.parse(proUntil) : draft.now;
+  const term = { proUntil: toIso(startsAt + TERM_MS), proBoughtAt: toIso(draft.now) };
+  draft.amend("households", draft.id, term);
 }
 
 function endPurchase(draft) {

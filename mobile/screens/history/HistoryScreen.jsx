@@ -7,7 +7,7 @@ import { FilterFields } from "@/components/history/FilterFields";
 import { ViewSwitch } from "@/components/history/ViewSwitch";
 import { Sheet } from "@/components/overlays/Sheet";
 import { COLUMN, SPACE } from "@/constants/theme";
-import { useIsPro } from "@/hooks/queries/household";
+import { useOpenWithPro } from "@/screens/pro/useOpenWithPro";
 import { t } from "@/utils/translate";
 import { EntryList } from "./EntryList";
 import { NothingFound } from "./NothingFound";
@@ -17,10 +17,9 @@ import { useFilter } from "./useFilter";
 const SUMMARY_FILTER = { needsPet: true, usualPeriod: "30" };
 
 function useExportButton(navigation, { petId, period }) {
-  const isPro = useIsPro();
+  const openWithPro = useOpenWithPro();
   useLayoutEffect(() => {
-    const open = () =>
-      isPro ? navigation.navigate("Export", { petId, period }) : navigation.navigate("Paywall");
+    const open = () => openWithPro("Export", { petId, period });
     const headerRight = () => (
       <IconButton
         label={t("history.export.title")}
@@ -31,7 +30,7 @@ function useExportButton(navigation, { petId, period }) {
       />
     );
     navigation.setOptions({ headerRight });
-  }, [navigation, isPro, petId, period]);
+  }, [navigation, openWithPro, petId, period]);
 }
 
 /** Its params are `petId`, `period` and `view`, so a link or a reload shows the same thing. */

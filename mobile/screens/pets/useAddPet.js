@@ -14,6 +14,6 @@ export function useAddPet() {
   return () => {
     if (hasRoom) navigation.navigate("PetEditor");
     else if (isPro) showToast(t("pets.noRoom"));
-    else navigation.navigate("Paywall");
+    else navigation.navigate("Paywall", { next: "PetEditor" });
   };
 }

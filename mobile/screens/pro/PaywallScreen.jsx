@@ -1,5 +1,5 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
 import { Button } from "@/components/common/Button";
@@ -22,12 +22,20 @@ const FEATURE_ICONS = {
   export: "file-delimited",
 };
 
-function Purchase({ price, isOffline }) {
+/** Goes on to the screen that led here, or back. A link can name anything as `next`. */
+function useCarryOn() {
   const navigation = useNavigation();
+  const { next, ...params } = useRoute().params ?? {};
+  const isScreen = navigation.getState().routeNames.includes(next);
+  return () => (isScreen ? navigation.replace(next, params) : navigation.goBack());
+}
+
+function Purchase({ price, isOffline }) {
   const isPro = useIsPro();
   const purchase = usePurchase();
   const restore = useRestorePurchase();
-  const leaveIfBought = (isBought) => isBought && navigation.goBack();
+  const carryOn = useCarryOn();
+  const onSuccess = (hasPro) => hasPro && carryOn();
 
   return (
     <Stack>
@@ -41,14 +49,14 @@ function Purchase({ price, isOffline }) {
         label={t(isPro ? "pro.renew" : "pro.buy")}
         disabled={isOffline}
         busy={purchase.isPending}
-        onPress={() => purchase.mutate(undefined, { onSuccess: leaveIfBought })}
+        onPress={() => purchase.mutate(undefined, { onSuccess })}
       />
       <Button
         label={t("pro.restore")}
         kind="plain"
         disabled={isOffline}
         busy={restore.isPending}
-        onPress={() => restore.mutate()}
+        onPress={() => restore.mutate(undefined, { onSuccess })}
       />
     </Stack>
   );
