@@ -1,11 +1,6 @@
-import { existsSync } from "node:fs";
-import path from "node:path";
+import { findProgram } from "./lib/programs.js";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
-
-const onPath = process.env.PATH.split(path.delimiter)
-  .flatMap((folder) => NAMES.map((name) => path.join(folder, name)))
-  .find(existsSync);
+const onPath = findProgram("chromium", "chromium-browser", "google-chrome");
 
 /** For Playwright: `CHROMIUM` if set, else the one on PATH, else Playwright's own download. */
 export const launchOptions = { executablePath: process.env.CHROMIUM ?? onPath };

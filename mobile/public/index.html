@@ -24,9 +24,36 @@
       #root {
         display: flex;
       }
+      /* Shown after a few seconds if the app has drawn nothing, whatever stopped it. */
+      #not-started {
+        display: none;
+        position: fixed;
+        inset: 35% 0 auto;
+        padding: 24px;
+        font:
+          1rem/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+        animation: appear 0s 5s both;
+      }
+      #root:not(:has(main [role])) + #not-started {
+        display: block;
+      }
+      #not-started a {
+        display: inline-block;
+        padding: 12px;
+        color: inherit;
+        font-weight: bold;
+      }
+      @keyframes appear {
+        from {
+          visibility: hidden;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #121212;
+          color: #e0e0e0;
         }
       }
       @media (prefers-reduced-motion: reduce) {
@@ -40,5 +67,9 @@
   <body>
     <noscript>Pet Feeding Log needs JavaScript.</noscript>
     <div id="root"></div>
+    <main id="not-started">
+      <p>The feeding log has not opened yet. Nothing in it is lost.</p>
+      <a href="">Try again</a>
+    </main>
   </body>
 </html>

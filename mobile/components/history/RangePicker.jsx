@@ -1,12 +1,12 @@
 import { periodBetween } from "@pet-feeding-log/rules/history/ranges";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { getLocales } from "expo-localization";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
 import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SPACE } from "@/constants/theme";
+import { deviceLocale } from "@/platform/locale";
 import { fromLocalDate, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
@@ -35,7 +35,7 @@ export default function RangePicker({ range: { from, to }, today, onPick, onClos
       <View style={styles.calendar}>
         <Calendar
           mode="range"
-          locale={getLocales()[0].languageTag}
+          locale={deviceLocale()}
           startWeekOnMonday
           validRange={validRange}
           onChange={setPicked}
