@@ -89,16 +89,26 @@ export default defineConfig([
   forbid(
     ["mobile/hooks/**"],
     `${AXIOS}|${layers("api", "screens", "navigation")}`,
-    "Hooks sit between the screens and sync/.",
+    "Hooks sit between the screens and the runtime.",
+  ),
+  forbid(
+    ["mobile/{runtime,utils}/**"],
+    `${AXIOS}|${layers("api", "hooks", "components", "screens", "navigation", "contexts")}`,
+    "This also runs with no screen, so it imports nothing from the layers that draw one.",
+  ),
+  forbid(
+    ["mobile/platform/**"],
+    `${AXIOS}|${layers("api", "runtime", "hooks", "components", "screens", "navigation")}`,
+    "platform/ wraps device libraries for the layers above it.",
   ),
   forbid(
     ["mobile/sync/**"],
-    `${AXIOS}|^(react|expo|@/)|${layers("platform", "hooks", "screens", "components")}`,
+    `${AXIOS}|^(react|expo|@/)|${layers("platform", "runtime", "hooks", "screens", "components")}`,
     "sync/ has no React, and is handed what it needs from the platform.",
   ),
   forbid(
     ["mobile/api/**"],
-    `^(react|expo|@/)|${layers("sync", "platform", "hooks", "screens", "components")}`,
+    `^(react|expo|@/)|${layers("sync", "platform", "runtime", "hooks", "screens", "components")}`,
     "api/ is the lowest layer.",
   ),
 ]);

@@ -11,6 +11,7 @@ import { useLaunch } from "@/hooks/queries/launch";
 import { queryClient } from "@/hooks/queries/queryClient";
 import { closeModals, showToast } from "@/hooks/store/overlays";
 import { AppNavigator } from "@/navigation/AppNavigator";
+import { openToday } from "@/navigation/navigationRef";
 import { watchForUpdates } from "@/platform/updates";
 import { t } from "@/utils/translate";
 
@@ -20,7 +21,7 @@ const offerUpdate = (apply) =>
   showToast(t("common.update.ready"), [{ label: t("common.update.apply"), onPress: apply }]);
 
 function Launch() {
-  const { isPending, error, refetch } = useLaunch();
+  const { isPending, error, refetch } = useLaunch({ openToday });
 
   useEffect(() => {
     if (isPending) return;

@@ -1,16 +1,20 @@
 import { createStore, del, get, set } from "idb-keyval";
 
 const database = createStore("pet-feeding-log-keychain", "keychain");
-const KEY = "credentials";
 
-export const keychain = {
-  read: async () => (await get(KEY, database)) ?? null,
+/** The item that holds the sign-in of one place (see `sync/households.js`). */
+export function openKeychain(place) {
+  const key = place === 0 ? "credentials" : `credentials.${place}`;
 
-  async write(credentials) {
-    await set(KEY, credentials, database);
-    // With no accounts, a browser that tidies this site's storage away would sign the member out.
-    navigator.storage?.persist?.();
-  },
+  return {
+    read: async () => (await get(key, database)) ?? null,
 
-  clear: () => del(KEY, database),
-};
+    async write(credentials) {
+      await set(key, credentials, database);
+      // Asks the browser not to clear this site's storage when it tidies up.
+      navigator.storage?.persist?.();
+    },
+
+    clear: () => del(key, database),
+  };
+}

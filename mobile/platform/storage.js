@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAtomicStorage } from "@/sync/store/atomicStorage";
 
-/** The contract is in `sync/store/layout.js`. */
-export const storage = createAtomicStorage(AsyncStorage);
+const storage = createAtomicStorage(AsyncStorage);
+
+/** Every place shares one storage, whose contract is in `sync/store/layout.js`. */
+export const openStorage = () => storage;

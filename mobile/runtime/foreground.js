@@ -1,19 +1,20 @@
-import { usePreferences } from "@/hooks/store/preferences";
-import { useReminderAccess } from "@/hooks/store/reminderAccess";
 import { watchPresence } from "@/platform/presence";
-import { client } from "./client";
+import { households } from "./households";
+import { preferences } from "./preferences";
 import { refresh, syncAndRefresh } from "./refresh";
+import { reminderAccess } from "./reminderAccess";
 
 /** Long enough for a tap's result to be drawn first, and for a burst of changes to count as one. */
 const REFRESH_DELAY_MS = 300;
 
+const hasUnsent = ({ store }) => store.getState().outbox.length > 0;
+
 /** Syncs while the app is on screen, and keeps the reminders and the widget following the store. */
 export function followPresence() {
-  const { store, engine } = client;
   let isAwake = false;
   let rearm = false;
   let timer = null;
-  let seenRevision = null;
+  const seenRevisions = new Map();
 
   function refreshNow() {
     clearTimeout(timer);
@@ -29,29 +30,28 @@ export function followPresence() {
     else refreshNow();
   }
 
-  store.subscribe(({ revision }) => {
-    if (revision !== seenRevision) refreshSoon();
-    seenRevision = revision;
+  households.subscribe((client) => {
+    const { revision } = client.store.getState();
+    if (revision !== seenRevisions.get(client)) refreshSoon();
+    seenRevisions.set(client, revision);
   });
-  usePreferences.subscribe(
-    (now, before) => now.remindersOn !== before.remindersOn && refreshSoon(),
-  );
-  useReminderAccess.subscribe((now, before) => now.access !== before.access && refreshSoon());
+  preferences.subscribe((now, before) => now.remindersOn !== before.remindersOn && refreshSoon());
+  reminderAccess.subscribe((now, before) => now.access !== before.access && refreshSoon());
 
   watchPresence({
     onWake() {
       // Alarms set before exact ones were allowed stay inexact, and a force stop drops them all.
       rearm ||= !isAwake;
       isAwake = true;
-      engine.start();
+      households.start();
       refreshSoon();
     },
     onSleep() {
       isAwake = false;
-      engine.stop();
+      households.stop();
       refreshNow();
       // A feeding logged just before the phone is pocketed should still reach the others.
-      if (store.getState().outbox.length > 0) syncAndRefresh().catch(() => {});
+      if (households.joined().some(hasUnsent)) syncAndRefresh().catch(() => {});
     },
   });
 }

@@ -1,20 +1,26 @@
 import { readRecent } from "@/sync/store/reading";
 import { createTurns } from "@/sync/turns";
 import { showOnWidget } from "@/widgets";
-import { client, openClient } from "./client";
+import { households } from "./households";
 import { reconcileReminders } from "./reminders";
 
-/** The store's view with the recent `events` and `doses`, `now` and `heardAt`. Null with no view. */
-async function readLog() {
-  await openClient();
+/** A household's view with its recent entries, `now`, `serverNow` and `heardAt`. */
+async function readLog(client) {
   const state = await client.store.open();
   if (!state.view) return null;
   const now = client.now();
-  return { ...state.view, ...(await readRecent(state, now)), now, heardAt: state.position.heardAt };
+  const times = { now, serverNow: client.serverNow(), heardAt: state.position.heardAt };
+  return { ...state.view, ...(await readRecent(state, now)), ...times };
+}
+
+/** The log of each household that has had its first sync. */
+async function readLogs() {
+  await households.open();
+  return (await Promise.all(households.joined().map(readLog))).filter(Boolean);
 }
 
 async function run(options) {
-  const log = await readLog();
+  const [log = null] = await readLogs();
   // Neither waits for the other, or is kept from running by the other's failure.
   const outcomes = await Promise.allSettled([showOnWidget(log), reconcileReminders(log, options)]);
   const failed = outcomes.find(({ status }) => status === "rejected");
@@ -28,9 +34,9 @@ export const refresh = ({ rearm = false } = {}) => inTurn(() => run({ rearm }));
 
 /** The work of a phone whose app is not on screen. A failed sync still refreshes, then throws. */
 export async function syncAndRefresh() {
-  await openClient();
+  await households.open();
   try {
-    if (client.store.getState().account) await client.engine.syncOnce();
+    await households.syncOnce();
   } finally {
     await refresh();
   }

@@ -1,10 +1,9 @@
 import { isPro } from "@pet-feeding-log/rules/household";
 import { planReminders } from "@pet-feeding-log/rules/reminders/plan";
-import { describeReminder } from "@/components/reminders/wording";
-import { usePreferences } from "@/hooks/store/preferences";
-import { updateReminderAccess } from "@/hooks/store/reminderAccess";
 import { reminderChannel } from "@/platform/reminderChannel";
-import { client } from "./client";
+import { describeReminder } from "@/utils/reminderWording";
+import { preferences } from "./preferences";
+import { updateReminderAccess } from "./reminderAccess";
 
 const NO_REMINDERS = { due: [], upcoming: [] };
 
@@ -12,11 +11,11 @@ let isRegistered = false;
 
 async function plan(log) {
   if ((await updateReminderAccess()) !== "granted" || !log) return NO_REMINDERS;
-  if (!usePreferences.persist.hasHydrated()) await usePreferences.persist.rehydrate();
+  if (!preferences.persist.hasHydrated()) await preferences.persist.rehydrate();
   return planReminders({
     ...log,
-    isPro: isPro(log.household, client.serverNow()),
-    remindsOfMeals: usePreferences.getState().remindersOn,
+    isPro: isPro(log.household, log.serverNow),
+    remindsOfMeals: preferences.getState().remindersOn,
   });
 }
 
@@ -38,7 +37,7 @@ export async function reconcileReminders(log, { rearm }) {
     const { id, kind, at } = reminder;
     const { title, body } = describeReminder(reminder, log.calendar);
     const matches = held.get(id)?.title === title && held.get(id).body === body;
-    if ((matches && !rearm) || at <= client.now()) continue;
+    if ((matches && !rearm) || at <= Date.now()) continue;
     await reminderChannel.schedule({ id, kind, title, body }, at);
   }
 }

@@ -20,6 +20,7 @@ export function createEngine({ store, session, recoveryKey, now, newId, retryDel
   const troubles = { pull: null, push: null };
   let status = { isCatchingUp: false, trouble: null, progress: 0 };
   let stopRun = null;
+  let pollMs = 0;
   const forgetTroubles = () => Object.assign(troubles, { pull: null, push: null });
 
   function report(changes) {
@@ -90,7 +91,7 @@ export function createEngine({ store, session, recoveryKey, now, newId, retryDel
 
     let isCurrent = false;
     const pullRound = async (link) => {
-      const wait = isCurrent ? LIMITS.syncWaitSeconds : 0;
+      const wait = isCurrent && !pollMs ? LIMITS.syncWaitSeconds : 0;
       isCurrent = false;
       isCurrent = await exchange.pull(link, wait);
       if (signal.aborted) return;
@@ -98,12 +99,17 @@ export function createEngine({ store, session, recoveryKey, now, newId, retryDel
       if (store.getState().outbox.length > 0) somethingToSend.ring();
       if (isCurrent) await recoveryKey.keepAlive(link);
     };
-    repeat("pull", { round: pullRound }, { signal, backOff });
+    const nextPoll = () => isCurrent && pollMs && backOff.sleep(pollMs);
+    repeat("pull", { round: pullRound, rest: nextPoll }, { signal, backOff });
     repeat("push", { round: exchange.push, rest: somethingToSend.sleep }, { signal, backOff });
   }
 
   return {
-    start,
+    /** With `pollMs`, it asks for news that often, and holds no request open. */
+    start(options = {}) {
+      pollMs = options.pollMs ?? 0;
+      start();
+    },
     stop,
     restart: () => stopRun && start(),
 

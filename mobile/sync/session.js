@@ -1,4 +1,5 @@
 import { isAccessRefusal, isEviction, RefusedError } from "../api/errors.js";
+import { farewellOf } from "./farewell.js";
 
 /**
  * Who this phone is to the server. The keychain holds the credentials:
@@ -46,7 +47,10 @@ export function createSession({ store, keychain, createApi }) {
   /** Clears the phone. `reason` is "member_removed", "household_deleted" or "left". */
   async function forget(reason) {
     endListeners.forEach((listener) => listener(reason));
-    await store.clear();
+    const wasLetGo = reason && reason !== "left";
+    await store.clear((state) =>
+      wasLetGo && state.account ? farewellOf(state, reason) : state.farewell,
+    );
     await keychain.clear();
     credentials = null;
   }
@@ -78,6 +82,8 @@ export function createSession({ store, keychain, createApi }) {
     reread,
     asMember,
     forget,
+
+    dismissFarewell: () => store.update(() => ({ farewell: null })),
 
     connect: async () => createApi(await getCredentials()),
 

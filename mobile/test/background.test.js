@@ -3,7 +3,7 @@ import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { usePreferences } from "@/hooks/store/preferences";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { readWidget } from "./device/homeScreen";
 import { region } from "./device/localization";
 import { getAllScheduledNotificationsAsync, notifications } from "./device/notifications";
@@ -116,7 +116,7 @@ test("medication reminds with meal reminders off, and stops with Pro", async () 
 
 test("a removed member's reminders are cancelled and the widget is blanked", async () => {
   await deliverAt("07:30");
-  await sam.client.membership.removeMember(client.store.getState().account.memberId);
+  await sam.client.membership.removeMember(activeClient().store.getState().account.memberId);
   await runTaskAt("07:35");
   expect(notifications.times()).toEqual([]);
   expect(notifications.deliver()).toEqual([]);

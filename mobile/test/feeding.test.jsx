@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { readEntries } from "@/sync/store/reading";
 import { requestCameraPermissionsAsync } from "./device/pictures";
 import { findButton, goBack, openApp, pick, tap, type } from "./support/app";
@@ -40,7 +40,7 @@ test("going back from the guard's question logs nothing", async () => {
 
   await findButton("Fed Milo");
   expect(screen.queryByText(/Already fed/)).toBeNull();
-  expect(await readEntries(client.store.getState(), "events")).toHaveLength(1);
+  expect(await readEntries(activeClient().store.getState(), "events")).toHaveLength(1);
 });
 
 describe("a pet's photo", () => {

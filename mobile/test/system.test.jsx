@@ -5,7 +5,7 @@ import { addNetworkStateListener } from "expo-network";
 import { Appearance, ScrollView, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { readPhoto, writePhoto } from "@/platform/photos";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { setAppState } from "./device/appState";
 import { findButton, openApp, openTab, pick, tap, type } from "./support/app";
 import { setUpWorld } from "./support/world";
@@ -41,7 +41,7 @@ test("the system's own dialogs are told of the chosen theme", async () => {
 
 test("sync starts afresh on a change of network, and not on a repeat of the same one", () => {
   const [[report]] = addNetworkStateListener.mock.calls;
-  const start = jest.spyOn(client.engine, "start");
+  const start = jest.spyOn(activeClient().engine, "start");
   const wifi = { type: "WIFI", isConnected: true, isInternetReachable: true };
   const none = { type: "NONE", isConnected: false, isInternetReachable: false };
   const starts = [none, wifi, wifi, { ...wifi, type: "CELLULAR" }].map((network) => {
@@ -53,7 +53,7 @@ test("sync starts afresh on a change of network, and not on a repeat of the same
 
 test("acceptance 11: a member removed while the app was closed is back at Onboarding", async () => {
   setAppState("background");
-  await sam.client.membership.removeMember(client.store.getState().account.memberId);
+  await sam.client.membership.removeMember(activeClient().store.getState().account.memberId);
   setAppState("active");
   expect(await findButton("Create household")).toBeOnTheScreen();
 });

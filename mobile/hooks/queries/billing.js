@@ -1,33 +1,38 @@
 import { useQuery } from "@tanstack/react-query";
 import { ask, showToast } from "@/hooks/store/overlays";
 import { createLocalBilling } from "@/platform/billing";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { t } from "@/utils/translate";
 import { useAction } from "./action";
-import { SERVER_KEY } from "./queryClient";
+import { useClient } from "./household";
+import { serverKey } from "./queryClient";
 
-const billing = createLocalBilling({
-  client,
-  confirm: () =>
-    ask({
-      title: t("pro.confirm.title"),
-      message: t("pro.confirm.message"),
-      confirmLabel: t("pro.confirm.action"),
-      icon: "crown",
-      tone: "primary",
-    }),
-});
+const billingOf = (client) =>
+  createLocalBilling({
+    client,
+    confirm: () =>
+      ask({
+        title: t("pro.confirm.title"),
+        message: t("pro.confirm.message"),
+        confirmLabel: t("pro.confirm.action"),
+        icon: "crown",
+        tone: "primary",
+      }),
+  });
 
 /** A query of `{ price }`, which is null where nothing is sold. Offline, it has the last one heard. */
-export const useOffer = () =>
-  useQuery({
-    queryKey: [SERVER_KEY, "offer"],
-    queryFn: async () => ({ price: await billing.getPrice() }),
+export function useOffer() {
+  const client = useClient();
+  return useQuery({
+    queryKey: serverKey(client, "offer"),
+    queryFn: async () => ({ price: await billingOf(client).getPrice() }),
   });
+}
 
 /** Its result is whether Pro was bought. */
 export const usePurchase = () =>
   useAction(async () => {
+    const billing = billingOf(activeClient());
     const wasPro = billing.isPro();
     const isBought = await billing.purchase();
     if (isBought) showToast(t(wasPro ? "pro.renewed" : "pro.bought"));
@@ -36,7 +41,9 @@ export const usePurchase = () =>
 
 export const useRestorePurchase = () =>
   useAction(async () => {
-    showToast(t((await billing.restore()) ? "pro.restored" : "pro.nothingToRestore"));
+    showToast(
+      t((await billingOf(activeClient()).restore()) ? "pro.restored" : "pro.nothingToRestore"),
+    );
   });
 
 export const useEndTestPurchase = () =>
@@ -48,6 +55,6 @@ export const useEndTestPurchase = () =>
       icon: "crown",
     });
     if (!isConfirmed) return;
-    await billing.endTestPurchase();
+    await billingOf(activeClient()).endTestPurchase();
     showToast(t("pro.end.done"));
   });

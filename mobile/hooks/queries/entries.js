@@ -1,14 +1,12 @@
 import { ask, showToast } from "@/hooks/store/overlays";
 import { buzzSuccess, buzzWarning } from "@/platform/haptics";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { formatMoment } from "@/utils/format";
 import { createTapLatch } from "@/utils/tapLatch";
 import { t } from "@/utils/translate";
 import { asAction } from "./action";
 
 // What logging a feeding and logging a dose have in common.
-
-const { store, queueing } = client;
 
 export const undoAction = (undo) => ({ label: t("common.undo"), onPress: asAction(undo) });
 
@@ -18,7 +16,10 @@ function askFirst(question) {
 }
 
 async function guardAndLog(kind, wanted) {
-  const { collection, actions, questionAbout, describeLogged, offersFor = () => [] } = kind;
+  const client = activeClient();
+  const { store, queueing } = client;
+  const actions = kind.actionsOf(client);
+  const { collection, questionAbout, describeLogged, offersFor = () => [] } = kind;
   const reasons = await actions.findReasonsToAsk(wanted);
   const confirmed = [];
   for (const [at, one] of wanted.entries()) {
@@ -41,7 +42,7 @@ export const tapLatch = createTapLatch();
 /**
  * Gives two functions that guard what is wanted, store it, then offer undo: `onTap` for a card's
  * button, which a double tap can reach, and `onChoice` for a sheet. `kind` gives the `collection`,
- * the client's `actions` for it, the `subjectOf` each thing wanted, the words, and any `offersFor`
+ * the `actionsOf` a client for it, the `subjectOf` each thing wanted, the words, and any `offersFor`
  * the toast.
  */
 export function guardedLogOf(kind) {
@@ -57,6 +58,7 @@ export function guardedLogOf(kind) {
 
 export const removerOf = (collection) =>
   asAction(async (entry) => {
+    const { queueing } = activeClient();
     await queueing.removeEntries(collection, [entry]);
     showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry(collection, entry))]);
   });

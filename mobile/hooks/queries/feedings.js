@@ -4,24 +4,20 @@ import { useQuery } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { openSheet, showToast } from "@/hooks/store/overlays";
 import { useNow } from "@/hooks/useNow";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { readRecent } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { asAction, useSubmit } from "./action";
 import { guardedLogOf, removerOf, undoAction } from "./entries";
-import { useHousehold } from "./household";
-import { LOG_KEY } from "./queryClient";
+import { useClient, useHousehold } from "./household";
+import { logQuery } from "./queryClient";
 
-const { store, feedings, queueing } = client;
-
-export const RECENT = {
-  queryKey: [LOG_KEY, "recent"],
-  queryFn: () => readRecent(store.getState(), Date.now()),
-};
+export const recentQuery = (client) =>
+  logQuery(client, ["recent"], (state) => readRecent(state, Date.now()));
 
 /** `{ events, doses }` of the days around now, or undefined for the instant before they are read. */
-export const useRecent = () => useQuery(RECENT).data;
+export const useRecent = () => useQuery(recentQuery(useClient())).data;
 
 /**
  * What each pet's card says (see `describePetDay`), kept current as time passes. A day that has
@@ -34,7 +30,7 @@ export function usePetDays() {
     ({ events }) => pets.map((pet) => describePetDay({ pet, events, now, calendar })),
     [pets, now, calendar],
   );
-  return useQuery({ ...RECENT, select }).data;
+  return useQuery({ ...recentQuery(useClient()), select }).data;
 }
 
 export const usePetDay = (petId) => usePetDays()?.find((day) => day.pet.id === petId);
@@ -45,7 +41,7 @@ const detailsAction = (event) => ({
 });
 
 function questionAbout({ pet }, reason) {
-  const { names, calendar } = store.getState().view;
+  const { names, calendar } = activeClient().store.getState().view;
   const name = nameOf(names, reason.memberId);
   const time = formatMoment(fedAtOf(reason), calendar, Date.now());
   const skipped = reason.note ? "today.guard.skippedWithReason" : "today.guard.skipped";
@@ -60,7 +56,7 @@ function questionAbout({ pet }, reason) {
 /** The one way to log feedings, each `{ pet, at, countAs? }`. */
 export const { onTap: tapFed, onChoice: logFeedings } = guardedLogOf({
   collection: "events",
-  actions: feedings,
+  actionsOf: ({ feedings }) => feedings,
   subjectOf: ({ pet }) => pet,
   questionAbout,
   describeLogged: ({ pet }, values) => t("today.logged", { pet: pet.name, ...values }),
@@ -69,12 +65,14 @@ export const { onTap: tapFed, onChoice: logFeedings } = guardedLogOf({
 
 export const useSkipMeal = () =>
   useSubmit(async ({ meal, reason }) => {
+    const { feedings, queueing } = activeClient();
     const events = await feedings.skip(meal, reason);
     const undo = undoAction(() => queueing.removeEntries("events", events));
     showToast(t("today.skip.done", { meal: meal.label }), [undo]);
   });
 
 export const countAsMeal = asAction(async ({ event, meal }) => {
+  const { feedings } = activeClient();
   await feedings.revise(event, { countAs: meal });
   const undo = undoAction(() => feedings.revise(event, { countAs: null }));
   showToast(t("today.counted", { meal: meal.label }), [undo]);
@@ -82,7 +80,7 @@ export const countAsMeal = asAction(async ({ event, meal }) => {
 
 export const useReviseEvent = () =>
   useSubmit(async ({ event, changes }) => {
-    await feedings.revise(event, changes);
+    await activeClient().feedings.revise(event, changes);
     showToast(t("history.entry.saved"));
   });
 

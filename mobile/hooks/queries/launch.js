@@ -1,15 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { launch } from "@/runtime/launch";
-import { RECENT } from "./feedings";
+import { recentQuery } from "./feedings";
 
-/** Ends once Today can be drawn whole, so that the splash screen never gives way to an empty page. */
-export const useLaunch = () =>
+/**
+ * Ends once Today can be drawn whole, so that the splash screen never gives way to an empty page.
+ * `navigation` is what the runtime may do to the screens: `{ openToday }`.
+ */
+export const useLaunch = (navigation) =>
   useQuery({
     queryKey: ["launch"],
     async queryFn({ client: queries }) {
-      await launch();
-      if (client.store.getState().view) await queries.prefetchQuery(RECENT);
+      await launch(navigation);
+      const client = activeClient();
+      if (client.store.getState().view) await queries.prefetchQuery(recentQuery(client));
       return true;
     },
   });

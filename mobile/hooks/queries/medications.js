@@ -2,20 +2,17 @@ import { findLapse } from "@pet-feeding-log/rules/medications/lapse";
 import { givenAtOf } from "@pet-feeding-log/rules/medications/matching";
 import { pastDoses, pastDosesBegin } from "@pet-feeding-log/rules/medications/status";
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
-import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { keepPreviousData } from "@tanstack/react-query";
 import { openSheet } from "@/hooks/store/overlays";
 import { useNow } from "@/hooks/useNow";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { NEARBY_MS, readEntries } from "@/sync/store/reading";
 import { formatMoment, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction, useSubmit } from "./action";
 import { guardedLogOf, removerOf, tapLatch } from "./entries";
-import { useHousehold } from "./household";
+import { useClient, useHousehold, useLogQuery } from "./household";
 import { useMealContext } from "./mealContext";
-import { LOG_KEY } from "./queryClient";
-
-const { store, doses, queueing } = client;
 
 /** Kept through a lapse of Pro, so a screen asks `useIsPro` before it shows them. */
 export const useMedications = (petId) =>
@@ -25,47 +22,45 @@ export const useMedications = (petId) =>
 export const useMedication = (medicationId) =>
   useHousehold().medications.find((medication) => medication.id === medicationId);
 
-function readGivings(petId, sinceDate) {
+function readGivings(state, petId, sinceDate) {
   const from = sinceDate && Date.parse(sinceDate) - NEARBY_MS;
-  return readEntries(store.getState(), "doses", { petIds: [petId], from });
+  return readEntries(state, "doses", { petIds: [petId], from });
 }
 
 /** A pet's givings from around a date on, or undefined for the instant before they are read. */
 export const useGivings = (petId, sinceDate) =>
-  useQuery({
-    queryKey: [LOG_KEY, "givings", petId, sinceDate],
-    queryFn: () => readGivings(petId, sinceDate),
-  }).data;
+  useLogQuery(["givings", petId, sinceDate], (state) => readGivings(state, petId, sinceDate)).data;
 
 /** See `pastDoses`. While more `days` are being read, it keeps to the days that it has. */
 export function usePastDoses(medication, days) {
   const { calendar, now } = useMealContext();
   const since = pastDosesBegin({ medication, days, now, calendar });
-  const { data } = useQuery({
-    queryKey: [LOG_KEY, "pastDoses", medication.petId, days, since],
-    queryFn: async () => ({ days, givings: await readGivings(medication.petId, since) }),
-    placeholderData: keepPreviousData,
-  });
+  const { data } = useLogQuery(
+    ["pastDoses", medication.petId, days, since],
+    async (state) => ({ days, givings: await readGivings(state, medication.petId, since) }),
+    { placeholderData: keepPreviousData },
+  );
   return data && pastDoses({ ...data, medication, now, calendar });
 }
 
 /** See `findLapse`. */
 export function useLapse() {
   useNow();
-  return findLapse({ ...useHousehold(), serverNow: client.serverNow() });
+  return findLapse({ ...useHousehold(), serverNow: useClient().serverNow() });
 }
 
 /** `original` is the medication as the editor first showed it. */
 export const useSaveMedication = () =>
   useSubmit(({ original, values }) =>
-    queueing.editDocuments("medications", editsOf("medications", original, values)),
+    activeClient().queueing.editDocuments("medications", editsOf("medications", original, values)),
   );
 
 export const useDeleteMedication = () =>
-  useAction((medicationId) => queueing.removeDocument("medications", medicationId)).mutate;
+  useAction((medicationId) => activeClient().queueing.removeDocument("medications", medicationId))
+    .mutate;
 
 function questionAbout({ medication }, { giving, dueAt }) {
-  const { names, calendar } = store.getState().view;
+  const { names, calendar } = activeClient().store.getState().view;
   const time = formatMoment(giving ? givenAtOf(giving) : dueAt, calendar, Date.now());
   const name = giving && nameOf(names, giving.givenBy);
   return {
@@ -79,7 +74,7 @@ function questionAbout({ medication }, { giving, dueAt }) {
 /** The one way to log doses as given, each `{ medication, dose, at }`. */
 export const { onTap: tapGiven, onChoice: logDoses } = guardedLogOf({
   collection: "doses",
-  actions: doses,
+  actionsOf: ({ doses }) => doses,
   subjectOf: ({ medication }) => medication,
   questionAbout,
   describeLogged: ({ medication }, { time }) =>

@@ -3,35 +3,39 @@ import { useQuery } from "@tanstack/react-query";
 import { useArrival } from "@/hooks/store/arrival";
 import { useNow } from "@/hooks/useNow";
 import { deviceTimeZone } from "@/platform/clock";
-import { client } from "@/runtime/client";
+import { activeClient, households } from "@/runtime/households";
 import { useAction, useSubmit } from "./action";
-import { useHousehold, useStored } from "./household";
-import { queryClient, SERVER_KEY } from "./queryClient";
+import { useClient, useHousehold, useStored } from "./household";
+import { queryClient, serverKey } from "./queryClient";
 
-const { membership, queueing } = client;
+const inviteKey = (client) => serverKey(client, "invite");
 
-const INVITE_KEY = [SERVER_KEY, "invite"];
+/** With `isAnother`, the household is added beside those that the phone already has. */
+const enter = (isAnother, signIn) => (isAnother ? households.add(signIn) : signIn(activeClient()));
 
 /** Nothing from before a sign-in applies after it: the server may have lost its invites too. */
 function arrive(next = {}) {
   useArrival.setState({ ...useArrival.getInitialState(), ...next });
-  queryClient.removeQueries({ queryKey: INVITE_KEY });
+  queryClient.removeQueries({ queryKey: inviteKey(activeClient()) });
 }
 
 export const useCreateHousehold = () =>
-  useSubmit(async (details) => {
-    await membership.create({ ...details, timeZone: deviceTimeZone() });
+  useSubmit(async ({ isAnother, ...details }) => {
+    const timeZone = deviceTimeZone();
+    await enter(isAnother, ({ membership }) => membership.create({ ...details, timeZone }));
     arrive({ startsWithPet: true });
   });
 
 /** `code` is an invite code or a recovery key, in its stored form. */
 export const useJoin = () =>
-  useSubmit(async ({ code, displayName, serverUrl }) => {
+  useSubmit(async ({ code, displayName, serverUrl, isAnother }) => {
     if (code.length === RECOVERY_KEY_LENGTH) {
-      await membership.recover({ serverUrl, recoveryKey: code });
+      await enter(isAnother, ({ membership }) =>
+        membership.recover({ serverUrl, recoveryKey: code }),
+      );
       arrive();
     } else {
-      await membership.join({ serverUrl, displayName, code });
+      await enter(isAnother, ({ membership }) => membership.join({ serverUrl, displayName, code }));
       arrive({ joinedWith: code });
     }
   });
@@ -39,12 +43,12 @@ export const useJoin = () =>
 /** For a server that has lost the whole household. */
 export const useStartAgain = () =>
   useAction(async (details) => {
-    await membership.startAgain(details);
+    await activeClient().membership.startAgain(details);
     arrive();
   });
 
 /** Clears a phone whose sign-in the server refuses. */
-export const useStartOver = () => useAction(() => client.session.forget(null));
+export const useStartOver = () => useAction(() => activeClient().session.forget(null));
 
 export const useServerUrl = () => useStored(({ account }) => account?.serverUrl);
 
@@ -53,6 +57,7 @@ export const useServerUrl = () => useStored(({ account }) => account?.serverUrl)
  * undefined once it has expired, or has been ended by a member's going.
  */
 export function useInvite() {
+  const client = useClient();
   const { names, members } = useHousehold();
   const departures = names.size - members.length;
   const isOpen = (invite) =>
@@ -60,8 +65,8 @@ export function useInvite() {
   useNow();
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: INVITE_KEY,
-    queryFn: async () => ({ ...(await membership.invite()), departures }),
+    queryKey: inviteKey(client),
+    queryFn: async () => ({ ...(await client.membership.invite()), departures }),
     staleTime: ({ state }) => (isOpen(state.data) ? Infinity : 0),
   });
   const renew = useAction(() => refetch({ throwOnError: true })).mutate;
@@ -69,21 +74,31 @@ export function useInvite() {
 }
 
 /** A secret, so it is held only while it shows, and never by the persister. */
-export const useRecoveryKey = () =>
-  useQuery({ queryKey: ["recoveryKey"], queryFn: () => membership.getRecoveryKey(), gcTime: 0 });
+export function useRecoveryKey() {
+  const { membership, place } = useClient();
+  return useQuery({
+    queryKey: ["recoveryKey", place],
+    queryFn: () => membership.getRecoveryKey(),
+    gcTime: 0,
+  });
+}
 
 /** Works offline, like any edit. */
-const editHousehold = (change) =>
-  queueing.editDocuments("households", [
-    { id: client.store.getState().account.householdId, ...change },
+function editHousehold(change) {
+  const { store, queueing } = activeClient();
+  return queueing.editDocuments("households", [
+    { id: store.getState().account.householdId, ...change },
   ]);
+}
 
 export const useRenameHousehold = () => useSubmit((name) => editHousehold({ name }));
 
 export const useChangeTimeZone = () => useAction((timeZone) => editHousehold({ timeZone }));
 
-export const useRemoveMember = () => useAction((memberId) => membership.removeMember(memberId));
+export const useRemoveMember = () =>
+  useAction((memberId) => activeClient().membership.removeMember(memberId));
 
-export const useLeaveHousehold = () => useAction(() => membership.leave());
+export const useLeaveHousehold = () => useAction(() => activeClient().membership.leave());
 
-export const useDeleteHousehold = () => useAction(() => membership.deleteHousehold());
+export const useDeleteHousehold = () =>
+  useAction(() => activeClient().membership.deleteHousehold());

@@ -2,11 +2,9 @@ import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { useQuery } from "@tanstack/react-query";
 import { askForRemindersOnce } from "@/hooks/store/reminderAccess";
 import { readPhoto, writePhoto } from "@/platform/photos";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { useAction, useSubmit } from "./action";
 import { queryClient } from "./queryClient";
-
-const { queueing } = client;
 
 const photoKey = (petId) => ["photo", petId];
 
@@ -17,6 +15,7 @@ export const usePetPhoto = (petId) =>
 /** `original` is the pet as the editor first showed it. `newPhoto` is undefined when unchanged. */
 export const useSavePet = () =>
   useSubmit(async ({ original, values: { newPhoto, ...values } }) => {
+    const { queueing } = activeClient();
     if (newPhoto !== undefined) {
       await writePhoto(values.id, newPhoto);
       await queryClient.invalidateQueries({ queryKey: photoKey(values.id) });
@@ -25,4 +24,5 @@ export const useSavePet = () =>
     if (!original) askForRemindersOnce();
   });
 
-export const useDeletePet = () => useAction((petId) => queueing.removeDocument("pets", petId));
+export const useDeletePet = () =>
+  useAction((petId) => activeClient().queueing.removeDocument("pets", petId));

@@ -5,13 +5,21 @@ import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { millisecondsInDay } from "date-fns/constants";
 import { useArrival } from "@/hooks/store/arrival";
 import { closeModals, hideToast } from "@/hooks/store/overlays";
-import { client } from "@/runtime/client";
+import { activeClient, households } from "@/runtime/households";
 
-/** Start the key of a read of the log with this, and it is read again whenever the store changes. */
-export const LOG_KEY = "log";
+const LOG_KEY = "log";
+const SERVER_KEY = "server";
 
-/** Start the key of a read from the server with this, and its answer is kept across restarts. */
-export const SERVER_KEY = "server";
+const logKey = (client, ...key) => [LOG_KEY, client.place, ...key];
+
+/** The key for a read from a household's server. Its answer is kept across restarts. */
+export const serverKey = (client, ...key) => [SERVER_KEY, client.place, ...key];
+
+/** A query that runs `read(state, context)` on a household's store, and again when that changes. */
+export const logQuery = (client, key, read) => ({
+  queryKey: logKey(client, ...key),
+  queryFn: (context) => read(client.store.getState(), context),
+});
 
 // By default a result waits for a timer, which would draw the toast a frame before the feeding.
 notifyManager.setScheduler(queueMicrotask);
@@ -36,20 +44,24 @@ persistQueryClient({
   },
 });
 
-let seenRevision = null;
+for (const client of households.clients) {
+  const ofLog = { queryKey: logKey(client) };
+  let seenRevision = null;
 
-client.store.subscribe(async ({ revision, view }) => {
-  if (revision === seenRevision) return;
-  seenRevision = revision;
-  // Invalidating alone would let a first read, begun before this change, finish with the old data.
-  await queryClient.cancelQueries({ queryKey: [LOG_KEY] });
-  if (view) queryClient.invalidateQueries({ queryKey: [LOG_KEY] });
-  else queryClient.removeQueries({ queryKey: [LOG_KEY] });
-});
+  client.store.subscribe(async ({ revision, view }) => {
+    if (revision === seenRevision) return;
+    seenRevision = revision;
+    // Invalidating alone would let a first read, begun before this change, finish with the old data.
+    await queryClient.cancelQueries(ofLog);
+    if (view) queryClient.invalidateQueries(ofLog);
+    else queryClient.removeQueries(ofLog);
+  });
 
-client.session.onEnd((endReason) => {
-  useArrival.setState({ endReason });
-  closeModals();
-  hideToast();
-  queryClient.removeQueries({ queryKey: [SERVER_KEY] });
-});
+  client.session.onEnd((endReason) => {
+    queryClient.removeQueries({ queryKey: serverKey(client) });
+    if (client !== activeClient()) return;
+    if (households.joined().length === 1) useArrival.setState({ endReason });
+    closeModals();
+    hideToast();
+  });
+}

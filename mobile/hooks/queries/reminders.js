@@ -3,7 +3,7 @@ import { callsStillCurrent, planReminders } from "@pet-feeding-log/rules/reminde
 import { useEffect, useMemo, useState } from "react";
 import { usePreferences } from "@/hooks/store/preferences";
 import { useNow } from "@/hooks/useNow";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { useSubmit } from "./action";
 import { useRecent } from "./feedings";
 import { useHousehold, useIsPro } from "./household";
@@ -40,5 +40,5 @@ export const useSaveReminderRules = () =>
   useSubmit(({ originals, rules }) => {
     const edits = rules.flatMap((rule, at) => editsOf("reminderRules", originals[at], rule));
     const changes = edits.map((edit) => ({ ...edit, slotId: edit.id }));
-    return client.queueing.editDocuments("reminderRules", changes);
+    return activeClient().queueing.editDocuments("reminderRules", changes);
   });

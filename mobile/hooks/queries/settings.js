@@ -1,9 +1,10 @@
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { useSubmit } from "./action";
 
-const { store, queueing } = client;
-
 export const useRenameMe = () =>
-  useSubmit((displayName) =>
-    queueing.editDocuments("members", [{ id: store.getState().account.memberId, displayName }]),
-  );
+  useSubmit((displayName) => {
+    const { store, queueing } = activeClient();
+    return queueing.editDocuments("members", [
+      { id: store.getState().account.memberId, displayName },
+    ]);
+  });

@@ -1,15 +1,16 @@
 import { useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { client } from "@/runtime/client";
+import { activeClient } from "@/runtime/households";
 import { useAction } from "./action";
-import { useStored } from "./household";
-
-const { engine, queueing } = client;
+import { useClient, useStored } from "./household";
 
 /** `{ isCatchingUp, trouble, progress }` */
-export const useSyncStatus = () => useSyncExternalStore(engine.subscribe, engine.getStatus);
+export function useSyncStatus() {
+  const { engine } = useClient();
+  return useSyncExternalStore(engine.subscribe, engine.getStatus);
+}
 
-export const syncNow = () => engine.restart();
+export const syncNow = () => activeClient().engine.restart();
 
 export const useLastHeardAt = () => useStored(({ position }) => position.heardAt);
 
@@ -29,6 +30,6 @@ export const useRefusals = () =>
   });
 
 export const useRefusalActions = () => ({
-  retry: useAction((itemId) => queueing.retry(itemId)).mutate,
-  discard: useAction((itemId) => queueing.discard(itemId)).mutate,
+  retry: useAction((itemId) => activeClient().queueing.retry(itemId)).mutate,
+  discard: useAction((itemId) => activeClient().queueing.discard(itemId)).mutate,
 });

@@ -1,21 +1,14 @@
-import { create } from "zustand";
-import { readReminderAccess, requestReminderAccess } from "@/platform/reminderAccess";
+import { requestReminderAccess } from "@/platform/reminderAccess";
+import { reminderAccess, updateReminderAccess } from "@/runtime/reminderAccess";
 import { usePreferences } from "./preferences";
 
-/** Whether notifications may show: undefined until read, then as `readReminderAccess` says. */
-export const useReminderAccess = create(() => ({ access: undefined }));
-
-export async function updateReminderAccess() {
-  const access = await readReminderAccess();
-  useReminderAccess.setState({ access });
-  return access;
-}
+export { reminderAccess as useReminderAccess, updateReminderAccess };
 
 export const endReminderPrompt = () => usePreferences.setState({ wasAskedAboutReminders: true });
 
 /** Shows the system's question, if it still can. */
 export async function askForReminders() {
-  if (useReminderAccess.getState().access !== "askable") return;
+  if (reminderAccess.getState().access !== "askable") return;
   await requestReminderAccess();
   await updateReminderAccess();
   endReminderPrompt();

@@ -1,5 +1,5 @@
 import { Notice } from "@/components/common/Notice";
-import { describeReminder } from "@/components/reminders/wording";
+import { describeReminder } from "@/utils/reminderWording";
 import { useHousehold } from "@/hooks/queries/household";
 import { useCurrentCalls } from "@/hooks/queries/reminders";
 import { usePreferences } from "@/hooks/store/preferences";

@@ -17,6 +17,8 @@ export const KEYS = {
   account: `${ROOT}account`,
   documents: `${ROOT}documents`,
   position: `${ROOT}position`,
+  showCount: `${ROOT}shown`,
+  farewell: `${ROOT}farewell`,
 };
 
 export const OUTBOX_PREFIX = `${ROOT}outbox/`;

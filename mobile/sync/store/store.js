@@ -20,6 +20,8 @@ const EMPTY = {
   account: null,
   documents: Object.fromEntries(DOCUMENT_COLLECTIONS.map((collection) => [collection, {}])),
   position: { cursor: null, isWhole: false, mustCompare: false, heardAt: null, clockOffset: 0 },
+  showCount: 0,
+  farewell: null,
 };
 const VALUE_NAMES = Object.keys(KEYS);
 
@@ -54,7 +56,8 @@ export function createStore(storage) {
   async function load() {
     const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
     const itemKeys = keys.filter((key) => key.startsWith(OUTBOX_PREFIX));
-    const [format, ...stored] = await storage.read([...Object.values(KEYS), ...itemKeys]);
+    const [format, ...stored] =
+      keys.length > 0 ? await storage.read([...Object.values(KEYS), ...itemKeys]) : [];
     if (Number(format) > FORMAT_VERSION) throw new NewerFormatError();
 
     const parsed = [format, ...stored].map((value) => JSON.parse(value ?? "null"));
@@ -155,10 +158,14 @@ export function createStore(storage) {
         return planned;
       }),
 
-    clear: () =>
+    /** Removes everything but the farewell, which is `farewellOf(state)` if that is given. */
+    clear: (farewellOf = ({ farewell }) => farewell) =>
       inTurn(async () => {
+        const farewell = farewellOf(state);
         const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
-        await write(new Map(keys.map((key) => [key, null])));
+        await write(
+          new Map([...keys.map((key) => [key, null]), ...(farewell ? writesOf({ farewell }) : [])]),
+        );
         await reload();
       }),
   };

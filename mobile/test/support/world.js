@@ -2,7 +2,7 @@ import { cleanup, configure, waitFor } from "@testing-library/react-native";
 import { useArrival } from "@/hooks/store/arrival";
 import { usePreferences } from "@/hooks/store/preferences";
 import { updateReminderAccess } from "@/hooks/store/reminderAccess";
-import { client, openClient } from "@/runtime/client";
+import { activeClient, households } from "@/runtime/households";
 import { refresh } from "@/runtime/refresh";
 import { setAppState } from "../device/appState";
 import { resetRegion } from "../device/localization";
@@ -29,13 +29,16 @@ export function setUpWorld(serverOptions) {
     Date.now = world.now;
     // Answers from a real server arrive when they do, not inside React's `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    await Promise.all([openClient(), updateReminderAccess()]);
+    await Promise.all([households.open(), updateReminderAccess()]);
   });
 
   afterEach(async () => {
     cleanup();
     setAppState("background");
-    await client.session.forget(null);
+    for (const { session } of households.clients) {
+      await session.forget(null);
+      await session.dismissFarewell();
+    }
     [useArrival, usePreferences].forEach((store) => store.setState(store.getInitialState()));
     await refresh();
     notifications.reset();
@@ -48,8 +51,9 @@ export function setUpWorld(serverOptions) {
   return world;
 }
 
-/** Makes this phone a member's, with the log already synced. */
+/** Adds a member's household to this phone, with the log already synced. */
 export async function signIn(member) {
-  await client.session.begin(await member.client.session.getCredentials());
-  await client.engine.syncOnce();
+  const credentials = await member.client.session.getCredentials();
+  await households.add(({ session }) => session.begin(credentials));
+  await activeClient().engine.syncOnce();
 }

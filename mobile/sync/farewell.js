@@ -1,0 +1,23 @@
+import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { isEntryItem } from "./store/outbox.js";
+
+/**
+ * What a phone keeps when the server ends its membership, so that the person can be told why, and
+ * can pass on what never reached the others:
+ * `{ reason, householdName, timeZone, unsent: [{ collection, entry, at, petName, medicationName }] }`
+ */
+export function farewellOf({ view, outbox }, reason) {
+  if (!view) return { reason, householdName: null, timeZone: null, unsent: [] };
+  const nameOf = (documents, id) => documents.find((one) => one.id === id)?.name ?? null;
+  const unsent = outbox
+    .filter((item) => isEntryItem(item) && !item.record.deletedAt)
+    .map(({ collection, record }) => ({
+      collection,
+      entry: record,
+      at: record[COLLECTIONS[collection].time],
+      petName: nameOf(view.pets, record.petId),
+      medicationName: nameOf(view.medications, record.medicationId),
+    }));
+  const { name: householdName, timeZone } = view.household;
+  return { reason, householdName, timeZone, unsent };
+}
