@@ -58,6 +58,7 @@ async function sitFor(browser, world) {
   await dialog().toContain("Supper");
   await browser.back();
   await dialog().toBe("");
+  await page().toContain("by Kim");
 
   await expect
     .poll(() => browser.run(() => Boolean(navigator.serviceWorker.controller)))

@@ -11,12 +11,6 @@ import { findProgram } from "../../scripts/lib/programs.js";
 
 const SIZE = { width: 500, height: 900 };
 
-/** Under automation, WebKit turns service workers off unless it is told otherwise. */
-const WEBKIT = {
-  browserName: "MiniBrowser",
-  "webkitgtk:browserOptions": { args: ["--automation", "--features=+ServiceWorkers"] },
-};
-
 async function openFirefox(executablePath, scope) {
   const browser = await puppeteer.launch({ browser: "firefox", executablePath });
   scope.defer(() => browser.close());
@@ -44,7 +38,7 @@ async function openWebKit(driverPath, scope) {
   scope.defer(() => service.kill());
   const driver = await new Builder()
     .usingServer(await service.start())
-    .withCapabilities(WEBKIT)
+    .withCapabilities({ browserName: "MiniBrowser" })
     .build();
   scope.defer(() => driver.quit());
   return {

@@ -1,55 +1,60 @@
 // React Navigation counts the browser's history entries, so a sheet cannot have one of its own.
-// Back is cancelled instead. In a browser without the Navigation API, it leaves the screen.
-const { navigation } = globalThis;
+// Instead, a Back that is meant for a sheet is hidden from the navigator, and undone.
 
 const handlers = [];
 
-/** Only a step within the page can be cancelled, so the page's first entry is given a twin. */
-let twinKey = null;
+/** The navigator's ids of the history entries that lead to this one, as of the last tap. */
+const trail = [];
 
-/** The last step through the history, until the next tap. The navigator may yet be undoing it. */
-let step = null;
+let hasTwin = false;
+let isUndoing = false;
 
+function noteEntry() {
+  if (isUndoing) return;
+  const id = history.state?.id;
+  const index = trail.indexOf(id);
+  if (index === -1) trail.push(id);
+  else trail.length = index + 1;
+}
+
+/** Back from the first entry would leave the page, which cannot be undone. So it gets a twin. */
 function keepBackInPage() {
-  const previous = navigation.entries()[navigation.currentEntry.index - 1];
-  if (handlers.length === 0 || step || previous?.sameDocument) return;
-  history.pushState(history.state, "");
-  twinKey = navigation.currentEntry.key;
+  const { state } = history;
+  if (hasTwin || trail.length > 1) return;
+  history.replaceState({ ...state, isBeforeTwin: true }, "");
+  history.pushState(state, "");
+  hasTwin = true;
 }
 
-function cancelStep(event) {
-  const isByHand = event.navigationType === "traverse" && event.userInitiated && event.cancelable;
-  if (!isByHand || handlers.length === 0 || navigation.currentEntry.key === twinKey) return;
-  event.preventDefault();
-  handlers.at(-1)();
+function stepsBackTo({ id, isBeforeTwin }) {
+  if (isBeforeTwin) return trail.length;
+  return trail.includes(id) ? trail.length - 1 - trail.indexOf(id) : 0;
 }
 
-/** The twin and the first entry are one place, so the step between them is kept from the navigator. */
-function stepOffTwin(event) {
-  if (step?.from.key !== twinKey || navigation.currentEntry.index > step.from.index) return;
+function onStep(event) {
+  const entry = history.state ?? {};
+  if (isUndoing) {
+    isUndoing = false;
+  } else if (handlers.length > 0 && stepsBackTo(entry) > 0) {
+    isUndoing = true;
+    history.go(stepsBackTo(entry));
+    handlers.at(-1)();
+  } else if (entry.isBeforeTwin) {
+    // The twins are one place to the user, so this Back carries on past the first of them.
+    history.replaceState({ id: entry.id }, "");
+    hasTwin = false;
+    history.back();
+  } else return;
   event.stopImmediatePropagation();
-  history.replaceState(history.state, "", step.from.url);
-  if (handlers.length > 0) handlers.at(-1)();
-  else history.back();
 }
 
-function onTap() {
-  step = null;
-  keepBackInPage();
-}
+// Added before the navigator's own listener, and so called first.
+addEventListener("popstate", onStep);
+for (const type of ["click", "keydown", "input"]) addEventListener(type, noteEntry, true);
 
-if (navigation) {
-  navigation.addEventListener("navigate", cancelStep);
-  navigation.addEventListener("currententrychange", (event) => {
-    if (event.navigationType === "traverse") step = event;
-  });
-  // Added before the navigator's own listener, and so called first.
-  addEventListener("popstate", stepOffTwin);
-  ["click", "keydown"].forEach((type) => addEventListener(type, onTap, { capture: true }));
-}
-
+/** Gives Back to `onBack` until the returned function is called. The latest caller comes first. */
 export function interceptBack(onBack) {
   handlers.push(onBack);
-  if (navigation) keepBackInPage();
+  keepBackInPage();
   return () => handlers.splice(handlers.indexOf(onBack), 1);
 }
