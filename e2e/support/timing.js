@@ -9,3 +9,17 @@ export async function holdRequests(page, url) {
   await page.route(url, (route) => released.then(() => route.continue()));
   return letThrough;
 }
+
+/** Taps twice on one spot, 200 ms apart by the page's clock, once `between` has seen the first act. */
+export async function doubleTap(control, between) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  const spot = [x + width - 12, y + height / 2];
+  await stopClock(page);
+  await page.mouse.click(...spot);
+  await page.clock.runFor(200);
+  await between();
+  await page.mouse.click(spot[0] - 6, spot[1] + 4);
+  await page.clock.resume();
+}

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
+import { ToastLane } from "./ToastLane";
 import { useModal } from "./useModal";
 
 /** Covers the app while mounted. Not a native Modal: iOS shows only one of those at a time. */
@@ -17,6 +18,7 @@ export function ModalLayer({ onDismiss, children }) {
         style={StyleSheet.absoluteFill}
       >
         {children}
+        {!isCovered && <ToastLane />}
       </View>
     </Portal>
   );

@@ -1,4 +1,5 @@
 import { Modal } from "react-native";
+import { ToastLane } from "./ToastLane";
 import { useModal } from "./useModal";
 
 /** Covers the app while mounted. On the web, Modal holds the focus and closes on Escape. */
@@ -7,6 +8,7 @@ export function ModalLayer({ label, onDismiss, children }) {
   return (
     <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onDismiss}>
       {children}
+      {!isCovered && <ToastLane />}
     </Modal>
   );
 }

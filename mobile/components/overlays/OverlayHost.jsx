@@ -1,57 +1,34 @@
 import { Platform, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { hideToast, useOverlays } from "@/hooks/store/overlays";
+import { useOverlays } from "@/hooks/store/overlays";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Question } from "./Question";
 import { TapShield } from "./TapShield";
-import { Toast } from "./Toast";
+import { ToastLane } from "./ToastLane";
 
-const IS_WEB = Platform.OS === "web";
-
-/** Clears the tab bar, and a form's Save button. */
-const TOAST_LIFT = 72;
-
-// Phones announce a toast as it mounts. A browser reads out changes to a region that is always there.
-const LIVE_REGION = IS_WEB && { role: "status" };
-
-/** Draws the toast and the question above the app. */
+/** Draws the toasts and the question above the app. An open modal draws the toasts above itself. */
 export function OverlayHost({ children }) {
-  const { toast, question, modals, shieldKey } = useOverlays();
+  const question = useOverlays((overlays) => overlays.question);
+  const shieldKey = useOverlays((overlays) => overlays.shieldKey);
+  const hasModal = useOverlays(({ modals }) => modals.length > 0);
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
 
   return (
-    <>
+    <DoubleTapGuard>
       <View
         role="main"
         // Flattened, a phone would move every screen to a new parent each time this is hidden.
         collapsable={false}
-        aria-hidden={!IS_WEB && modals.length > 0}
+        aria-hidden={Platform.OS !== "web" && hasModal}
         style={[styles.app, { backgroundColor: colors.page }]}
       >
         {children}
       </View>
-      <View style={[styles.toastLane, { bottom: bottom + TOAST_LIFT }]}>
-        <View style={styles.toastColumn} {...LIVE_REGION}>
-          {toast && (
-            <Toast
-              key={toast.key}
-              message={toast.message}
-              actions={toast.actions}
-              onHide={hideToast}
-            />
-          )}
-        </View>
-      </View>
+      <ToastLane isEmpty={hasModal} />
       {shieldKey && <TapShield key={shieldKey} />}
       {question && <Question key={question.key} {...question.content} answer={question.answer} />}
-    </>
+    </DoubleTapGuard>
   );
 }
 
-const styles = StyleSheet.create({
-  app: { flex: 1 },
-  toastLane: { position: "absolute", left: 0, right: 0, pointerEvents: "box-none" },
-  toastColumn: { ...COLUMN, paddingHorizontal: SPACE.m },
-});
+const styles = StyleSheet.create({ app: { flex: 1 } });

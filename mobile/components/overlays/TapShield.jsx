@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 const SHIELD_MS = 350;
 
-/** Swallows the second half of a double tap, which would land on what has just come into view. */
+/** Covers its parent for a moment, so that what has just appeared or moved there takes no tap. */
 export function TapShield() {
   const [isUp, setIsUp] = useState(true);
   useEffect(() => {

@@ -1,24 +1,59 @@
+import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
-const NOTHING_OPEN = { toast: null, question: null, sheet: null };
+const UNDO_MS = 10_000;
+const MESSAGE_MS = 6000;
 
 /**
- * What floats above the screens: at most one toast, one question and one named sheet. `modals` has
- * the id of every sheet and dialog that shows, the topmost last.
+ * What floats above the screens: the toasts, at most one question and one named sheet. `modals` has
+ * the id of every sheet and dialog that shows, the topmost last. `cardsShown` has the id of each pet
+ * whose card is on the screen.
  */
-export const useOverlays = create(() => ({ ...NOTHING_OPEN, modals: [], shieldKey: null }));
+export const useOverlays = create(() => ({
+  toasts: [],
+  question: null,
+  sheet: null,
+  modals: [],
+  cardsShown: [],
+  shieldKey: null,
+}));
 
 let lastKey = 0;
 
-/** For an overlay that a tap may have closed: a second tap must not reach the "Fed" beneath it. */
+/** For a modal that has closed: a finger on its way there must not reach the "Fed" beneath it. */
 export const shieldScreen = () => useOverlays.setState({ shieldKey: ++lastKey });
 
-/** `actions` are `{ label, onPress }`. Pressing one also closes the toast. */
-export function showToast(message, actions = []) {
-  useOverlays.setState({ toast: { key: ++lastKey, message, actions } });
+const changeToasts = (change) => useOverlays.setState(({ toasts }) => ({ toasts: change(toasts) }));
+
+export const closeToast = (key) =>
+  changeToasts((toasts) => toasts.filter((one) => one.key !== key));
+
+export const hideToast = () => changeToasts(() => []);
+
+/**
+ * `actions` are `{ label, onPress }`, and pressing one also closes the toast. A toast with actions
+ * keeps its own 10 seconds whatever comes next, while a plain message gives way to the next toast.
+ * With a `petId`, it shows in that pet's card whenever the card is on the screen.
+ */
+export function showToast(message, actions = [], petId = null) {
+  const toast = { key: ++lastKey, message, actions, petId };
+  changeToasts((toasts) => [...toasts.filter((one) => one.actions.length > 0), toast]);
+  setTimeout(() => closeToast(toast.key), actions.length > 0 ? UNDO_MS : MESSAGE_MS);
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
-export const hideToast = () => useOverlays.setState({ toast: null });
+/** A card shows its own pet's toasts, unless a sheet or a dialog covers it. */
+export const isOnCard = ({ petId }, { cardsShown, modals }) =>
+  modals.length === 0 && cardsShown.includes(petId);
+
+/** Says that a pet's card is on the screen, until the returned function is called. */
+export function reportCardShown(petId) {
+  useOverlays.setState(({ cardsShown }) => ({ cardsShown: [...cardsShown, petId] }));
+  return () =>
+    useOverlays.setState(({ cardsShown }) => ({
+      cardsShown: cardsShown.filter((_id, index) => index !== cardsShown.indexOf(petId)),
+    }));
+}
 
 /**
  * Asks `{ title, message, confirmLabel, cancelLabel?, icon?, tone? }`, and resolves to whether the
