@@ -1,6 +1,7 @@
 import express from "express";
 import { Refusal } from "./errors/refusal.js";
 import { answerErrors } from "./middlewares/errorHandler.js";
+import { agreeOnVersion } from "./middlewares/json.js";
 import { logRequests } from "./middlewares/logging.js";
 import { basicHeaders } from "./middlewares/securityHeaders.js";
 import { addApiRoutes } from "./routes/apiRoutes.js";
@@ -13,7 +14,7 @@ export function createApp({ services, rateLimits, trustProxy, webDir, logger }) 
   app.disable("x-powered-by");
 
   if (logger.isLevelEnabled("debug")) app.use(logRequests(logger));
-  app.use(basicHeaders);
+  app.use(basicHeaders, agreeOnVersion);
   addApiRoutes(app, { services, rateLimits });
   if (isWebAppBuilt(webDir)) addWebRoutes(app, webDir);
   else logger.warn("the web app is not built, so only the API is served");

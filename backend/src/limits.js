@@ -1,14 +1,26 @@
 /** The limits that only the server needs to know. The product's own are in the rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
-  changesErasedAtOnce: 1000,
+  /** In one record, however they are nested. Validation takes time for each of them. */
+  valuesPerRecord: 12_000,
+  recordsPerCommit: 100,
+  changesErasedAtOnce: 250,
   entriesPerPage: 4000,
+  /** Fewer, since these pages share a slow link with the app's other requests. */
+  olderEntriesPerPage: 1000,
+  pageBytes: 2e6,
   heldSyncsPerPhone: 32,
   /** How far a stamp that a phone reports can be ahead of this clock: about a century. */
   stampLeadMs: 100 * 365 * 86_400_000,
   openInvites: 100,
   /** Of one kind in one household, deleted ones included. */
   documentsEverMade: 2000,
+  bytesPerDocument: 300e3,
+  documentBytes: 4e6,
+  /** Of one household. The id of each is kept for good, so that a replay changes nothing. */
+  editsEverMade: 50_000,
+  /** Of one household's entries. Each revision of an entry counts again. */
+  logBytes: 150e6,
 };
 
 export const RATE_LIMITS = {

@@ -6,6 +6,7 @@ import { describeServer, START } from "./support/servers.js";
 import { until } from "./support/waiting.js";
 
 const NOTHING = {
+  apiVersion: 2,
   hasMore: false,
   progress: 1,
   reset: false,

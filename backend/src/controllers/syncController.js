@@ -1,13 +1,49 @@
-import { sendJson } from "../middlewares/jsonAnswer.js";
+import { number } from "@pet-feeding-log/rules/input/bounded";
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import Joi from "joi";
+import { invalid, Refusal } from "../errors/refusal.js";
+import { sendJson } from "../middlewares/json.js";
+import { parseCursor, parseOlder } from "../services/sync/cursor.js";
 import { parse } from "../validation/check.js";
-import { recordsOf, SYNC_QUERY } from "../validation/syncValidation.js";
+
+const fromEarlierAnswer = (read, what) =>
+  Joi.string()
+    .empty("")
+    .custom((text, { message }) => read(text) ?? message(`{#label} must be ${what}`));
+
+const SYNC_QUERY = Joi.object({
+  since: fromEarlierAnswer(parseCursor, "the cursor of an earlier answer"),
+  older: fromEarlierAnswer(parseOlder, "as an earlier answer gave it"),
+  recent: Joi.boolean().truthy("1").falsy("0", ""),
+  wait: number
+    .empty("")
+    .min(0)
+    .default(0)
+    .custom((seconds) => Math.min(seconds, LIMITS.syncWaitSeconds)),
+});
+
+/** The list that a push carries. Its records are checked one by one, so that none spoils it. */
+function recordsOf(body, collection) {
+  const records = body[collection];
+  if (!Array.isArray(records)) throw invalid(collection, `${collection} must be an array`);
+  if (records.length > LIMITS.recordsPerPush) {
+    const message = `A request can carry at most ${LIMITS.recordsPerPush} records`;
+    throw new Refusal("too_large", { field: collection, message });
+  }
+  return records;
+}
 
 export function createSyncController({ pulls, pushes }) {
+  function readAnswer(caller, { since, older, recent, wait }, onHold) {
+    if (older) return pulls.pullOlder(caller, older);
+    if (recent && !since) return pulls.pullRecent(caller);
+    return pulls.pull(caller, { since, wait }, onHold);
+  }
+
   return {
     async pull(req, res) {
       const query = parse(SYNC_QUERY, req.query);
-      const json = await pulls.pull(res.locals.caller, query, (end) => res.once("close", end));
-      sendJson(res, json);
+      sendJson(res, await readAnswer(res.locals.caller, query, (end) => res.once("close", end)));
     },
 
     pushTo: (collection) => async (req, res) => {

@@ -3,8 +3,8 @@
  *
  * - `db`: Kysely, for reading what has been committed.
  * - `transact(work)`: runs `work(db)` atomically, and resolves once that is on disk.
- * - `announce(householdId, commit)`: has every server on this database call its
- *   `onChange(householdId)`, and this one with the `commit` too. A server that may have missed
+ * - `announce(householdId, writer)`: has every server on this database call its
+ *   `onChange(householdId)`, and this one with the `writer` too. A server that may have missed
  *   some announcements calls its `onGap()`.
  * - `ping()` and `close()`.
  */

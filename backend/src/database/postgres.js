@@ -57,8 +57,8 @@ export async function openPostgres({ databaseUrl, onChange, onGap, logger }) {
     transact: (work) => db.transaction().execute(work),
     // Sent after the commit: inside it, NOTIFY would make all households commit one at a time.
     // If it is lost, a held sync still finds the change when its wait ends.
-    announce(householdId, commit) {
-      onChange(householdId, commit);
+    announce(householdId, writer) {
+      onChange(householdId, writer);
       pool
         .query("select pg_notify($1, $2)", [CHANNEL, `${serverId} ${householdId}`])
         .catch(({ message }) => logger.warn({ reason: message }, "could not wake other servers"));

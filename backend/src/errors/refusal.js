@@ -24,6 +24,8 @@ const REASONS = {
   limit_reached: [409, "The household has reached a limit"],
   invite_expired: [410, "Invite not valid. Ask for a new one."],
   too_large: [413, "The request is too large"],
+  update_app: [426, "This app is too old for the server. Update the app."],
+  update_server: [426, "This server is too old for the app. Update the server."],
   rate_limited: [429, "Too many requests. Try again shortly."],
   server_error: [500, "The server could not finish the request. It is safe to send it again."],
   billing_unavailable: [501, "Purchases are not available on this server"],

@@ -4,12 +4,27 @@ import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
 
 const STATE_TABLES = ["documents", "invites", "recovery_keys"];
+/** Commits go last, since `findHalfErased` looks for them. */
 const HISTORY_TABLES = ["entries", "changes", "commits"];
+
+/** Deletes a table's `count` oldest rows of a household. False if it had none. */
+async function deleteOldest(db, householdId, name, count) {
+  const table = householdTable(name);
+  const oldest = table.select(db, householdId).select("seq").orderBy("seq").limit(count);
+  const query = table.delete(db, householdId).where("seq", "in", oldest);
+  return (await query.executeTakeFirst()).numDeletedRows > 0;
+}
 
 const selectHead = (db, $) =>
   db
     .selectFrom("households")
-    .select(["seq", "mark", "state_mark as stateMark"])
+    .select([
+      "seq",
+      "mark",
+      "state_mark as stateMark",
+      "log_bytes as logBytes",
+      "edit_count as editCount",
+    ])
     .where("id", "=", $.householdId);
 
 const readHead = prepared(selectHead);
@@ -37,13 +52,22 @@ export async function insertIfNew(db, householdId) {
 export const updateHead = prepared((db, $) =>
   db
     .updateTable("households")
-    .set({ seq: $.seq, mark: $.mark, state_mark: $.stateMark })
+    .set({
+      seq: $.seq,
+      mark: $.mark,
+      state_mark: $.stateMark,
+      log_bytes: $.logBytes,
+      edit_count: $.editCount,
+    })
     .where("id", "=", $.householdId),
 );
 
 export const insertCommit = prepared((db, $) =>
   db.insertInto("commits").values({ household_id: $.householdId, seq: $.seq, mark: $.mark }),
 );
+
+/** A phone whose cursor names that commit is then answered from the start, and loses nothing. */
+export const deleteOldestCommit = (db, householdId) => deleteOldest(db, householdId, "commits", 1);
 
 const readState = prepared(
   (_, $) => sql`
@@ -71,19 +95,10 @@ export async function findState(db, householdId) {
 
 /** Erases the oldest changes of a deleted household. False if there were none left. */
 export async function eraseOldest(db, householdId) {
-  const { first } = await householdTable("commits")
-    .select(db, householdId)
-    .select(({ fn }) => fn.min("seq").as("first"))
-    .executeTakeFirst();
-  if (first === null) return false;
-
   for (const table of HISTORY_TABLES) {
-    await householdTable(table)
-      .delete(db, householdId)
-      .where("seq", "<", first + SERVER_LIMITS.changesErasedAtOnce)
-      .execute();
+    if (await deleteOldest(db, householdId, table, SERVER_LIMITS.changesErasedAtOnce)) return true;
   }
-  return true;
+  return false;
 }
 
 /** The ids of deleted households that still have some history. */
@@ -104,7 +119,9 @@ export async function findHalfErased(db) {
  * the rest of a long history for `eraseOldest`.
  */
 export async function erase(db, householdId, now) {
-  await eraseOldest(db, householdId);
+  for (const table of HISTORY_TABLES.slice(0, -1)) {
+    await deleteOldest(db, householdId, table, SERVER_LIMITS.changesErasedAtOnce);
+  }
   for (const table of STATE_TABLES) await householdTable(table).delete(db, householdId).execute();
   await householdTable("sessions")
     .update(db, householdId)

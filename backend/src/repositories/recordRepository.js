@@ -1,43 +1,61 @@
+import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { sql } from "kysely";
 import { prepared } from "../database/prepared.js";
+import { SERVER_LIMITS } from "../limits.js";
 
-function saverFor(table) {
+/** Gives `save(db, householdId, rows)`, which adds each row or replaces the one with its id. */
+function saverFor(table, columns) {
+  const mapColumns = (valueOf) => Object.fromEntries(columns.map((name) => [name, valueOf(name)]));
   const upsert = prepared((db, $, $rows) =>
     db
       .insertInto(table)
       .values(
-        $rows.map(({ collection, id, seq, body }) => ({
+        $rows.map(($row) => ({
           household_id: $.householdId,
-          collection,
-          id,
-          seq,
-          body,
+          collection: $row.collection,
+          id: $row.id,
+          ...mapColumns((name) => $row[name]),
         })),
       )
       .onConflict((conflict) =>
         conflict
           .columns(["household_id", "collection", "id"])
-          .doUpdateSet({ seq: sql.ref("excluded.seq"), body: sql.ref("excluded.body") }),
+          .doUpdateSet(mapColumns((name) => sql.ref(`excluded.${name}`))),
       ),
   );
+  return async (db, householdId, rows) => rows.length > 0 && upsert(db, { householdId }, rows);
+}
 
-  return async (db, householdId, changed) => {
-    const rows = changed.map(({ collection, record, seq }) => ({
-      collection,
-      id: record.id,
-      seq,
-      body: JSON.stringify(record),
-    }));
-    if (rows.length > 0) await upsert(db, { householdId }, rows);
+const saveDocumentRows = saverFor("documents", ["seq", "body"]);
+const saveEntryRows = saverFor("entries", ["seq", "pet_id", "time", "kind", "slot_id", "body"]);
+
+const documentRowOf = ({ collection, record, seq, body }) => ({
+  collection,
+  id: record.id,
+  seq,
+  body,
+});
+
+function entryRowOf(changed) {
+  const { collection, record } = changed;
+  return {
+    ...documentRowOf(changed),
+    pet_id: record.petId,
+    time: record[COLLECTIONS[collection].time],
+    kind: record.deletedAt ? "deleted" : (record.kind ?? collection),
+    slot_id: record.slotId ?? record.medicationId ?? null,
   };
 }
 
-/** Each takes `(db, householdId, [{ collection, record, seq }])`. */
-export const saveDocuments = saverFor("documents");
-export const saveEntries = saverFor("entries");
+/** `changed` is a list of `{ collection, record, body, seq }`. */
+export const saveDocuments = (db, householdId, changed) =>
+  saveDocumentRows(db, householdId, changed.map(documentRowOf));
+
+export const saveEntries = (db, householdId, changed) =>
+  saveEntryRows(db, householdId, changed.map(entryRowOf));
 
 const readEntries = prepared((db, $, $rows) => {
-  const ids = $rows.map((row) => row.id);
+  const ids = $rows.map(($row) => $row.id);
   return db
     .selectFrom("entries")
     .select("body")
@@ -68,4 +86,76 @@ export async function findChangeIds(db, householdId, ids) {
     .where("id", "in", ids)
     .execute();
   return rows.map(({ id }) => id);
+}
+
+const eachCollection = (columnFor) => sql.join(ENTRY_COLLECTIONS.map(columnFor));
+const NO_ENTRIES = eachCollection((name) => sql`null as ${sql.id(name)}`);
+const JOINED_ENTRIES = eachCollection(
+  (name) => sql`string_agg(body, ',') filter (where collection = ${sql.lit(name)})`,
+);
+
+// One statement, so that all its parts are of one moment. Each part is a range of one index. The
+// database joins each list into one text, which costs half as much as handing over its rows. The
+// entries are filtered into a column each, since grouping them would sort the whole page.
+const readPage = prepared(
+  (_, $) => sql`
+    with page_end as (
+      select max(seq) as seq from (
+        select seq, sum(bytes) over (order by seq) - bytes as bytes_before from (
+          select seq, octet_length(body) as bytes
+            from entries where household_id = ${$.householdId} and seq > ${$.entrySeq}
+            order by seq limit ${$.limit}
+        ) as candidates
+      ) as sized
+      where bytes_before < ${sql.lit(SERVER_LIMITS.pageBytes)}
+    )
+    select 'head' as part, seq, mark || ' ' || state_mark as body, ${NO_ENTRIES}
+      from households where id = ${$.householdId}
+    union all
+    select 'commit', seq, mark, ${NO_ENTRIES}
+      from commits where household_id = ${$.householdId} and seq = ${$.seq}
+    union all
+    select 'newest', max(seq), null, ${NO_ENTRIES}
+      from entries where household_id = ${$.householdId}
+    union all
+    select 'changeIds', max(seq), string_agg('"' || id || '"', ','), ${NO_ENTRIES}
+      from changes where household_id = ${$.householdId} and seq > ${$.seq}
+    union all
+    select collection, max(seq), string_agg(body, ','), ${NO_ENTRIES}
+      from (
+        select collection, seq, body
+          from documents where household_id = ${$.householdId} and seq > ${$.seq}
+          order by seq
+      ) as changed
+      group by collection
+    union all
+    select 'entries', max(seq), null, ${JOINED_ENTRIES}
+      from (
+        select collection, seq, body
+          from entries where household_id = ${$.householdId}
+           and seq > ${$.entrySeq} and seq <= (select seq from page_end)
+          order by seq
+      ) as page
+  `,
+);
+
+/**
+ * The documents and change ids after `seq`, and one page of at most `limit` entries after
+ * `entrySeq`. `lists` has the JSON of each, joined by commas. `markAtSeq` is the mark of the commit
+ * at `seq`. `cutAtSeq` is where the page ends, or null if no entry follows it.
+ */
+export async function findPage(db, householdId, { seq, entrySeq }, limit) {
+  const rows = await readPage(db, { householdId, seq, entrySeq, limit });
+  const parts = Object.fromEntries(rows.map((row) => [row.part, row]));
+  const { head, commit, newest, entries, ...others } = parts;
+  const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, entries[name]]));
+  for (const { part, body } of Object.values(others)) lists[part] = body;
+  const [mark, stateMark] = head?.body.split(" ") ?? [];
+
+  return {
+    head: head && { seq: head.seq, mark, stateMark },
+    markAtSeq: commit?.body ?? null,
+    lists,
+    cutAtSeq: entries.seq === newest.seq ? null : entries.seq,
+  };
 }

@@ -2,7 +2,7 @@ import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { createHouseholdController } from "../controllers/householdController.js";
 import { createSyncController } from "../controllers/syncController.js";
 import { createAccess } from "../middlewares/access.js";
-import { jsonBody } from "../middlewares/jsonBody.js";
+import { jsonBody } from "../middlewares/json.js";
 
 export function addApiRoutes(app, { services, rateLimits }) {
   const { anyone, member } = createAccess({ sessions: services.sessions, rateLimits });

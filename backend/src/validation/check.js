@@ -1,11 +1,28 @@
 import { VALIDATION } from "@pet-feeding-log/rules/input/fields";
-import { invalid } from "../errors/refusal.js";
+import { invalid, Refusal } from "../errors/refusal.js";
+import { SERVER_LIMITS } from "../limits.js";
 
 // joi merges preferences passed to `validate` on every call, and those of a schema only once.
 const readySchemas = new WeakMap();
 
+/** Stops counting at the limit, so that a huge input costs no more than one just over it. */
+function hasTooManyValues(input) {
+  const values = [input];
+  for (const value of values) {
+    if (typeof value !== "object") continue;
+    for (const key in value) {
+      if (values.push(value[key]) > SERVER_LIMITS.valuesPerRecord) return true;
+    }
+  }
+  return false;
+}
+
 /** Gives the clean `{ value }`, or a `{ refusal }` that names the first field at fault. */
 export function check(schema, input) {
+  if (hasTooManyValues(input)) {
+    const message = `A record can hold at most ${SERVER_LIMITS.valuesPerRecord} values`;
+    return { refusal: new Refusal("too_large", { message }) };
+  }
   if (!readySchemas.has(schema)) readySchemas.set(schema, schema.prefs(VALIDATION));
   const { value, error } = readySchemas.get(schema).validate(input);
   if (!error) return { value };

@@ -1,3 +1,5 @@
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+
 // A cursor names the commit that the phone has heard of, by its `seq` and its random `mark`. A
 // database restored from an older backup lacks that pair, even once its counter has passed `seq`.
 // Documents always come up to that commit. Entries come in pages, and have reached `entrySeq`.
@@ -13,4 +15,15 @@ export function parseCursor(text) {
   const [, seq, mark, entrySeq] = CURSOR.exec(text) ?? [];
   const cursor = { seq: Number(seq), mark, entrySeq: Number(entrySeq) };
   return cursor.entrySeq <= cursor.seq ? cursor : null;
+}
+
+// An `older` token is a place in the log: a time, and a `seq` to order the entries of that time.
+
+const OLDER = /^(\d{1,13})-(\d{1,15})$/;
+
+export const formatOlder = ({ time, seq }) => `${Date.parse(time)}-${seq}`;
+
+export function parseOlder(text) {
+  const [, instant, seq] = OLDER.exec(text) ?? [];
+  return instant ? { time: toIso(Number(instant)), seq: Number(seq) } : null;
 }

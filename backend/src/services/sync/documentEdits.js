@@ -3,15 +3,16 @@ import { hasRoomForPet } from "@pet-feeding-log/rules/household";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
-import { lastStampOf } from "@pet-feeding-log/rules/records/stamps";
 import { invalid, Refusal } from "../../errors/refusal.js";
-import { SERVER_LIMITS } from "../../limits.js";
 import { findChangeIds } from "../../repositories/recordRepository.js";
+import { assertCredibleStamps } from "../../restore/copies.js";
+import { bytesOf } from "../households/householdStore.js";
+import { assertRoomForDocument, assertRoomForEdit, limitReached } from "./storageLimits.js";
+
+/** Room for the few edits that a phone may send along with a delete. */
+const DELETION_BYTES = 2000;
 
 const isLive = (document) => !document.deletedAt;
-
-const limitReached = (limit, things) =>
-  new Refusal("limit_reached", { message: `A household can have at most ${limit} ${things}` });
 
 function assertOwn(collection, id, draft, caller) {
   if (collection === "households" && id !== draft.id) throw new Refusal("unknown_record");
@@ -52,17 +53,15 @@ function settingsOf(document) {
   return { ...fields, slots: fields.slots?.map(({ versions, ...slot }) => slot) };
 }
 
-/** A stamp at the schema's maximum would leave later edits none to take, so the bound moves on. */
-function assertRoomForStamps(held, edited, now) {
-  const highest = Math.max(now + SERVER_LIMITS.stampLeadMs, held ? lastStampOf(held) + 1 : 0);
-  if (lastStampOf(edited) > highest) throw invalid("editStamps", "No server gave out these stamps");
-}
-
 /** The document after this record, or `held` itself if the record changes nothing. */
 function edit(collection, held, record, now) {
   const edited = applyRecord(collection, held, record, now);
   if (edited === held) return held;
-  assertRoomForStamps(held, edited, now);
+  // A delete is never refused for lack of room, so it must not bring much else in with it.
+  const deletion = held && edited.deletedAt && { deletedAt: edited.deletedAt };
+  if (deletion && bytesOf(edited) > bytesOf(held) + DELETION_BYTES)
+    return applyChange(collection, held, deletion, now);
+  assertCredibleStamps(held, edited, now);
 
   // With no change id, a repeat is known only by its changing nothing.
   const mayBeRepeat = held && !record.changeId && !record.copy;
@@ -72,9 +71,7 @@ function edit(collection, held, record, now) {
     findRemovedSlotProblem(collection, held, record) ?? findProblem(collection, edited, held);
   if (!problem) return edited;
   // Deleting wins, also over whatever is wrong with the rest of the record.
-  if (held && edited.deletedAt) {
-    return applyChange(collection, held, { deletedAt: edited.deletedAt }, now);
-  }
+  if (deletion) return applyChange(collection, held, deletion, now);
   if (!held && record.changeId && problem.isMissing) throw new Refusal("unknown_record");
   if (problem.isUnknown) throw new Refusal("unknown_slot", { field: problem.field });
   throw invalid(problem.field, problem.message);
@@ -92,11 +89,11 @@ export async function prepareDocumentEdits({ draft, caller, collection, records 
 
     const held = draft.get(collection, id);
     const edited = edit(collection, held, record, draft.now);
+    const isDeletion = held && edited.deletedAt && edited !== held;
+    if (changeId && !isDeletion) assertRoomForEdit(draft);
     if (edited !== held) {
       CHECKS[collection]?.(draft, held, edited);
-      if (!held && draft.list(collection).length >= SERVER_LIMITS.documentsEverMade) {
-        throw limitReached(SERVER_LIMITS.documentsEverMade, "of these, deleted ones included");
-      }
+      if (!isDeletion) assertRoomForDocument(draft, collection, held, edited);
       draft.putDocument(collection, edited);
     }
     if (changeId) draft.changeIds.add(changeId);

@@ -1,78 +1,90 @@
-import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import {
+  API_VERSION,
+  COLLECTIONS,
+  ENTRY_COLLECTIONS,
+} from "@pet-feeding-log/rules/records/collections";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { SERVER_LIMITS } from "../../limits.js";
-import { findPage } from "../../repositories/syncRepository.js";
-import { formatCursor, START } from "./cursor.js";
+import { findPageBefore } from "../../repositories/entryRepository.js";
+import { findPage } from "../../repositories/recordRepository.js";
+import { createTurns } from "../turns.js";
+import { formatCursor, formatOlder, START } from "./cursor.js";
+import { readRecent } from "./recentEntries.js";
 
-const { entriesPerPage } = SERVER_LIMITS;
-const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
+const EVERY_LIST = [...Object.keys(COLLECTIONS), "changeIds"];
 
-/** The records are stored as JSON, so the answer is joined as text and nothing is parsed. */
-function toJson({ head, lists, entryCount, lastEntrySeq, reset }, now) {
-  const hasMore = entryCount === entriesPerPage && lastEntrySeq < head.seq;
-  const entrySeq = hasMore ? lastEntrySeq : head.seq;
-  const summary = JSON.stringify({
-    cursor: formatCursor({ ...head, entrySeq }),
-    hasMore,
-    progress: entrySeq / head.seq,
-    reset,
-    serverTime: toIso(now),
-  });
-  const arrays = LISTS.map((name) => `"${name}":[${lists[name] ?? ""}]`);
+/** The records are stored as JSON, so an answer is joined as text and nothing is parsed. */
+function toJson(fields, names, lists, now) {
+  const summary = JSON.stringify({ apiVersion: API_VERSION, serverTime: toIso(now), ...fields });
+  const arrays = names.map((name) => `"${name}":[${lists[name] ?? ""}]`);
   return `${summary.slice(0, -1)},${arrays.join(",")}}`;
 }
 
-const isNextFor = (cursor, { before, after }) =>
-  before.mark === cursor.mark && before.seq === cursor.entrySeq && after.seq > before.seq;
-
-/** What `findPage` would give to a phone that has everything before this commit. */
-function pageOf({ draft, after }) {
-  const items = { changeIds: [...draft.changeIds] };
-  for (const { collection, record } of [...draft.documents.values(), ...draft.entries.values()]) {
-    (items[collection] ??= []).push(record);
-  }
-  const lists = {};
-  for (const [name, list] of Object.entries(items)) lists[name] = JSON.stringify(list).slice(1, -1);
-  return { head: after, lists, reset: false };
+function positionOf({ head, cutAtSeq, reset }) {
+  const entrySeq = cutAtSeq ?? head.seq;
+  const cursor = formatCursor({ ...head, entrySeq });
+  return { cursor, hasMore: cutAtSeq !== null, progress: entrySeq / head.seq, reset };
 }
 
+function listsOf(rows) {
+  const bodiesIn = (name) => rows.filter((row) => row.collection === name).map(({ body }) => body);
+  return Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, bodiesIn(name).join(",")]));
+}
+
+/** Each of its functions gives the answer to a `GET /sync`, as JSON text. */
 export function createPullService({ database, store, waitingRoom, now }) {
-  async function read(caller, cursor) {
-    const page = await findPage(database.db, caller.householdId, cursor, entriesPerPage);
-    await store.admitAt(caller, page.head);
-    if (page.markAtSeq === cursor.mark) return { ...page, reset: false };
-    return { ...(await read(caller, START)), reset: true };
+  const inTurn = createTurns();
+  const answerWith = (page) => toJson(positionOf(page), EVERY_LIST, page.lists, now());
+
+  /** A cursor that this database never issued is answered from the start, with `reset`. */
+  async function readPage(caller, cursor, limit = SERVER_LIMITS.entriesPerPage) {
+    const page = await findPage(database.db, caller.householdId, cursor, limit);
+    const draft = await store.admitAt(caller, page.head);
+    if (page.markAtSeq === cursor.mark) return { ...page, draft, reset: false };
+    return { ...(await readPage(caller, START)), reset: true };
   }
 
-  /** Null, and not the page, so that a held request keeps nothing in memory. */
-  async function readNews(caller, cursor) {
-    const page = await read(caller, cursor);
-    return page.reset || page.head.seq > cursor.entrySeq ? page : null;
+  /** Null when nothing is new, so that a held request keeps no page in memory. */
+  async function readNews(caller, cursor, { isLastTry }) {
+    const page = await inTurn(caller.householdId, () => readPage(caller, cursor));
+    return isLastTry || page.reset || page.head.seq > cursor.entrySeq ? answerWith(page) : null;
   }
 
   return {
     /**
-     * What changed after the cursor, as JSON text. With nothing to tell, it waits up to `wait`
-     * seconds. `onHold` is given a function that cuts the wait short.
+     * What changed after the cursor. With nothing to tell, it waits up to `wait` seconds. `onHold`
+     * is given a function that cuts the wait short.
      */
     async pull(caller, { since = START, wait }, onHold) {
       // Entered before the first read, so that a commit between the two is not missed.
       const hold = waitingRoom.enter(caller, wait);
       if (hold) onHold(() => hold.end());
       try {
-        while (hold && !hold.isOver) {
-          const news = await readNews(caller, since);
-          if (news) return toJson(news, now());
-          const commit = await hold.next();
-          if (commit && isNextFor(since, commit)) {
-            await store.admitAt(caller, commit.after);
-            return toJson(pageOf(commit), now());
-          }
+        for (;;) {
+          const news = await readNews(caller, since, { isLastTry: !hold || hold.isOver });
+          if (news) return news;
+          await hold.next();
         }
-        return toJson(await read(caller, since), now());
       } finally {
         hold?.end();
       }
     },
+
+    /** The documents and the entries that Today needs. Whatever changes meanwhile comes again. */
+    pullRecent: (caller) =>
+      inTurn(caller.householdId, async () => {
+        const page = await readPage(caller, START, 0);
+        const { rows, older } = await readRecent(page.draft);
+        const fields = { ...positionOf(page), older: older && formatOlder(older) };
+        return toJson(fields, EVERY_LIST, { ...page.lists, ...listsOf(rows) }, now());
+      }),
+
+    pullOlder: (caller, place) =>
+      inTurn(caller.householdId, async () => {
+        const { db, id } = await store.admit(caller);
+        const { rows, isFull, last } = await findPageBefore(db, id, place);
+        const older = isFull ? formatOlder(last) : null;
+        return toJson({ older }, ENTRY_COLLECTIONS, listsOf(rows), now());
+      }),
   };
 }

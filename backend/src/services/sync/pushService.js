@@ -1,9 +1,109 @@
+import { matchMeal, mealFields, nearestMealOfSlot } from "@pet-feeding-log/rules/meals/matching";
+import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { FIELDS } from "@pet-feeding-log/rules/records/declared";
+import { fieldsOfRevision, reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
 import { RECORD_SCHEMAS } from "@pet-feeding-log/rules/records/schemas";
-import { Refusal } from "../../errors/refusal.js";
+import { findSlot } from "@pet-feeding-log/rules/records/slots";
+import { createCalendar } from "@pet-feeding-log/rules/time/calendar";
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { invalid, Refusal } from "../../errors/refusal.js";
+import { SERVER_LIMITS } from "../../limits.js";
+import { findEntries } from "../../repositories/recordRepository.js";
 import { check } from "../../validation/check.js";
+import { createTurns, inSlices, mapSlice } from "../turns.js";
 import { prepareDocumentEdits } from "./documentEdits.js";
-import { prepareEntryEdits } from "./entryEdits.js";
+import { assertRoomInLog } from "./storageLimits.js";
+
+/** The `slotId` and `mealDate` of an event. What the sender leaves out is worked out here. */
+function mealOfRecord(draft, pet, { kind, slotId, mealDate, fedAt, deletedAt }) {
+  if (slotId === null || kind === "treat") return mealFields(null);
+  const slot = findSlot(pet.slots, slotId);
+  if (slotId && !slot) {
+    // Nothing about its meal may stand in the way of a delete.
+    if (deletedAt) return mealFields(null);
+    throw new Refusal("unknown_slot", { field: "slotId" });
+  }
+  if (slot && mealDate) return { slotId: slot.id, mealDate };
+
+  const calendar = createCalendar(draft.household);
+  const at = Date.parse(fedAt);
+  return mealFields(
+    slot ? nearestMealOfSlot(pet, slot, at, calendar) : matchMeal(pet, at, calendar),
+  );
+}
+
+function eventFields(draft, pet, record) {
+  const meal = mealOfRecord(draft, pet, record);
+  if (record.kind === "skipped" && !meal.slotId && !record.deletedAt) {
+    throw invalid("slotId", "A skip must be of a meal");
+  }
+  return meal;
+}
+
+function doseFields(draft, held, { medicationId, scheduledAt, givenAt = scheduledAt, deletedAt }) {
+  const medication = draft.get("medications", medicationId);
+  if (!medication) throw new Refusal("unknown_medication", { field: "medicationId" });
+
+  const wasGivenUnderPro = Date.parse(givenAt) <= Date.parse(draft.household.proUntil);
+  if (!(held || deletedAt || draft.isPro || wasGivenUnderPro)) throw new Refusal("pro_required");
+  return { petId: medication.petId };
+}
+
+/** What the server works out for an entry, once it has found its pet or medication. */
+function derivedFields(draft, collection, held, record) {
+  if (record.medicationId) return doseFields(draft, held, record);
+  const pet = draft.get("pets", record.petId);
+  if (!pet) throw new Refusal("unknown_pet", { field: "petId" });
+  return collection === "events" ? eventFields(draft, pet, record) : {};
+}
+
+/** A phone looks in each of these months for an earlier revision, so the list must stay short. */
+function limitFormerMonths(collection, held, entry) {
+  if (!(entry.formerMonths?.length > LIMITS.formerMonths)) return entry;
+  if (entry.deletedAt) return reviseEntry(collection, held, { ...entry, formerMonths: [] });
+  const message = `An entry can be moved through at most ${LIMITS.formerMonths} other months`;
+  throw new Refusal("limit_reached", { message });
+}
+
+/**
+ * Puts a new entry, or a revision of `held`, in the draft, and gives the entry as it now stands.
+ * A button's entry can be revised by any member, and keeps its author.
+ */
+export function applyEntry(draft, { collection, memberId, record, held }) {
+  const { author } = COLLECTIONS[collection];
+  if (held && held[author] !== memberId && !held.buttonId) throw new Refusal("not_author");
+  if (!supersedes(record, held)) return held;
+
+  const fields = fieldsOfRevision(collection, held, record);
+  const moved = held && FIELDS[collection].fixed.find((name) => fields[name] !== held[name]);
+  if (moved) throw invalid(moved, `${moved} cannot be changed`);
+  if (!(held && record.deletedAt)) assertRoomInLog(draft);
+
+  const revised = reviseEntry(collection, held, {
+    id: record.id,
+    [author]: held?.[author] ?? memberId,
+    ...fields,
+    ...derivedFields(draft, collection, held, record),
+    revision: record.revision,
+    createdAt: held?.createdAt ?? record.createdAt ?? toIso(draft.now),
+    deletedAt: record.deletedAt ?? null,
+    formerMonths: record.formerMonths,
+  });
+  const entry = limitFormerMonths(collection, held, revised);
+  draft.putEntry(collection, entry);
+  return entry;
+}
+
+/** Reads what a batch of entries needs, and gives the function that applies one of them. */
+async function prepareEntryEdits({ draft, caller: { memberId }, collection, records }) {
+  const stored = await findEntries(draft.db, draft.id, collection, records);
+  const heldById = new Map(stored.map((entry) => [entry.id, entry]));
+  return (record) => {
+    const held = heldById.get(record.id);
+    heldById.set(record.id, applyEntry(draft, { collection, memberId, record, held }));
+  };
+}
 
 const PREPARE = { document: prepareDocumentEdits, entry: prepareEntryEdits };
 
@@ -24,19 +124,26 @@ function resultOf(sent, refusal) {
 }
 
 export function createPushService({ store }) {
-  return {
-    /** Applies the records in order, in one transaction, and gives a result for each. */
-    push(caller, collection, sent) {
-      const checked = sent.map((record) => check(RECORD_SCHEMAS[collection], record));
-      const records = checked.filter(({ refusal }) => !refusal).map(({ value }) => value);
-      const prepare = PREPARE[COLLECTIONS[collection].type];
+  const inTurn = createTurns();
 
-      return store.changeAs(caller, async (draft) => {
-        const apply = await prepare({ draft, caller, collection, records });
-        return checked.map(({ value, refusal }, index) =>
-          resultOf(sent[index], refusal ?? refusalOf(apply, value)),
-        );
-      });
-    },
+  /** Commits the first of these checked records, and gives the refusal, if any, of each of those. */
+  const commitSlice = (caller, collection, checked) =>
+    store.changeAs(caller, async (draft) => {
+      const batch = checked.slice(0, SERVER_LIMITS.recordsPerCommit);
+      const records = batch.flatMap(({ value }) => value ?? []);
+      const prepare = PREPARE[COLLECTIONS[collection].type];
+      const apply = await prepare({ draft, caller, collection, records });
+      return mapSlice(batch, ({ value, refusal }) => refusal ?? refusalOf(apply, value));
+    });
+
+  return {
+    /** Applies the records in order, and gives a result for each once all are on disk. */
+    push: (caller, collection, sent) =>
+      inTurn(caller.householdId, async () => {
+        const checkOne = (record) => check(RECORD_SCHEMAS[collection], record);
+        const checked = await inSlices(sent, (rest) => mapSlice(rest, checkOne));
+        const refusals = await inSlices(checked, (rest) => commitSlice(caller, collection, rest));
+        return sent.map((record, index) => resultOf(record, refusals[index]));
+      }),
   };
 }

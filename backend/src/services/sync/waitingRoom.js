@@ -5,7 +5,6 @@ import { SERVER_LIMITS } from "../../limits.js";
 class Hold {
   isOver = false;
   #hasNews = false;
-  #commit;
   #resume;
   #timer;
   #onEnd;
@@ -16,19 +15,14 @@ class Hold {
     this.#timer = setTimeout(() => this.end(), seconds * 1000);
   }
 
-  /**
-   * Resolves on news or at the end, with the latest commit if this server made it. News that came
-   * since the last call counts.
-   */
+  /** Resolves on news or at the end. News that came since the last call counts. */
   async next() {
     if (!this.#hasNews) await new Promise((resolve) => (this.#resume = resolve));
     this.#hasNews = false;
-    return this.#commit;
   }
 
-  wake(commit) {
+  wake() {
     this.#hasNews = true;
-    this.#commit = commit;
     this.#resume?.();
   }
 
@@ -68,10 +62,10 @@ export function createWaitingRoom() {
     },
 
     /** The phone that made the commit hears last, since it has the least to learn. */
-    wake(householdId, commit) {
+    wake(householdId, writer) {
       for (const hold of holdsByHousehold.get(householdId) ?? []) {
-        if (hold.tokenHash === commit?.caller?.tokenHash) setImmediate(() => hold.wake(commit));
-        else hold.wake(commit);
+        if (hold.tokenHash === writer?.tokenHash) setImmediate(() => hold.wake());
+        else hold.wake();
       }
     },
 

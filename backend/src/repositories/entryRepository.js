@@ -1,0 +1,92 @@
+import { sql } from "kysely";
+import { SERVER_LIMITS } from "../limits.js";
+import { householdTable } from "./householdTable.js";
+
+// Entries by pet and time. Times are ISO text, and a place in the log is `{ time, seq }`.
+// Every read gives rows of `{ collection, time, seq, body }`, newest first.
+
+const entries = householdTable("entries");
+
+const ofPet = (db, householdId, petId) =>
+  entries.select(db, householdId).where("pet_id", "=", petId).where("kind", "!=", "deleted");
+
+const isBefore = ({ time, seq }) => sql`(${sql.ref("time")}, seq) < (${time}, ${seq})`;
+
+/** The newest rows of a query that fit in a page. Their sizes are read first, which is cheap. */
+async function readPage(db, householdId, query, limit) {
+  const candidates = await query
+    .select(["time", "seq", sql`octet_length(body)`.as("bytes")])
+    .orderBy("time", "desc")
+    .orderBy("seq", "desc")
+    .limit(limit)
+    .execute();
+  const places = [];
+  let bytes = 0;
+  for (const candidate of candidates) {
+    if (bytes >= SERVER_LIMITS.pageBytes) break;
+    places.push(candidate);
+    bytes += candidate.bytes;
+  }
+  if (places.length === 0) return { rows: [], isFull: false };
+
+  const found = await entries
+    .select(db, householdId)
+    .select(["collection", "time", "seq", "body"])
+    .where("seq", "in", sql`(${sql.raw(places.map(({ seq }) => seq).join())})`)
+    .execute();
+  // An entry that was revised between the two reads has a new seq, and comes with the next pull.
+  const bySeq = new Map(found.map((row) => [row.seq, row]));
+  const rows = places.flatMap(({ seq }) => bySeq.get(seq) ?? []);
+  const isFull = places.length === limit || bytes >= SERVER_LIMITS.pageBytes;
+  return { rows, isFull, last: places.at(-1) };
+}
+
+export async function hasAnyBefore(db, householdId, place) {
+  const query = entries.select(db, householdId).select("seq").where(isBefore(place));
+  return Boolean(await query.limit(1).executeTakeFirst());
+}
+
+/** `{ rows, isFull, last }`: the entries from a time on, deleted ones included. */
+export function findPageFrom(db, householdId, time) {
+  const query = entries.select(db, householdId).where("time", ">=", time);
+  return readPage(db, householdId, query, SERVER_LIMITS.entriesPerPage);
+}
+
+/** `{ rows, isFull, last }`: the entries before a place, deleted ones included. */
+export function findPageBefore(db, householdId, place) {
+  const query = entries.select(db, householdId).where(isBefore(place));
+  return readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage);
+}
+
+/** A pet's live entries between two times, both included. */
+export async function findOfPet(db, householdId, petId, { from, until }) {
+  const query = ofPet(db, householdId, petId).where("time", ">=", from).where("time", "<=", until);
+  return (await readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage)).rows;
+}
+
+/** The `seq` of a pet's last feeding before a time, in a list that is empty if it has none. */
+export function findLastFeeding(db, householdId, petId, before) {
+  return ofPet(db, householdId, petId)
+    .select("seq")
+    .where("kind", "=", "fed")
+    .where("time", "<", before)
+    .orderBy("time", "desc")
+    .limit(1)
+    .execute();
+}
+
+/** The `seq` of the last entry of each of these slots, from one time until before another. */
+export function findLastOfSlots(db, householdId, petId, slotIds, { from, before }) {
+  const ranked = ofPet(db, householdId, petId)
+    .select(["seq", sql`row_number() over (partition by slot_id order by "time" desc)`.as("rank")])
+    .where("slot_id", "in", slotIds)
+    .where("time", ">=", from)
+    .where("time", "<", before);
+  return db.selectFrom(ranked.as("ranked")).select("seq").where("rank", "=", 1).execute();
+}
+
+export async function findBySeq(db, householdId, seqs) {
+  if (seqs.length === 0) return [];
+  const query = entries.select(db, householdId).where("seq", "in", seqs);
+  return (await readPage(db, householdId, query, seqs.length)).rows;
+}

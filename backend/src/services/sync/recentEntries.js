@@ -1,0 +1,67 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+import * as entries from "../../repositories/entryRepository.js";
+import { inSlices } from "../turns.js";
+
+// What it takes to judge a pet's day: the entries of the days around it, and a few earlier ones.
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const RECENT_MS = 4 * DAY_MS;
+/** A slot whose last entry is older than this is due, whatever its interval. */
+const LONGEST_INTERVAL_MS = LIMITS.everyDays.max * DAY_MS;
+
+const isLive = (document) => !document.deletedAt;
+
+/** The ids under which the entries of a pet's every-N-days slots are filed. */
+function intervalSlotIdsOf(pet, medications) {
+  return [pet, ...medications.filter(({ petId }) => petId === pet.id)].flatMap(({ id, slots }) => {
+    const ids = slots.filter((slot) => slot.active && slot.everyDays).map((slot) => slot.id);
+    // A dose that names no slot is filed under its medication.
+    return ids.length > 0 ? [...ids, id] : [];
+  });
+}
+
+/** Each pet's last feeding before an instant, and the last entry of each every-N-days slot. */
+async function findLastBefore(draft, pets, instant) {
+  const { db, id } = draft;
+  const medications = draft.list("medications").filter(isLive);
+  const [from, before] = [toIso(instant - LONGEST_INTERVAL_MS), toIso(instant)];
+
+  async function findOf(pet) {
+    const feedings = await entries.findLastFeeding(db, id, pet.id, before);
+    const slotIds = intervalSlotIdsOf(pet, medications);
+    if (slotIds.length === 0) return feedings;
+    return feedings.concat(
+      await entries.findLastOfSlots(db, id, pet.id, slotIds, { from, before }),
+    );
+  }
+
+  const found = await inSlices(pets, async ([pet]) => (pet ? [await findOf(pet)] : []));
+  const seqs = found.flat().map(({ seq }) => seq);
+  return entries.findBySeq(db, id, seqs);
+}
+
+/** `{ rows, older }`: the entries that Today needs, and the place where the rest begin, if any. */
+export async function readRecent(draft) {
+  const { db, id, now } = draft;
+  const start = { time: toIso(now - RECENT_MS), seq: 0 };
+  const { rows, isFull, last } = await entries.findPageFrom(db, id, start.time);
+  const older = isFull ? last : start;
+  if (!(await entries.hasAnyBefore(db, id, older))) return { rows, older: null };
+
+  const earlier = await findLastBefore(draft, draft.list("pets").filter(isLive), now - RECENT_MS);
+  return { rows: [...rows, ...earlier], older };
+}
+
+/** Collection → the live entries that one pet's day at an instant is judged by, oldest first. */
+export async function readRecentOfPet(draft, pet, at) {
+  const range = { from: toIso(at - RECENT_MS), until: toIso(at + RECENT_MS) };
+  const rows = [
+    ...(await entries.findOfPet(draft.db, draft.id, pet.id, range)),
+    ...(await findLastBefore(draft, [pet], at - RECENT_MS)),
+  ];
+  const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, []]));
+  for (const { collection, body } of rows.reverse()) lists[collection].push(JSON.parse(body));
+  return lists;
+}
