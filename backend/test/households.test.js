@@ -181,7 +181,7 @@ describeServer("Households", (server) => {
       expect(filledColumns).toEqual([
         ["household_id", "token_hash"],
         ["household_id", "token_hash"],
-        ["id", "seq", "mark", "state_mark", "deleted_at"],
+        ["id", "seq", "mark", "state_mark", "deleted_at", "log_bytes", "edit_count"],
       ]);
       expect((await neighbour.sam.pull()).pets).toHaveLength(1);
     });
