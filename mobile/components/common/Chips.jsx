@@ -6,7 +6,15 @@ import { Glyph } from "./Glyph";
 import { Touchable } from "./Touchable";
 
 /** A pill to tap. With `role` "radio" or "checkbox", it announces whether it is `selected`. */
-export function Chip({ label, icon, trailingIcon, selected = false, role = "button", ...props }) {
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isOneLine,
+  selected = false,
+  role = "button",
+  ...props
+}) {
   const { colors } = useTheme();
   const tone = selected ? "onPrimary" : "text";
 
@@ -27,7 +35,12 @@ export function Chip({ label, icon, trailingIcon, selected = false, role = "butt
       {...props}
     >
       {icon && <Glyph name={icon} size={18} color={colors[tone]} />}
-      <Text variant="strong" tone={tone} style={styles.label}>
+      <Text
+        variant="strong"
+        tone={tone}
+        numberOfLines={isOneLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Glyph name={trailingIcon} size={18} color={colors[tone]} />}
