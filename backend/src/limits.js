@@ -13,6 +13,10 @@ export const SERVER_LIMITS = {
   /** How far a stamp that a phone reports can be ahead of this clock: about a century. */
   stampLeadMs: 100 * 365 * 86_400_000,
   openInvites: 100,
+  /** Of one household. At this many, the ended ones are forgotten early. */
+  rememberedInvites: 1000,
+  /** In one household, former members included. */
+  membersEverJoined: 1000,
   /** Of one kind in one household, deleted ones included. */
   documentsEverMade: 2000,
   bytesPerDocument: 300e3,
@@ -26,6 +30,8 @@ export const SERVER_LIMITS = {
 export const RATE_LIMITS = {
   perPhonePerMinute: 20_000,
   perAddressPerMinute: 6000,
+  /** For each address. 0 closes the server to new households. */
+  newHouseholdsPerDay: 200,
   wrongCodes: 20,
   wrongCodeMinutes: 15,
 };

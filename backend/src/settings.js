@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import envPaths from "env-paths";
 import Joi from "joi";
 import { SetupError } from "./errors/setupError.js";
+import { RATE_LIMITS } from "./limits.js";
 
 export const DEFAULTS = {
   host: "127.0.0.1",
@@ -26,6 +27,11 @@ const ENVIRONMENT = Joi.object({
     .min(0)
     .empty("")
     .messages({ "number.base": "TRUST_PROXY must be the number of proxies in front, such as 1" }),
+  NEW_HOUSEHOLDS_PER_DAY: Joi.number()
+    .integer()
+    .min(0)
+    .empty("")
+    .default(RATE_LIMITS.newHouseholdsPerDay),
   LOG_LEVEL: Joi.valid("debug", "info", "warn", "error", "silent").empty(""),
 }).prefs({ stripUnknown: true, errors: { wrap: { label: false, array: false } } });
 
@@ -40,6 +46,7 @@ export function readSettings(environment) {
     databaseUrl: value.DATABASE_URL,
     billing: value.BILLING,
     trustProxy: value.TRUST_PROXY,
+    rateLimits: { newHouseholdsPerDay: value.NEW_HOUSEHOLDS_PER_DAY },
     logLevel: value.LOG_LEVEL,
   };
 }

@@ -11,15 +11,37 @@ import {
   newRule,
   newWeight,
 } from "./support/records.js";
-import { describeServer } from "./support/servers.js";
+import { DAY, describeServer } from "./support/servers.js";
 
-const OPEN_ROUTES = ["POST /households", "POST /join", "POST /recover", "GET /health"];
+const OPEN_ROUTES = [
+  "POST /households",
+  "POST /join",
+  "POST /recover",
+  "POST /devices",
+  "POST /resume",
+  "GET /health",
+];
+const BUTTON_ROUTES = ["POST /feed", "GET /status"];
 
 // Each route that needs a token, with a request that names the things of the household `home`.
 // `stranger` is the answer to another household's member, where there are ids to name.
 const ROUTES = {
   "GET /sync": {},
-  "POST /invites": {},
+  "POST /invites": { isNotForGuests: true },
+  "POST /invites/check": { body: () => ({ code: "22222222" }) },
+  "PUT /resume": {},
+  "POST /device-links": {},
+  "GET /devices": {},
+  "DELETE /devices/:id": { id: (home) => home.deviceId, stranger: "404 unknown_device" },
+  "GET /buttons": {},
+  "POST /buttons": { body: () => ({ name: "Hall" }), isNotForGuests: true },
+  "DELETE /buttons/:id": { id: (home) => home.button.id, stranger: "404 unknown_button" },
+  "PUT /members/:id/access": {
+    id: (home) => home.guest.memberId,
+    body: () => ({ accessUntil: null }),
+    stranger: "404 unknown_member",
+    isNotForGuests: true,
+  },
   "POST /recovery-key": {},
   "PUT /recovery-key": { body: () => ({ recoveryKey: "K".repeat(28) }) },
   "GET /billing": {},
@@ -30,7 +52,11 @@ const ROUTES = {
     id: (home) => home.sam.householdId,
     stranger: "404 unknown_household",
   },
-  "DELETE /members/:id": { id: (home) => home.sam.memberId, stranger: "404 unknown_member" },
+  "DELETE /members/:id": {
+    id: (home) => home.sam.memberId,
+    stranger: "404 unknown_member",
+    isNotForGuests: true,
+  },
   "PATCH /households": {
     body: ({ sam }) => ({ households: [edit({ id: sam.householdId }, { name: "Taken" })] }),
     stranger: "404 unknown_record",
@@ -42,6 +68,7 @@ const ROUTES = {
   "POST /pets": {
     body: ({ milo }) => ({ pets: [edit(milo, { deletedAt: DELETED_AT })] }),
     stranger: "404 unknown_record",
+    isNotForGuests: true,
   },
   "POST /medications": {
     body: ({ pills }) => ({ medications: [{ ...pills, dose: "Taken" }] }),
@@ -98,6 +125,25 @@ describeServer("Access", (server) => {
     await recover(server, await kim.recoveryKey());
     tokens["a replaced phone"] = kim.token;
 
+    const tablet = await sam.addDevice();
+    const { devices } = (await tablet.send("GET", "/devices")).body;
+    await sam.send("DELETE", `/devices/${devices.find((one) => one.isThisDevice).id}`);
+    tokens["a signed-out device"] = tablet.token;
+    home.deviceId = devices.find((one) => !one.isThisDevice).id;
+
+    const sitter = await sam.addMember("Lee", "2027-03-01");
+    await sitter.pull();
+    server.time += DAY;
+    tokens["a guest after their last day"] = sitter.token;
+    home.guest = await sam.addMember("Max", "2027-03-09");
+    await home.guest.pull();
+
+    const revoked = await sam.addButton();
+    await revoked.send("GET", "/status");
+    await sam.send("DELETE", `/buttons/${revoked.id}`);
+    tokens["a revoked button"] = revoked.token;
+    home.button = await sam.addButton();
+
     const gone = await newSam(server);
     await gone.send("DELETE", `/households/${gone.householdId}`);
     tokens["a deleted household"] = gone.token;
@@ -127,7 +173,10 @@ describeServer("Access", (server) => {
     ["no token", "401 unknown_token"],
     ["a made-up token", "401 unknown_token"],
     ["a replaced phone", "401 unknown_token"],
+    ["a signed-out device", "401 unknown_token"],
+    ["a revoked button", "401 unknown_token"],
     ["a removed member", "403 member_removed"],
+    ["a guest after their last day", "403 member_removed"],
     ["a deleted household", "403 household_deleted"],
   ])("on every route, %s gets %s and changes nothing", (who, expected) =>
     expectOutcomes(Object.keys(ROUTES), tokens[who], () => expected),
@@ -136,6 +185,16 @@ describeServer("Access", (server) => {
   test("on every route, another household's ids are refused and change nothing", () => {
     const routes = Object.keys(ROUTES).filter((route) => ROUTES[route].stranger);
     return expectOutcomes(routes, tokens.stranger, (route) => ROUTES[route].stranger);
+  });
+
+  test("a button's token opens no route but its own two", () => {
+    const routes = Object.keys(ROUTES).filter((route) => !BUTTON_ROUTES.includes(route));
+    return expectOutcomes(routes, home.button.token, () => "403 button_not_allowed");
+  });
+
+  test("a guest manages nothing", () => {
+    const routes = Object.keys(ROUTES).filter((route) => ROUTES[route].isNotForGuests);
+    return expectOutcomes(routes, home.guest.token, () => "403 guest_not_allowed");
   });
 
   test("whole records under another household's ids stay apart from it", async () => {

@@ -4,8 +4,6 @@ import { createHousehold, join, newFamily, newSam, outcome, phoneOf } from "./su
 import { edit, newEvent } from "./support/records.js";
 import { describeServer, START } from "./support/servers.js";
 
-const standingOf = async (phone) => outcome(await phone.send("GET", "/sync"));
-
 describeServer("Households", (server) => {
   describe("creating", () => {
     test("needs only a name, a device and a zone, and makes its creator the owner", async () => {
@@ -55,7 +53,7 @@ describeServer("Households", (server) => {
       const lost = await newSam(server, fields);
       const sam = await newSam(server, fields);
 
-      expect(await standingOf(lost)).toBe("401 unknown_token");
+      expect(await lost.standing()).toBe("401 unknown_token");
       expect((await sam.pull()).members).toHaveLength(1);
       expect(outcome(await createHousehold(server, fields))).toBe("409 household_exists");
     });
@@ -144,7 +142,7 @@ describeServer("Households", (server) => {
         const { sam, alex } = await newFamily(server);
         const answers = await Promise.all([sam.remove(alex), alex.remove(sam)]);
         expect(answers.map(outcome).sort()).toEqual(["204", "403 member_removed"]);
-        const standings = await Promise.all([sam, alex].map(standingOf));
+        const standings = await Promise.all([sam, alex].map((phone) => phone.standing()));
         expect(standings.sort()).toEqual(["200", "403 member_removed"]);
       }
     });
@@ -171,7 +169,7 @@ describeServer("Households", (server) => {
 
       expect(outcome(await sam.send("DELETE", `/households/${sam.householdId}`))).toBe("204");
       expect(outcome(await held.answer)).toBe("403 household_deleted");
-      expect(await standingOf(alex)).toBe("403 household_deleted");
+      expect(await alex.standing()).toBe("403 household_deleted");
       expect(outcome(await join(server, code))).toBe("404 invite_unknown");
 
       const left = (await dump(server.storage)).split("\n").filter((row) => !before.has(row));

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { formatCode } from "@pet-feeding-log/rules/input/codes";
 import { SERVER_LIMITS } from "../src/limits.js";
 import { dump } from "./support/databases.js";
-import { join, newFamily, newSam, outcome, phoneOf, recover } from "./support/phone.js";
+import { addDevice, join, newFamily, newSam, outcome, phoneOf, recover } from "./support/phone.js";
 import { newEvent, times } from "./support/records.js";
 import { DAY, describeServer, HOUR } from "./support/servers.js";
 
@@ -135,13 +135,52 @@ describeServer("Joining", (server) => {
       expect((await again.pull()).members).toHaveLength(2);
     });
 
-    test("it works again, until the member makes another", async () => {
+    test("nothing on the old phone gets back in", async () => {
+      const sam = await newSam(server);
+      const joinedWith = await sam.invite();
+      const alex = phoneOf(server, await join(server, joinedWith));
+      const [key, tablet, button] = [
+        await alex.recoveryKey(),
+        await alex.addDevice(),
+        await alex.addButton(),
+      ];
+      const [invite, link] = [await alex.invite(), await alex.deviceLink()];
+      const again = phoneOf(server, await recover(server, key));
+
+      expect(await again.find("members", alex.memberId)).toMatchObject({ recoveryKeyId: null });
+      expect(outcome(await recover(server, key))).toBe("404 recovery_key_unknown");
+      for (const old of [alex, tablet, button])
+        expect(await old.standing()).toBe("401 unknown_token");
+      for (const code of [joinedWith, invite]) {
+        expect(outcome(await join(server, code))).toBe("410 invite_expired");
+      }
+      expect(outcome(await addDevice(server, link))).toBe("410 invite_expired");
+      expect([await again.standing(), await sam.standing()]).toEqual(["200", "200"]);
+    });
+
+    test("it works again for as long as its answers are lost", async () => {
       const key = await (await newSam(server)).recoveryKey();
-      await recover(server, key);
-      const newer = await phoneOf(server, await recover(server, key)).recoveryKey();
+      const lost = phoneOf(server, await recover(server, key));
+      const again = phoneOf(server, await recover(server, key));
+
+      expect([await lost.standing(), await again.standing()]).toEqual(["401 unknown_token", "200"]);
+    });
+
+    test("a new key ends the earlier one", async () => {
+      const sam = await newSam(server);
+      const [key, newer] = [await sam.recoveryKey(), await sam.recoveryKey()];
 
       expect(outcome(await recover(server, key))).toBe("404 recovery_key_unknown");
       expect(outcome(await recover(server, newer))).toBe("201");
+    });
+
+    test("the released app, which puts back the key that it used, is given a new one", async () => {
+      const recoveryKey = await (await newSam(server)).recoveryKey();
+      const again = phoneOf(server, await recover(server, recoveryKey));
+      const { body } = await again.send("PUT", "/recovery-key", { recoveryKey });
+
+      expect(outcome(await recover(server, recoveryKey))).toBe("404 recovery_key_unknown");
+      expect(outcome(await recover(server, body.recoveryKey))).toBe("201");
     });
 
     test("it can be put back by its member, and by nobody else", async () => {

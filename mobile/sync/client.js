@@ -31,6 +31,7 @@ export function createClient({
   const membership = {
     ...createMembership({ store, session, engine, queueing, createApi, newId }),
     getRecoveryKey: recoveryKey.get,
+    replaceRecoveryKey: recoveryKey.replace,
   };
 
   /** The server's clock, as last heard. It decides invites and Pro. */

@@ -1,36 +1,56 @@
 import { UnreachableError } from "../api/errors.js";
 
+const NO_KEY = { recoveryKey: undefined, recoveryKeyId: undefined };
+
 /**
- * The member's recovery key. It is kept in the keychain, since asking the server for another would
- * end the one already written down. A member's record names the key that the server knows.
+ * The member's recovery key. The device that asked for it keeps it in the keychain, since asking for
+ * another would end the one already written down. A member's record names the key that the server
+ * knows, and has null there once a key has been used or ended.
  */
 export function createRecoveryKey({ store, session }) {
-  function mayBeLost({ recoveryKey, recoveryKeyId, memberId }) {
-    const known = store.getState().documents.members[memberId]?.recoveryKeyId;
-    return recoveryKey && (!known || known !== recoveryKeyId);
+  const knownIdOf = ({ memberId }) => store.getState().documents.members[memberId]?.recoveryKeyId;
+
+  async function keep({ memberId }, { recoveryKey, recoveryKeyId }) {
+    await session.amend(memberId, { recoveryKey, recoveryKeyId });
+    return recoveryKey ?? null;
   }
 
-  async function register(api, { recoveryKey: held, memberId }) {
-    const answer = await (held ? api.putBackRecoveryKey(held) : api.createRecoveryKey());
-    const { recoveryKey, recoveryKeyId } = answer;
-    await session.amend(memberId, { recoveryKey, recoveryKeyId });
-    return recoveryKey;
+  /** Resolves to null, and forgets the key, if another device has replaced it. */
+  async function putBack(api, credentials) {
+    const answer = await api.putBackRecoveryKey(credentials.recoveryKey).catch((error) => {
+      if (error.code === "recovery_key_replaced") return NO_KEY;
+      throw error;
+    });
+    return keep(credentials, answer);
+  }
+
+  async function replace() {
+    const credentials = await session.reread();
+    return keep(credentials, await (await session.connect()).createRecoveryKey());
   }
 
   return {
+    replace,
+
     /** Gives the key back to a server that has lost it, so that the one on paper still works. */
     async keepAlive({ api, memberId }) {
       if (store.getState().account?.memberId !== memberId) return;
-      if (mayBeLost(await session.getCredentials())) await register(api, await session.reread());
+      const mayBeLost = (held) =>
+        held.recoveryKey && (!held.recoveryKeyId || held.recoveryKeyId !== knownIdOf(held));
+      if (!mayBeLost(await session.getCredentials())) return;
+      const credentials = await session.reread();
+      if (credentials.recoveryKey) await putBack(api, credentials);
     },
 
-    /** Makes one if there is none. With no connection, it gives the one that it has. */
+    /**
+     * Makes a key if the member has none. Null if theirs is on another device. With no connection,
+     * it gives the one that it holds.
+     */
     async get() {
       const credentials = await session.reread();
-      return register(await session.connect(), credentials).catch((error) => {
-        if (credentials.recoveryKey && error instanceof UnreachableError) {
-          return credentials.recoveryKey;
-        }
+      if (!credentials.recoveryKey) return knownIdOf(credentials) ? null : replace();
+      return putBack(await session.connect(), credentials).catch((error) => {
+        if (error instanceof UnreachableError) return credentials.recoveryKey;
         throw error;
       });
     },

@@ -22,6 +22,8 @@ export const LIMITS = {
   servingsPerMeal: 3,
   awaySpansPerPet: 200,
   membersPerHousehold: 10,
+  devicesPerMember: 10,
+  buttonsPerHousehold: 20,
   freePets: 2,
   petsPerHousehold: 100,
   medicationsPerHousehold: 200,
@@ -37,6 +39,7 @@ export const LIMITS = {
   years: { min: 2000, max: 2099 },
 
   inviteHours: 24,
+  deviceLinkMinutes: 10,
   recordsPerPush: 500,
   syncWaitSeconds: 25,
   historyPage: 50,

@@ -1,35 +1,42 @@
-import { addressOf } from "../middlewares/access.js";
 import { parse } from "../validation/check.js";
 import {
+  CODE,
+  DEVICE_IN_PATH,
   ID_IN_PATH,
-  JOIN,
-  NEW_HOUSEHOLD,
+  LAST_DAY,
+  NEW_INVITE,
   OWN_KEY,
-  RECOVER,
+  REMOVAL,
 } from "../validation/householdValidation.js";
 
-export function createHouseholdController({ households, invites, recovery }) {
+/** What a signed-in member does about the household, its members and their own devices. */
+export function createHouseholdController({ households, members, invites, recovery, devices }) {
   return {
-    async create(req, res) {
-      res.status(201).json(await households.create(parse(NEW_HOUSEHOLD, req.body)));
-    },
-
     async erase(req, res) {
       await households.erase(res.locals.caller, parse(ID_IN_PATH, req.params).id);
       res.status(204).end();
     },
 
     async removeMember(req, res) {
-      await households.removeMember(res.locals.caller, parse(ID_IN_PATH, req.params).id);
+      const { id } = parse(ID_IN_PATH, req.params);
+      const listed = req.query.keep?.toString().split(",").filter(Boolean);
+      await members.remove(res.locals.caller, id, parse(REMOVAL, { keep: listed }).keep);
       res.status(204).end();
     },
 
-    async invite(_req, res) {
-      res.status(201).json(await invites.create(res.locals.caller));
+    async moveLastDay(req, res) {
+      const { id } = parse(ID_IN_PATH, req.params);
+      const { accessUntil } = parse(LAST_DAY, req.body);
+      res.json(await members.moveLastDay(res.locals.caller, id, accessUntil));
     },
 
-    async join(req, res) {
-      res.status(201).json(await invites.join(parse(JOIN, req.body), addressOf(req)));
+    async invite(req, res) {
+      const { accessUntil } = parse(NEW_INVITE, req.body);
+      res.status(201).json(await invites.create(res.locals.caller, accessUntil));
+    },
+
+    async checkInvite(req, res) {
+      res.json(await invites.check(res.locals.caller, parse(CODE, req.body).code));
     },
 
     async createRecoveryKey(_req, res) {
@@ -40,8 +47,17 @@ export function createHouseholdController({ households, invites, recovery }) {
       res.json(await recovery.putBackKey(res.locals.caller, parse(OWN_KEY, req.body).recoveryKey));
     },
 
-    async recover(req, res) {
-      res.status(201).json(await recovery.recover(parse(RECOVER, req.body), addressOf(req)));
+    async createDeviceLink(_req, res) {
+      res.status(201).json(await devices.createLink(res.locals.caller));
+    },
+
+    async listDevices(_req, res) {
+      res.json({ devices: await devices.list(res.locals.caller) });
+    },
+
+    async signOutDevice(req, res) {
+      await devices.signOut(res.locals.caller, parse(DEVICE_IN_PATH, req.params).id);
+      res.status(204).end();
     },
   };
 }

@@ -2,11 +2,13 @@ import { Migrator } from "kysely";
 import { SetupError } from "../errors/setupError.js";
 import * as firstRelease from "./migrations/0001-first-release.js";
 import * as entriesByPetAndTime from "./migrations/0002-entries-by-pet-and-time.js";
+import * as devicesAndButtons from "./migrations/0003-devices-and-buttons.js";
 
 /** The data's format version is the list of these that it has been through. */
 const MIGRATIONS = {
   "0001-first-release": firstRelease,
   "0002-entries-by-pet-and-time": entriesByPetAndTime,
+  "0003-devices-and-buttons": devicesAndButtons,
 };
 const MIGRATION_TABLE = "kysely_migration";
 

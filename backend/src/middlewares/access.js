@@ -1,15 +1,27 @@
+import { isIP } from "node:net";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 import { Refusal } from "../errors/refusal.js";
 
 const BEARER = /^Bearer +(\S+)$/i;
 
-/** An IPv6 subscriber has a whole block of addresses, which counts as one. */
-export const addressOf = (req) => ipKeyGenerator(req.ip ?? "");
+export const tokenOf = (req) => BEARER.exec(req.headers.authorization ?? "")?.[1];
 
-/** The middleware lists for routes that are open to `anyone`, and for those of a `member`. */
+/** Some proxies forward "192.0.2.1:50123" or "[2001:db8::1]:50123". */
+const WITH_PORT = /^(?:\[(.+)\](?::\d+)?|([\d.]+):\d+)$/;
+
+/**
+ * What a caller with no token is counted by. An IPv6 subscriber's whole block counts as one address.
+ * A forwarded value that is no address counts as the proxy's own, so that it cannot dodge a limit.
+ */
+export function addressOf(req) {
+  const ip = req.ip?.replace(WITH_PORT, "$1$2") ?? "";
+  return ipKeyGenerator(isIP(ip) ? ip : (req.socket.remoteAddress ?? ""));
+}
+
+/** The middleware lists for routes that are open to `anyone`, a `member`, or a `memberOrButton`. */
 export function createAccess({ sessions, rateLimits }) {
   async function identify(req, res, next) {
-    const token = BEARER.exec(req.headers.authorization ?? "")?.[1];
+    const token = tokenOf(req);
     res.locals.caller = token && (await sessions.identify(token));
     next();
   }
@@ -34,5 +46,14 @@ export function createAccess({ sessions, rateLimits }) {
     next(res.locals.caller ? undefined : new Refusal("unknown_token"));
   }
 
-  return { anyone: [limitRate], member: [identify, limitRate, requireCaller] };
+  async function refuseButton(_req, res, next) {
+    const { caller } = res.locals;
+    if (!caller.button) return next();
+    // A revoked button is told that its token is unknown, as on its own routes.
+    await sessions.admit(caller);
+    throw new Refusal("button_not_allowed");
+  }
+
+  const memberOrButton = [identify, limitRate, requireCaller];
+  return { anyone: [limitRate], member: [...memberOrButton, refuseButton], memberOrButton };
 }

@@ -2,6 +2,7 @@ import { PostgresAdapter, sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
+import * as sessions from "./sessionRepository.js";
 
 const STATE_TABLES = ["documents", "invites", "recovery_keys"];
 /** Commits go last, since `findHalfErased` looks for them. */
@@ -123,10 +124,7 @@ export async function erase(db, householdId, now) {
     await deleteOldest(db, householdId, table, SERVER_LIMITS.changesErasedAtOnce);
   }
   for (const table of STATE_TABLES) await householdTable(table).delete(db, householdId).execute();
-  await householdTable("sessions")
-    .update(db, householdId)
-    .set({ member_id: null, device_id: null, retry_hash: null, issued_at: null })
-    .execute();
+  await sessions.blank(db, householdId);
   await db
     .updateTable("households")
     .set({ deleted_at: now })

@@ -6,27 +6,38 @@ const invites = householdTable("invites");
 export function findByCode(db, codeHash) {
   return db
     .selectFrom("invites")
-    .select(["household_id as householdId", "expires_at as expiresAt"])
+    .select([
+      "household_id as householdId",
+      "created_by as createdBy",
+      "expires_at as expiresAt",
+      "used_count as usedCount",
+      "access_until as accessUntil",
+      "device_of as deviceOf",
+    ])
     .where("code_hash", "=", codeHash)
     .executeTakeFirst();
 }
 
-export async function countOpen(db, householdId, now) {
-  const { count } = await invites
+/** How many codes are `open`, and how many are `remembered` in all. */
+export function count(db, householdId, now) {
+  return invites
     .select(db, householdId)
-    .select(({ fn }) => fn.countAll().as("count"))
-    .where("expires_at", ">", now)
+    .select(({ fn }) => [
+      fn.countAll().filterWhere("expires_at", ">", now).as("open"),
+      fn.countAll().as("remembered"),
+    ])
     .executeTakeFirst();
-  return count;
 }
 
 /** False if the code is taken. */
-export async function insert(db, householdId, { codeHash, createdBy, expiresAt }) {
+export async function insert(db, householdId, invite) {
   const { numInsertedOrUpdatedRows } = await invites
     .insert(db, householdId, {
-      code_hash: codeHash,
-      created_by: createdBy,
-      expires_at: expiresAt,
+      code_hash: invite.codeHash,
+      created_by: invite.createdBy,
+      expires_at: invite.expiresAt,
+      access_until: invite.accessUntil,
+      device_of: invite.deviceOf,
       used_count: 0,
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -48,6 +59,10 @@ export async function endOpen(db, householdId, endedAt) {
     .set({ expires_at: endedAt })
     .where("expires_at", ">", endedAt)
     .execute();
+}
+
+export async function deleteExpired(db, householdId, now) {
+  await invites.delete(db, householdId).where("expires_at", "<=", now).execute();
 }
 
 /** For the nightly clean-up, across households. Gives how many went. */

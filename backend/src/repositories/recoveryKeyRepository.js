@@ -11,10 +11,20 @@ export function findByKey(db, keyHash) {
     .executeTakeFirst();
 }
 
+/** `tokenHash` is the session that was shown the key. It is null for a key from version 0.1. */
+export function findOfMember(db, householdId, memberId) {
+  return keys
+    .select(db, householdId)
+    .select(["key_hash as keyHash", "token_hash as tokenHash"])
+    .where("member_id", "=", memberId)
+    .executeTakeFirst();
+}
+
 export async function deleteOfMember(db, householdId, memberId) {
   await keys.delete(db, householdId).where("member_id", "=", memberId).execute();
 }
 
-export async function insert(db, householdId, { memberId, keyHash }) {
-  await keys.insert(db, householdId, { member_id: memberId, key_hash: keyHash }).execute();
+export async function insert(db, householdId, { memberId, keyHash, tokenHash }) {
+  const row = { member_id: memberId, key_hash: keyHash, token_hash: tokenHash };
+  await keys.insert(db, householdId, row).execute();
 }

@@ -1,11 +1,18 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { createButtonController } from "../controllers/buttonController.js";
 import { createHouseholdController } from "../controllers/householdController.js";
+import { createSignInController } from "../controllers/signInController.js";
 import { createSyncController } from "../controllers/syncController.js";
 import { createAccess } from "../middlewares/access.js";
 import { jsonBody } from "../middlewares/json.js";
+import { looseBody } from "../middlewares/looseBody.js";
+import { RESUME_PATH } from "../middlewares/signInCookie.js";
 
 export function addApiRoutes(app, { services, rateLimits }) {
-  const { anyone, member } = createAccess({ sessions: services.sessions, rateLimits });
+  const { sessions } = services;
+  const { anyone, member } = createAccess({ sessions, rateLimits });
+  const signIn = createSignInController(services);
+  const button = createButtonController(services);
   const household = createHouseholdController(services);
   const sync = createSyncController(services);
   const billing = (action) => async (_req, res) => {
@@ -17,14 +24,27 @@ export function addApiRoutes(app, { services, rateLimits }) {
     app[method](path, member, jsonBody, sync.pushTo(collection));
   }
 
-  app.post("/households", anyone, jsonBody, household.create);
+  app.post("/households", anyone, jsonBody, signIn.create);
+  app.post("/join", anyone, jsonBody, signIn.join);
+  app.post("/recover", anyone, jsonBody, signIn.recover);
+  app.post("/devices", anyone, jsonBody, signIn.addDevice);
+  app.post(RESUME_PATH, anyone, signIn.resume);
+  app.put(RESUME_PATH, member, signIn.renewCookie);
+
   app.delete("/households/:id", member, household.erase);
   app.delete("/members/:id", member, household.removeMember);
-  app.post("/invites", member, household.invite);
-  app.post("/join", anyone, jsonBody, household.join);
+  app.put("/members/:id/access", member, jsonBody, household.moveLastDay);
+  app.post("/invites", member, looseBody, household.invite);
+  app.post("/invites/check", member, jsonBody, household.checkInvite);
   app.post("/recovery-key", member, household.createRecoveryKey);
   app.put("/recovery-key", member, jsonBody, household.putBackRecoveryKey);
-  app.post("/recover", anyone, jsonBody, household.recover);
+  app.post("/device-links", member, household.createDeviceLink);
+  app.get("/devices", member, household.listDevices);
+  app.delete("/devices/:id", member, household.signOutDevice);
+
+  app.get("/buttons", member, button.list);
+  app.post("/buttons", member, looseBody, button.connect);
+  app.delete("/buttons/:id", member, button.revoke);
 
   app.get("/billing", member, billing("describe"));
   app.post("/billing/purchase", member, billing("purchase"));

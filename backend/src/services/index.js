@@ -1,9 +1,11 @@
 import { Refusal } from "../errors/refusal.js";
 import { createBillingService } from "./billingService.js";
-import { createGuessCounter } from "./households/guessCounter.js";
+import { createButtonService } from "./buttons/buttonService.js";
+import { createDeviceService } from "./households/deviceService.js";
 import { createHouseholdService } from "./households/householdService.js";
 import { createHouseholdStore } from "./households/householdStore.js";
 import { createInviteService } from "./households/inviteService.js";
+import { createMemberService } from "./households/memberService.js";
 import { createRecoveryService } from "./households/recoveryService.js";
 import { createSessionService } from "./households/sessionService.js";
 import { createPullService } from "./sync/pullService.js";
@@ -11,17 +13,16 @@ import { createPushService } from "./sync/pushService.js";
 
 /** `given` is `{ database, waitingRoom, eraser, billing, rateLimits, now }`. */
 export function createServices(given) {
-  const parts = {
-    ...given,
-    store: createHouseholdStore(given),
-    guesses: createGuessCounter(given),
-  };
+  const parts = { ...given, store: createHouseholdStore(given) };
 
   return {
     sessions: createSessionService(parts),
     households: createHouseholdService(parts),
+    members: createMemberService(parts),
     invites: createInviteService(parts),
     recovery: createRecoveryService(parts),
+    devices: createDeviceService(parts),
+    buttons: createButtonService(parts),
     pulls: createPullService(parts),
     pushes: createPushService(parts),
     billing: createBillingService(parts),

@@ -3,8 +3,10 @@ import {
   normalizeCode,
   RECOVERY_KEY_LENGTH,
 } from "@pet-feeding-log/rules/input/codes";
-import { displayName, id, timeZone } from "@pet-feeding-log/rules/input/fields";
+import { listOf } from "@pet-feeding-log/rules/input/bounded";
+import { date, displayName, id, timeZone } from "@pet-feeding-log/rules/input/fields";
 import { text } from "@pet-feeding-log/rules/input/text";
+import { LIMITS } from "@pet-feeding-log/rules/limits";
 import Joi from "joi";
 
 const deviceId = text(200).required();
@@ -15,6 +17,10 @@ const newcomer = { deviceId, displayName: displayName.required(), householdId: i
 export const NEW_HOUSEHOLD = Joi.object({ ...newcomer, timeZone: timeZone.required() });
 export const JOIN = Joi.object({ code: typedCode, ...newcomer });
 export const RECOVER = Joi.object({ recoveryKey: typedCode, deviceId, householdId: id });
+export const NEW_DEVICE = Joi.object({ code: typedCode, deviceId, householdId: id });
+export const NEW_INVITE = Joi.object({ accessUntil: date.empty(null) });
+export const CODE = Joi.object({ code: typedCode });
+export const LAST_DAY = Joi.object({ accessUntil: date.allow(null).required() });
 export const OWN_KEY = Joi.object({
   recoveryKey: Joi.string()
     .pattern(new RegExp(`^[${CODE_ALPHABET}]{${RECOVERY_KEY_LENGTH}}$`))
@@ -22,3 +28,5 @@ export const OWN_KEY = Joi.object({
     .required(),
 });
 export const ID_IN_PATH = Joi.object({ id: id.required() });
+export const DEVICE_IN_PATH = Joi.object({ id: text(100).required() });
+export const REMOVAL = Joi.object({ keep: listOf(id, LIMITS.membersPerHousehold) });

@@ -93,12 +93,34 @@ export class Phone {
     return { answer };
   }
 
-  async invite() {
-    return bodyOf(await this.send("POST", "/invites"), 201).code;
+  async invite(accessUntil) {
+    return bodyOf(await this.send("POST", "/invites", accessUntil && { accessUntil }), 201).code;
   }
 
-  async addMember(displayName) {
-    return phoneOf(this.server, await join(this.server, await this.invite(), { displayName }));
+  /** With `accessUntil`, a guest. */
+  async addMember(displayName, accessUntil) {
+    const code = await this.invite(accessUntil);
+    return phoneOf(this.server, await join(this.server, code, { displayName }));
+  }
+
+  async deviceLink() {
+    return bodyOf(await this.send("POST", "/device-links"), 201).code;
+  }
+
+  /** The same member, on another device. */
+  async addDevice() {
+    return phoneOf(this.server, await addDevice(this.server, await this.deviceLink()));
+  }
+
+  /** A `Phone` that holds a button's token, and has its `id`. */
+  async addButton(name = "Kitchen button") {
+    const { id, token } = bodyOf(await this.send("POST", "/buttons", { name }), 201);
+    return Object.assign(new Phone(this.server, { ...this, token }), { id });
+  }
+
+  /** The outcome of a sync, which tells whether this token still works. */
+  async standing() {
+    return outcome(await this.send("GET", "/sync"));
   }
 
   remove({ memberId }) {
@@ -129,6 +151,10 @@ export function join(server, code, fields) {
 export function recover(server, recoveryKey, fields) {
   const body = { recoveryKey, deviceId: randomUUID(), ...fields };
   return request(server, "POST", "/recover", { body });
+}
+
+export function addDevice(server, code, fields) {
+  return request(server, "POST", "/devices", { body: { code, deviceId: randomUUID(), ...fields } });
 }
 
 /** Sam, alone in a new household in London. */

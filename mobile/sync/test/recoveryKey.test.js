@@ -1,5 +1,5 @@
 import { join, sync } from "./doing.js";
-import { deliver, drop, only, SERVER_URL as serverUrl } from "./line.js";
+import { deliver, drop, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
 import { eventually, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
@@ -25,10 +25,10 @@ describe("the key that was written down works again", () => {
     await expectToRecover(sam, key);
   });
 
-  test("on a server that lost everything, from a phone that was itself recovered with it", async () => {
+  test("on a server that lost everything, from a phone that was itself recovered", async () => {
     const sam = await world.founder();
-    const key = await keyOf(sam);
-    const replacement = await expectToRecover(sam, key);
+    const replacement = await expectToRecover(sam, await keyOf(sam));
+    const key = await keyOf(replacement);
     await world.server.loseEverything();
     await replacement.membership.startAgain({ serverUrl });
     await sync(replacement);
@@ -58,6 +58,37 @@ describe("the key that was written down works again", () => {
     await sync(sam);
     await expectToRecover(sam, key);
   });
+});
+
+test("a key is spent by a recovery, though the first answer was lost", async () => {
+  const sam = await world.founder();
+  const recoveryKey = await keyOf(sam);
+  const replacement = await world.newPhone();
+  replacement.line.carry = only("recover", loseAnswer);
+  await expect(replacement.membership.recover({ serverUrl, recoveryKey })).rejects.toThrow();
+  replacement.line.carry = deliver;
+  await replacement.membership.recover({ serverUrl, recoveryKey });
+  await sync(replacement);
+
+  await expect(sam.membership.recover({ serverUrl, recoveryKey })).rejects.toMatchObject({
+    code: "recovery_key_unknown",
+  });
+  expect(await keyOf(replacement)).not.toBe(recoveryKey);
+});
+
+test("a key that one device replaces is not brought back by the other", async () => {
+  const sam = await world.founder();
+  const recoveryKey = await keyOf(sam);
+  const tablet = await world.newPhone();
+  await tablet.membership.addDevice(await sam.membership.createDeviceLink());
+  await sync(tablet);
+  expect(await keyOf(tablet)).toBeNull();
+
+  const newer = await tablet.membership.replaceRecoveryKey();
+  await sync(sam, tablet);
+  expect(await keyOf(sam)).toBeNull();
+  await expect(expectToRecover(sam, recoveryKey)).rejects.toThrow("not valid");
+  await expectToRecover(sam, newer);
 });
 
 test("a key that the server knows is not sent again with each sync", async () => {

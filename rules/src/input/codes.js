@@ -1,6 +1,7 @@
 /** Leaves out 0, O, 1, I and L, which people mistake for each other. */
 export const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 export const INVITE_CODE_LENGTH = 8;
+export const DEVICE_CODE_LENGTH = 12;
 export const RECOVERY_KEY_LENGTH = 28;
 
 const INVITE_LINK = /(?:(https?:\/\/[^\s/]+))?\/join\/([a-z\d-]+)/i;
@@ -8,7 +9,7 @@ const APP_LINK_SERVER = /\/join\/[a-z\d-]+\?server=(https?:\/\/[^\s/&]+)/i;
 /** Also the quotes and emphasis that come along with a code copied from a chat. */
 const SEPARATORS = /[\s\p{Pd}\p{Cf}\p{Quotation_Mark}.,*_`]/gu;
 
-/** An invite code or recovery key as typed or pasted, link and all, in its stored form. */
+/** An invite code, device code or recovery key as typed or pasted, link and all, in its stored form. */
 export function normalizeCode(typed) {
   const code = INVITE_LINK.exec(typed)?.[2] ?? typed;
   return code.normalize("NFKC").replace(SEPARATORS, "").toUpperCase();

@@ -8,7 +8,8 @@ import { SERVER_LIMITS } from "../../limits.js";
 import * as households from "../../repositories/householdRepository.js";
 import * as records from "../../repositories/recordRepository.js";
 import { newMark } from "../secrets.js";
-import { assertAdmitted } from "./admission.js";
+import { assertAdmitted, hasOverdueGuest } from "./admission.js";
+import { removeOverdueGuests } from "./memberService.js";
 
 // A household's head is its row in `households`: `{ seq, mark, stateMark, logBytes, editCount }`.
 // Its state is its documents and sessions: `{ stateMark, isDeleted, tokenHashes, documents, bytes }`.
@@ -55,6 +56,10 @@ class HouseholdDraft {
 
   get activeMembers() {
     return this.list("members").filter((member) => !member.removedAt);
+  }
+
+  get seq() {
+    return this.#head.seq;
   }
 
   get editCount() {
@@ -164,13 +169,14 @@ export function createHouseholdStore({ database, now }) {
     states.set(draft.id, { ...state, stateMark, documents, bytes: draft.documentBytes });
   }
 
-  async function transact(householdId, { caller, create }, work) {
+  async function transact(householdId, { caller, create, isRestoring }, work) {
     const { result, state, draft, saved } = await database.transact(async (db) => {
       if (create) await households.insertIfNew(db, householdId);
       const head = await households.lockHead(db, householdId);
       const state = await stateAt(db, householdId, head);
       const draft = new HouseholdDraft({ db, id: householdId, head, state, now: now() });
-      if (caller) assertAdmitted(caller, state, draft.now);
+      if (!isRestoring && hasOverdueGuest(state, draft.now)) await removeOverdueGuests(draft);
+      if (caller) assertAdmitted(caller, state, draft);
       return { result: await work(draft), state, draft, saved: await save(draft, head) };
     });
     if (saved) {
@@ -186,8 +192,13 @@ export function createHouseholdStore({ database, now }) {
   async function admitAt(caller, head) {
     const [db, id] = [database.db, caller.householdId];
     const state = await stateAt(db, id, head);
-    assertAdmitted(caller, state, now());
-    return new HouseholdDraft({ db, id, head, state, now: now() });
+    if (hasOverdueGuest(state, now())) {
+      await transact(id, {}, () => {});
+      return admit(caller);
+    }
+    const draft = new HouseholdDraft({ db, id, head, state, now: now() });
+    assertAdmitted(caller, state, draft);
+    return draft;
   }
 
   const admit = async (caller) =>
@@ -201,6 +212,7 @@ export function createHouseholdStore({ database, now }) {
     /** Each runs `work(draft)` in a transaction, and resolves with its result once on disk. */
     changeAs: (caller, work) => transact(caller.householdId, { caller }, work),
     changeAsNewcomer: (householdId, work) => transact(householdId, {}, work),
+    changeForRestore: (householdId, work) => transact(householdId, { isRestoring: true }, work),
     create: (householdId, work) => transact(householdId, { create: true }, work),
   };
 }

@@ -7,6 +7,7 @@ import { invalid, Refusal } from "../../errors/refusal.js";
 import { findChangeIds } from "../../repositories/recordRepository.js";
 import { assertCredibleStamps } from "../../restore/copies.js";
 import { bytesOf } from "../households/householdStore.js";
+import { assertNotGuest } from "../households/members.js";
 import { assertRoomForDocument, assertRoomForEdit, limitReached } from "./storageLimits.js";
 
 /** Room for the few edits that a phone may send along with a delete. */
@@ -19,7 +20,9 @@ function assertOwn(collection, id, draft, caller) {
   if (collection === "members" && id !== caller.memberId) throw new Refusal("not_author");
 }
 
-function checkPet(draft, held, pet) {
+function checkPet(draft, held, pet, caller) {
+  const isPutAway = pet.deletedAt || (pet.archivedAt && !held?.archivedAt);
+  if (held && isPutAway) assertNotGuest(draft, caller);
   if (held || pet.deletedAt) return;
   if (hasRoomForPet(draft.list("pets").filter(isLive).length, draft.isPro)) return;
   throw draft.isPro ? limitReached(LIMITS.petsPerHousehold, "pets") : new Refusal("pet_limit");
@@ -92,7 +95,7 @@ export async function prepareDocumentEdits({ draft, caller, collection, records 
     const isDeletion = held && edited.deletedAt && edited !== held;
     if (changeId && !isDeletion) assertRoomForEdit(draft);
     if (edited !== held) {
-      CHECKS[collection]?.(draft, held, edited);
+      CHECKS[collection]?.(draft, held, edited, caller);
       if (!isDeletion) assertRoomForDocument(draft, collection, held, edited);
       draft.putDocument(collection, edited);
     }

@@ -7,6 +7,7 @@ import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { SERVER_LIMITS } from "../../limits.js";
 import { findPageBefore } from "../../repositories/entryRepository.js";
 import { findPage } from "../../repositories/recordRepository.js";
+import { refusalForCursor } from "../households/admission.js";
 import { createTurns } from "../turns.js";
 import { formatCursor, formatOlder, START } from "./cursor.js";
 import { readRecent } from "./recentEntries.js";
@@ -39,7 +40,11 @@ export function createPullService({ database, store, waitingRoom, now }) {
   /** A cursor that this database never issued is answered from the start, with `reset`. */
   async function readPage(caller, cursor, limit = SERVER_LIMITS.entriesPerPage) {
     const page = await findPage(database.db, caller.householdId, cursor, limit);
-    const draft = await store.admitAt(caller, page.head);
+    const draft = await store.admitAt(caller, page.head).catch((error) => {
+      throw refusalForCursor(error, cursor, page);
+    });
+    // Admitting the caller has removed a guest whose last day was over.
+    if (draft.seq > page.head.seq) return readPage(caller, cursor, limit);
     if (page.markAtSeq === cursor.mark) return { ...page, draft, reset: false };
     return { ...(await readPage(caller, START)), reset: true };
   }
