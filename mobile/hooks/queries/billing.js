@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { ask, showToast } from "@/hooks/store/overlays";
 import { createLocalBilling } from "@/platform/billing";
 import { activeClient } from "@/runtime/households";
+import { formatMoment } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { useAction } from "./action";
 import { useClient } from "./household";
@@ -29,13 +30,21 @@ export function useOffer() {
   });
 }
 
+function describePurchase({ store, now }, wasProUntil) {
+  if (!wasProUntil) return t("pro.bought");
+  const { household, calendar } = store.getState().view;
+  const time = formatMoment(Date.parse(household.proUntil), calendar, now());
+  return t(household.proUntil === wasProUntil ? "pro.alreadyRenewed" : "pro.renewed", { time });
+}
+
 /** Its result is whether Pro was bought. */
 export const usePurchase = () =>
   useAction(async () => {
-    const billing = billingOf(activeClient());
-    const wasPro = billing.isPro();
+    const client = activeClient();
+    const billing = billingOf(client);
+    const wasProUntil = billing.isPro() && client.store.getState().view.household.proUntil;
     const isBought = await billing.purchase();
-    if (isBought) showToast(t(wasPro ? "pro.renewed" : "pro.bought"));
+    if (isBought) showToast(describePurchase(client, wasProUntil));
     return isBought;
   });
 
