@@ -7,6 +7,7 @@ import { closeModals } from "@/hooks/store/overlays";
 import FirstSyncScreen from "@/screens/onboarding/FirstSyncScreen";
 import { SheetHost } from "@/screens/sheets/SheetHost";
 import { t } from "@/utils/translate";
+import { InHouseholdOfPet, useResetOnSwitch } from "./householdRoutes";
 import { linkingFor } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { INSIDE, OUTSIDE } from "./routes";
@@ -21,6 +22,11 @@ const ROUTES_BY_STAGE = {
   inside: { Tabs: { screen: Tabs, title: "common.appName", isBare: true }, ...INSIDE },
 };
 
+const stackScreenLayout = ({ route, children }) =>
+  screenLayout({
+    children: <InHouseholdOfPet petId={route.params?.petId}>{children}</InHouseholdOfPet>,
+  });
+
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
   return useMemo(() => {
@@ -33,6 +39,7 @@ function useNavigationTheme() {
 export function AppNavigator() {
   const stage = useStage();
   const linking = useMemo(() => linkingFor(stage), [stage]);
+  useResetOnSwitch();
 
   return (
     <NavigationContainer
@@ -42,7 +49,7 @@ export function AppNavigator() {
       onStateChange={closeModals}
     >
       <Stack.Navigator
-        screenLayout={screenLayout}
+        screenLayout={stackScreenLayout}
         screenOptions={{
           ...HEADER_OPTIONS,
           headerBackButtonDisplayMode: "minimal",

@@ -3,9 +3,12 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph } from "@/components/common/Glyph";
+import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useHouseholds } from "@/hooks/queries/household";
 import { queryClient } from "@/hooks/queries/queryClient";
 import { useArrival } from "@/hooks/store/arrival";
+import { HouseholdSwitcher } from "@/screens/households/HouseholdSwitcher";
 import { t } from "@/utils/translate";
 import { TABS } from "./routes";
 import { HEADER_OPTIONS, screenLayout } from "./screenLayout";
@@ -31,9 +34,16 @@ const tabBar = (props) => (
   </View>
 );
 
+const WITH_SWITCHER = {
+  headerTitleAlign: "left",
+  headerRight: () => <HouseholdSwitcher />,
+  headerRightContainerStyle: { flexShrink: 1, minWidth: 0, paddingRight: SPACE.l },
+};
+
 export function Tabs({ navigation }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const hasSeveral = useHouseholds().length > 1;
   const startsWithPet = useArrival((arrival) => arrival.startsWithPet);
 
   useEffect(() => prefetchTabs(), []);
@@ -68,6 +78,7 @@ export function Tabs({ navigation }) {
           options={{
             title: t(title),
             tabBarIcon: ({ color }) => <Glyph name={icon} color={color} size={24} />,
+            ...(name === "Today" && hasSeveral && WITH_SWITCHER),
           }}
         />
       ))}

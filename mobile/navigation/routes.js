@@ -62,6 +62,12 @@ export const INSIDE = {
   },
 
   Join,
+  AddHousehold: { screen: OnboardingScreen, title: "households.addTitle", path: "add-household" },
+  Connection: {
+    screen: loadedLater(() => import("@/screens/connection/ConnectionScreen")),
+    title: "connection.title",
+    path: "connection",
+  },
   Invite: {
     screen: loadedLater(() => import("@/screens/household/InviteScreen")),
     title: "household.invite.title",

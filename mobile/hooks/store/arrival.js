@@ -6,10 +6,10 @@ const NOTHING_CARRIED = {
   displayName: "",
   /** As typed on Onboarding. */
   serverUrl: null,
-  /** `{ code, server?, keptAt }` from a link opened while in another household, for after leaving. */
+  /** `{ code, server?, keptAt }` from a link, in case the household on screen ends meanwhile. */
   invite: null,
-  /** The invite that this phone came in by. A sitter goes on opening the app through its link. */
-  joinedWith: null,
+  /** Household id → the code that this phone came in by. A sitter goes on opening that link. */
+  linksUsed: {},
   /** Set by "Create household", which leads to the Pet Editor. */
   startsWithPet: false,
   /** Why this phone is back at Onboarding: "member_removed", "household_deleted", "left" or null. */
@@ -22,6 +22,6 @@ export const useArrival = create(
     name: "arrival",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ invite, joinedWith }) => ({ invite, joinedWith }),
+    partialize: ({ invite, linksUsed }) => ({ invite, linksUsed }),
   }),
 );

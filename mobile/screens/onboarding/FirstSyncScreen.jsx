@@ -1,37 +1,28 @@
-import { StyleSheet, View } from "react-native";
-import { ProgressBar } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
-import { SPACE } from "@/constants/theme";
-import { useStartOver } from "@/hooks/queries/membership";
 import { syncNow, useSyncStatus } from "@/hooks/queries/sync";
+import { WaysOut } from "@/screens/connection/WaysOut";
+import { HouseholdCards } from "@/screens/households/HouseholdCards";
 import { t } from "@/utils/translate";
 
-/** Stands in for Today until the whole log has arrived: half of it could say "not fed". */
+/** Stands in for Today until the latest days have arrived: without them it could say "not fed". */
 export default function FirstSyncScreen() {
-  const { progress, trouble } = useSyncStatus();
-  const startOver = useStartOver();
-  const action =
-    trouble === "unrecognised"
-      ? { label: t("onboarding.firstSync.startOver"), onPress: () => startOver.mutate() }
-      : { label: t("common.retry"), onPress: syncNow };
+  const { trouble } = useSyncStatus();
+  const title = t("connection.firstSync");
 
   return (
     <Page>
       <Placeholder
         icon="paw"
-        title={t("onboarding.firstSync.title")}
-        message={t(`onboarding.firstSync.${trouble ?? "progress"}`, {
-          percent: Math.round(progress * 100),
-        })}
-        action={trouble && action}
+        title={title}
+        message={trouble && t(`connection.troubles.${trouble}.advice`)}
+        action={trouble && { label: t("common.retry"), onPress: syncNow }}
       >
-        <View style={styles.track}>
-          <ProgressBar aria-label={t("onboarding.firstSync.title")} animatedValue={progress} />
-        </View>
+        {!trouble && <ActivityIndicator aria-label={t("common.loading")} />}
       </Placeholder>
+      {trouble && <WaysOut />}
+      {trouble && <HouseholdCards hidesActive />}
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ track: { height: 4, marginTop: SPACE.m } });

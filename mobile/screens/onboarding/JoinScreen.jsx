@@ -2,28 +2,31 @@ import { appInviteLink, normalizeCode } from "@pet-feeding-log/rules/input/codes
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
 import { millisecondsInHour } from "date-fns/constants";
-import { useEffect, useState } from "react";
-import { Linking } from "react-native";
+import { useEffect } from "react";
+import { ActivityIndicator, Linking } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Text, Heading } from "@/components/common/Text";
 import { Page, Stack } from "@/components/common/Page";
+import { Heading, Text } from "@/components/common/Text";
 import { SubmitButton } from "@/components/forms/SubmitButton";
-import { useStage } from "@/hooks/queries/household";
-import { useSyncStatus } from "@/hooks/queries/sync";
+import { showHousehold, useHousehold, useStage } from "@/hooks/queries/household";
+import { useHouseholdOfInvite } from "@/hooks/queries/joining";
 import { useArrival } from "@/hooks/store/arrival";
 import { useNow } from "@/hooks/useNow";
 import { canChooseServer, defaultServerUrl } from "@/platform/server";
 import { t } from "@/utils/translate";
-import { AlreadyMember } from "./AlreadyMember";
 import { JoinFields } from "./JoinFields";
-import { Reconnect } from "./Reconnect";
 import { useJoinForm } from "./useJoinForm";
 
-function Newcomer({ linked }) {
+function JoinForm({ linked, usualName = "", ...options }) {
   const { displayName, serverUrl, invite: kept } = useArrival();
   const isStillOpen = useNow() - kept?.keptAt < LIMITS.inviteHours * millisecondsInHour;
   const invite = linked ?? (isStillOpen ? kept : null);
-  const joining = useJoinForm({ invite, displayName, serverUrl: serverUrl ?? defaultServerUrl });
+  const joining = useJoinForm({
+    invite,
+    displayName: displayName || usualName,
+    serverUrl: serverUrl ?? defaultServerUrl,
+    ...options,
+  });
   const openInApp = () =>
     Linking.openURL(appInviteLink(defaultServerUrl, normalizeCode(linked.code)));
 
@@ -32,7 +35,9 @@ function Newcomer({ linked }) {
       {linked && (
         <Stack>
           <Heading variant="header">{t("joining.invited")}</Heading>
-          <Text tone="secondary">{t("onboarding.promise")}</Text>
+          <Text tone="secondary">
+            {t(options.isAnother ? "households.addPromise" : "onboarding.promise")}
+          </Text>
         </Stack>
       )}
       <JoinFields {...joining} opensCamera={!invite} />
@@ -43,29 +48,35 @@ function Newcomer({ linked }) {
   );
 }
 
-function Member({ linked }) {
+/** On a phone that has a household, an invite opens the one that it is for, or adds it. */
+function JoinAnother({ linked }) {
   const navigation = useNavigation();
-  const [isOwnLink] = useState(
-    () => linked && normalizeCode(linked.code) === useArrival.getState().joinedWith,
-  );
-  const { trouble } = useSyncStatus();
-  // Once shown, the form stays: losing the connection must not take away what was typed.
-  const [isCutOff, setIsCutOff] = useState(false);
-  if (trouble === "unrecognised" && !isCutOff) setIsCutOff(true);
+  const { me } = useHousehold();
+  const { data: ownId, isLoading } = useHouseholdOfInvite(linked);
+  const openToday = () => navigation.isFocused() && navigation.popTo("Tabs", { screen: "Today" });
 
   useEffect(() => {
-    // Today says so if this phone has to reconnect.
-    if (isOwnLink) navigation.popTo("Tabs", { screen: "Today" });
-    // Kept for after this phone has left its household, or has been cleared.
-    else if (linked) useArrival.setState({ invite: { ...linked, keptAt: Date.now() } });
-  }, [isOwnLink, linked, navigation]);
+    if (ownId) {
+      navigation.popTo("Tabs", { screen: "Today" });
+      showHousehold(ownId);
+    }
+    // A sitter who is invited back may learn only now that she was removed, which closes this.
+    const invite = linked && !ownId ? { ...linked, keptAt: Date.now() } : null;
+    useArrival.setState({ invite });
+  }, [ownId, linked, navigation]);
 
-  if (isOwnLink) return null;
-  return isCutOff ? <Reconnect invite={linked} /> : <AlreadyMember />;
+  if (ownId || isLoading) {
+    return (
+      <Page>
+        <ActivityIndicator aria-label={t("common.loading")} />
+      </Page>
+    );
+  }
+  return <JoinForm linked={linked} usualName={me.displayName} isAnother onJoined={openToday} />;
 }
 
 export default function JoinScreen({ route }) {
   const linked = route.params?.code ? route.params : null;
-  const Content = useStage() === "outside" ? Newcomer : Member;
+  const Content = useStage() === "outside" ? JoinForm : JoinAnother;
   return <Content key={linked?.code} linked={linked} />;
 }

@@ -8,10 +8,12 @@ import { Notice } from "@/components/common/Notice";
 import { Page, Stack } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { RADIUS, SPACE } from "@/constants/theme";
-import { useCreateHousehold } from "@/hooks/queries/membership";
+import { useStored } from "@/hooks/queries/household";
+import { useCreateHousehold } from "@/hooks/queries/joining";
 import { useArrival } from "@/hooks/store/arrival";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { defaultServerUrl } from "@/platform/server";
+import { Farewells } from "@/screens/households/Farewells";
 import { t } from "@/utils/translate";
 import { NameField } from "./NameField";
 import { ServerField, serverUrlSchema } from "./ServerField";
@@ -21,21 +23,10 @@ const schema = Joi.object({
   serverUrl: serverUrlSchema,
 });
 
-export default function OnboardingScreen({ navigation }) {
-  const endReason = useArrival((arrival) => arrival.endReason);
-  const form = useValidatedForm({
-    schema,
-    defaultValues: { displayName: "", serverUrl: defaultServerUrl },
-    onSubmit: useCreateHousehold(),
-  });
-
-  const goToJoin = () => {
-    useArrival.setState(form.state.values);
-    navigation.navigate("Join");
-  };
-
+function Welcome() {
+  const hasLeft = useArrival((arrival) => arrival.endReason === "left");
   return (
-    <Page>
+    <>
       <View style={styles.welcome}>
         <Image aria-hidden source={icon} style={styles.icon} />
         <Heading variant="title" aria-level={1} centered>
@@ -45,7 +36,30 @@ export default function OnboardingScreen({ navigation }) {
           {t("onboarding.promise")}
         </Text>
       </View>
-      {endReason && <Notice icon="information" message={t(`onboarding.ended.${endReason}`)} />}
+      {hasLeft && <Notice icon="information" message={t("onboarding.left")} />}
+      <Farewells />
+    </>
+  );
+}
+
+/** The way into a phone's first household, and into any further one. */
+export default function OnboardingScreen({ navigation }) {
+  const me = useStored(({ view }) => view?.me);
+  const create = useCreateHousehold();
+  const form = useValidatedForm({
+    schema,
+    defaultValues: { displayName: me?.displayName ?? "", serverUrl: defaultServerUrl },
+    onSubmit: (values) => create({ ...values, isAnother: Boolean(me) }),
+  });
+
+  const goToJoin = () => {
+    useArrival.setState(form.state.values);
+    navigation.navigate("Join");
+  };
+
+  return (
+    <Page>
+      {me ? <Text tone="secondary">{t("households.addPromise")}</Text> : <Welcome />}
       <Stack>
         <NameField form={form} />
         <ServerField form={form} />

@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useJoin } from "@/hooks/queries/membership";
+import { useJoin } from "@/hooks/queries/joining";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { canChooseServer } from "@/platform/server";
 import { describeJoinError, joinSchema } from "./joinRules";
 
 /** `invite` is `{ code, server? }` from a link, if there was one. Give the result to `JoinFields`. */
-export function useJoinForm({ invite, displayName, serverUrl, onJoined }) {
+export function useJoinForm({ invite, displayName, serverUrl, isAnother = false, onJoined }) {
   const join = useJoin();
   const [failure, setFailure] = useState(null);
   const form = useValidatedForm({
@@ -17,7 +17,7 @@ export function useJoinForm({ invite, displayName, serverUrl, onJoined }) {
     },
     async onSubmit(values) {
       setFailure(null);
-      await join(values);
+      await join({ ...values, isAnother });
       onJoined?.();
     },
     onError(error) {

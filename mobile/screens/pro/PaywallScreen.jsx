@@ -64,7 +64,8 @@ function Purchase({ price, isOffline }) {
 
 function Offer() {
   const { data: offer, error, refetch } = useOffer();
-  const isOffline = useSyncStatus().trouble === "offline";
+  const { trouble } = useSyncStatus();
+  const isOffline = trouble === "offline" || trouble === "unreachable";
 
   useEffect(() => {
     if (!isOffline) refetch({ cancelRefetch: false });
@@ -74,7 +75,13 @@ function Offer() {
   const retry = [{ label: t("common.retry"), onPress: () => refetch() }];
   return (
     <>
-      {isOffline && <Notice icon="cloud-off-outline" {...t("pro.offline")} />}
+      {isOffline && (
+        <Notice
+          icon="cloud-off-outline"
+          title={t(`connection.troubles.${trouble}.title`)}
+          {...t("pro.offline")}
+        />
+      )}
       {!isOffline && error && (
         <Notice icon="alert" tone="attention" message={describeError(error)} actions={retry} />
       )}

@@ -5,8 +5,10 @@ import { Choice } from "@/components/common/Chips";
 import { Page, Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useHousehold } from "@/hooks/queries/household";
+import { useServerUrl } from "@/hooks/queries/membership";
 import { useRenameMe } from "@/hooks/queries/settings";
 import { usePreferences } from "@/hooks/store/preferences";
+import { canChooseServer } from "@/platform/server";
 import { ProStatus } from "@/screens/pro/ProStatus";
 import { RenameSheet } from "@/screens/sheets/RenameSheet";
 import { t } from "@/utils/translate";
@@ -18,8 +20,9 @@ const THEMES = ["system", "light", "dark"].map((value) => ({
   label: t(`settings.theme.${value}`),
 }));
 
-export default function SettingsScreen() {
+export default function SettingsScreen({ navigation }) {
   const { me } = useHousehold();
+  const serverUrl = useServerUrl();
   const renameMe = useRenameMe();
   const theme = usePreferences((preferences) => preferences.theme);
   const [isRenaming, setIsRenaming] = useState(false);
@@ -45,6 +48,21 @@ export default function SettingsScreen() {
       </Section>
       <ProStatus />
       <WidgetHelp />
+      <Card>
+        <Row
+          icon="home"
+          title={t("households.add")}
+          onPress={() => navigation.navigate("AddHousehold")}
+        />
+        {canChooseServer && (
+          <Row
+            icon="earth"
+            title={t("connection.server")}
+            detail={serverUrl}
+            onPress={() => navigation.navigate("Connection")}
+          />
+        )}
+      </Card>
       {isRenaming && (
         <RenameSheet
           {...t("settings.name")}

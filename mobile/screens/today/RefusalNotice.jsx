@@ -14,8 +14,8 @@ export function RefusalNotice({ refusal: { id, collection, failure }, style }) {
   const seePro = { label: t("pro.see"), onPress: () => navigation.navigate("Paywall") };
 
   const confirmDiscard = async () => {
-    const title = t("today.refused.discardTitle");
-    const message = t("today.refused.discardMessage");
+    const title = t("connection.refused.discardTitle");
+    const message = t("connection.refused.discardMessage");
     if (await ask({ title, message, confirmLabel: t("common.discard"), icon: "delete" }))
       discard(id);
   };
@@ -24,7 +24,7 @@ export function RefusalNotice({ refusal: { id, collection, failure }, style }) {
     <Notice
       icon="alert-circle"
       tone="error"
-      title={t(`today.refused.${collection}`)}
+      title={t(`connection.refused.${collection}`)}
       message={describeError(failure)}
       actions={[
         ...(CURED_BY_PRO.includes(failure.code) ? [seePro] : []),

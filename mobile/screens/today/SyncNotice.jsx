@@ -5,35 +5,42 @@ import { useLastHeardAt, useSyncStatus, useUnsentCount } from "@/hooks/queries/s
 import { formatMoment } from "@/utils/format";
 import { t } from "@/utils/translate";
 
-function OfflineNotice() {
+/** Troubles that usually end by themselves, and so are shown quietly. */
+const PASSING = ["offline", "unreachable", "serverError", "notOurs", "unexpected"];
+
+/** The label of the button that leads to the ways out, for the troubles that have some. */
+const WAY_OUT = {
+  unreachable: "connection.whatToDo",
+  notOurs: "connection.whatToDo",
+  updateApp: "connection.whatToDo",
+  updateServer: "connection.whatToDo",
+  cannotSave: "connection.whatToDo",
+  unrecognised: "connection.reconnect",
+};
+
+function TroubleNotice({ trouble }) {
+  const navigation = useNavigation();
   const { calendar, now } = useMealContext();
   const time = formatMoment(useLastHeardAt(), calendar, now);
   const count = useUnsentCount();
-  // One line whether or not changes wait, so that logging a meal never moves the button.
-  const title = t(count > 0 ? "today.sync.offlineWaiting" : "today.sync.offline", { count });
+  const title = t(`connection.troubles.${trouble}.title`);
+  const isPassing = PASSING.includes(trouble);
+  const onPress = () => navigation.navigate("Connection");
+
   return (
-    <Notice icon="cloud-off-outline" title={title} message={t("today.sync.lastHeard", { time })} />
+    <Notice
+      icon={isPassing ? "cloud-off-outline" : "alert"}
+      tone={isPassing ? "secondary" : "attention"}
+      // The count shares the title's line, so that logging a meal never moves the button.
+      title={count > 0 && trouble === "offline" ? t("connection.waiting", { title, count }) : title}
+      message={t("connection.lastHeard", { time })}
+      actions={WAY_OUT[trouble] ? [{ label: t(WAY_OUT[trouble]), onPress }] : []}
+    />
   );
 }
 
 /** Says so when what this phone shows may not be all that the household has logged. */
 export function SyncNotice() {
-  const navigation = useNavigation();
   const { trouble } = useSyncStatus();
-  if (!trouble) return null;
-  if (trouble === "offline") return <OfflineNotice />;
-
-  const reconnect = {
-    label: t("today.sync.reconnect"),
-    onPress: () => navigation.navigate("Join"),
-  };
-  return (
-    <Notice
-      icon="alert"
-      tone="attention"
-      title={t(`today.sync.${trouble}`)}
-      message={t(`today.sync.${trouble}Message`)}
-      actions={trouble === "unrecognised" ? [reconnect] : []}
-    />
-  );
+  return trouble && <TroubleNotice trouble={trouble} />;
 }

@@ -12,6 +12,7 @@ import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
+import { Farewells } from "@/screens/households/Farewells";
 import { useAddPet } from "@/screens/pets/useAddPet";
 import { LapseNotice } from "@/screens/pro/LapseNotice";
 import { ReminderBanner, ReminderPrompt } from "@/screens/reminders/ReminderNotices";
@@ -80,6 +81,7 @@ export default function TodayScreen() {
       </DayLine>
       <SyncNotice />
       <LapseNotice />
+      <Farewells />
       {refusals.filter(hasNoCard).map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}

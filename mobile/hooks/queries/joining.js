@@ -1,0 +1,78 @@
+import { normalizeCode, RECOVERY_KEY_LENGTH } from "@pet-feeding-log/rules/input/codes";
+import { useQuery } from "@tanstack/react-query";
+import { useArrival } from "@/hooks/store/arrival";
+import { deviceTimeZone } from "@/platform/clock";
+import { activeClient, households } from "@/runtime/households";
+import { useAction, useSubmit } from "./action";
+import { queryClient, serverKey } from "./queryClient";
+
+const accountOf = (client) => client.store.getState().account;
+
+/** Nothing from before a sign-in applies after it: the server may have lost its invites too. */
+function arrive({ code, startsWithPet = false } = {}) {
+  const { householdId } = accountOf(activeClient());
+  const linksUsed = { ...useArrival.getState().linksUsed, ...(code && { [householdId]: code }) };
+  useArrival.setState({ ...useArrival.getInitialState(), linksUsed, startsWithPet });
+  queryClient.removeQueries({ queryKey: serverKey(activeClient()) });
+}
+
+/** With `isAnother`, the household is added beside those that the phone already has. */
+export const useCreateHousehold = () =>
+  useSubmit(async ({ isAnother, ...details }) => {
+    const create = ({ membership }) =>
+      membership.create({ ...details, timeZone: deviceTimeZone() });
+    await (isAnother ? households.add(create) : create(activeClient()));
+    arrive({ startsWithPet: true });
+  });
+
+/** The id of this phone's household that an invite is for, or null. */
+async function findHouseholdOfInvite(code) {
+  const { linksUsed } = useArrival.getState();
+  const ids = households.joined().map((client) => accountOf(client).householdId);
+  return ids.find((id) => linksUsed[id] === code) ?? null;
+}
+
+/** A query of `findHouseholdOfInvite`, for a link's `{ code, server? }` if there is one. */
+export const useHouseholdOfInvite = (linked) =>
+  useQuery({
+    queryKey: ["householdOfInvite", linked],
+    queryFn: () => findHouseholdOfInvite(normalizeCode(linked.code), linked.server),
+    enabled: Boolean(linked),
+    gcTime: 0,
+  });
+
+/** A phone that is signed out tries the code on that household first, to return as the same member. */
+async function addOrReconnect(signIn) {
+  const isSignedOut = activeClient().engine.getStatus().trouble === "unrecognised";
+  if (!isSignedOut) return households.add(signIn);
+  return signIn(activeClient()).catch((error) => {
+    if (error.code !== "other_household") throw error;
+    return households.add(signIn);
+  });
+}
+
+/** `code` is an invite code or a recovery key, in its stored form. */
+export const useJoin = () =>
+  useSubmit(async ({ code, displayName, serverUrl, isAnother }) => {
+    const isKey = code.length === RECOVERY_KEY_LENGTH;
+    const signIn = ({ membership }) =>
+      isKey
+        ? membership.recover({ serverUrl, recoveryKey: code })
+        : membership.join({ serverUrl, displayName, code });
+    await (isAnother ? addOrReconnect(signIn) : signIn(activeClient()));
+    arrive(isKey ? {} : { code });
+  });
+
+/** For a server that has lost the whole household. */
+export const useStartAgain = () =>
+  useAction(async (details) => {
+    await activeClient().membership.startAgain(details);
+    arrive();
+  });
+
+/** Clears one household from this phone, without a word to its server. */
+export const useStartOver = () => useAction(() => activeClient().session.forget(null));
+
+/** Works offline, since the old address may be dead. */
+export const useChangeServerAddress = () =>
+  useSubmit((serverUrl) => activeClient().session.changeAddress(serverUrl));

@@ -1,0 +1,26 @@
+import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
+import { useQueries } from "@tanstack/react-query";
+import { useNow } from "@/hooks/useNow";
+import { recentQuery } from "./feedings";
+import { useHouseholds } from "./household";
+
+function petsDueIn({ pets, calendar }, { events }, now) {
+  const isDue = (pet) => {
+    const { openMeal } = describePetDay({ pet, events, now, calendar });
+    return openMeal?.status === "due" && !(openMeal.dueDate > openMeal.date);
+  };
+  return pets.filter(isDue);
+}
+
+/** `useHouseholds`, with the `petsDue` a meal now in each household that is not on screen. */
+export function useHouseholdsWithMeals() {
+  const households = useHouseholds();
+  const now = useNow();
+  const others = households.filter(({ isActive, view }) => !isActive && view);
+  const recent = useQueries({ queries: others.map(({ client }) => recentQuery(client)) });
+
+  return households.map((household) => {
+    const log = recent[others.indexOf(household)]?.data;
+    return { ...household, petsDue: log ? petsDueIn(household.view, log, now) : [] };
+  });
+}
