@@ -6,6 +6,7 @@
  * - `announce(householdId, writer)`: has every server on this database call its
  *   `onChange(householdId)`, and this one with the `writer` too. A server that may have missed
  *   some announcements calls its `onGap()`.
+ * - `wipeDeleted()`: clears what was deleted out of the files. False if it must be tried again.
  * - `ping()` and `close()`.
  */
 export async function openDatabase({ memory, databaseUrl, dataDir, onChange, onGap, logger }) {

@@ -63,6 +63,8 @@ export async function openPostgres({ databaseUrl, onChange, onGap, logger }) {
         .query("select pg_notify($1, $2)", [CHANNEL, `${serverId} ${householdId}`])
         .catch(({ message }) => logger.warn({ reason: message }, "could not wake other servers"));
     },
+    // PostgreSQL reclaims deleted rows by itself, with autovacuum.
+    wipeDeleted: async () => true,
     ping: () => sql`select 1 from households limit 1`.execute(db),
     close: () => Promise.all([stopListening(), db.destroy()]),
   };

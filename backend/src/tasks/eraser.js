@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { eraseOldest, findHalfErased } from "../repositories/householdRepository.js";
+
+const RETRY_MS = 250;
 
 /**
  * Erases deleted households' histories, a little in each transaction: on SQLite, years of feedings
@@ -18,14 +21,16 @@ export function createEraser({ database, logger }) {
     while (!isStopped && (await database.transact((db) => eraseOldest(db, householdId))));
   }
 
+  async function eraseAll(householdIds) {
+    for (const householdId of householdIds) await eraseRest(householdId);
+    while (!isStopped && !(await database.wipeDeleted())) await sleep(RETRY_MS);
+  }
+
   return {
-    finish: (householdId) => queue(() => eraseRest(householdId)),
+    finish: (householdId) => queue(() => eraseAll([householdId])),
 
     /** Takes up whatever a stop or a failure cut short. */
-    resume: () =>
-      queue(async () => {
-        for (const householdId of await findHalfErased(database.db)) await eraseRest(householdId);
-      }),
+    resume: () => queue(async () => eraseAll(await findHalfErased(database.db))),
 
     stop() {
       isStopped = true;

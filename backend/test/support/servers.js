@@ -6,7 +6,7 @@ import { describeOnEachDatabase } from "./databases.js";
 import { spawnLimited } from "./smallDisk.js";
 import { waitForOutput } from "./waiting.js";
 
-const CLI = fileURLToPath(new URL("../../src/cli.js", import.meta.url));
+export const CLI = fileURLToPath(new URL("../../src/cli.js", import.meta.url));
 
 export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
