@@ -80,7 +80,7 @@ test("a cancelled or failed purchase changes nothing", async ({ world }) => {
 
   await page.route("**/billing/purchase", (route) => route.fulfill({ status: 503 }));
   await purchase(page);
-  await expect(shown(page, "This needs a connection")).toBeVisible();
+  await expect(shown(page, "The purchase could not be confirmed")).toBeVisible();
   await expect(button(page, "Buy Pro")).toBeEnabled();
   expect(await proUntilOf(sam)).toBeNull();
 });
