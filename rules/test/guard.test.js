@@ -3,7 +3,7 @@ import { GUARD_CASES } from "./guardCases.js";
 import { createHousehold, MONDAY, TUESDAY } from "./oneHome.js";
 
 const reasonAt = (home, moment, countAs) =>
-  findReasonToAsk({ ...home, at: home.at(moment), countAs });
+  findReasonToAsk({ ...home, at: home.at(moment), countAs })?.event ?? null;
 
 test.each(GUARD_CASES)("$name: fed $fed, tap at $tap", ({ meals, fed, tap, logs }) => {
   const home = createHousehold({ meals });

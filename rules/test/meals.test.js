@@ -176,18 +176,18 @@ describe("schedule edits", () => {
     expect(home.day("2031-06-01", "06:00")[0].timeOfDay).toBe("08:00");
   });
 
-  test.each(["America/New_York", "Asia/Tokyo"])(
-    "a move to %s leaves earlier days as they were",
-    (zone) => {
-      const home = createHousehold();
-      const event = home.feed(`${MONDAY} 18:05`);
-      const before = home.day(MONDAY, "12:00");
-      home.changeZone(zone, "02:00");
-      expect(home.day(MONDAY, "12:00")).toEqual(before);
-      expect(home.calendar.timeOf(Date.parse(event.fedAt))).toBe("18:05");
-      expect(home.calendar.timeOf(home.day(WEDNESDAY, "12:00")[0].at)).toBe("07:30");
-    },
-  );
+  test.each([
+    ["America/New_York", "05:00"],
+    ["Asia/Tokyo", "02:00"],
+  ])("a move to %s at %s leaves earlier days as they were", (zone, movedAt) => {
+    const home = createHousehold();
+    const event = home.feed(`${MONDAY} 18:05`);
+    const before = home.day(MONDAY, "12:00");
+    home.changeZone(zone, movedAt);
+    expect(home.day(MONDAY, "12:00")).toEqual(before);
+    expect(home.calendar.timeOf(Date.parse(event.fedAt))).toBe("18:05");
+    expect(home.calendar.timeOf(home.day(WEDNESDAY, "12:00")[0].at)).toBe("07:30");
+  });
 
   test("a change of zone that puts a meal in the past makes no miss", () => {
     const home = createHousehold();
@@ -201,6 +201,7 @@ describe("a pet's card", () => {
 
   test("shows yesterday's or tomorrow's meal only while its window is open", () => {
     const home = createHousehold({ meals: { Early: "00:30", Late: "23:30" } });
+    home.feed(`${MONDAY} 23:30`);
     const today = [`${TUESDAY} Early`, `${TUESDAY} Late`];
     expect(shown(cardAt(home, "01:00"))).toEqual([`${MONDAY} Late`, ...today]);
     expect(shown(cardAt(home, "01:01"))).toEqual(today);

@@ -1,11 +1,17 @@
 import { findReasonToAskAboutDose } from "../src/medications/guard.js";
-import { scheduledDosesOn } from "../src/medications/schedule.js";
+import { doseFields } from "../src/medications/matching.js";
 import { judgeDoses } from "../src/medications/status.js";
 import { applyChange } from "../src/records/documents.js";
 import { toIso } from "../src/time/dates.js";
 import { createHousehold, TUESDAY } from "./oneHome.js";
 
-const USUAL = { id: "thyroxine", times: ["08:00", "20:00"], startDate: "2026-01-01" };
+const USUAL = {
+  id: "thyroxine",
+  petId: "pets",
+  dose: "1 tablet",
+  times: ["08:00", "20:00"],
+  startDate: "2026-01-01",
+};
 
 /** A household with one medication. A dose is named by its time on Tuesday, or passed whole. */
 export function createCourse({ zone, since = "2026-01-01 00:00", ...fields } = {}) {
@@ -16,6 +22,7 @@ export function createCourse({ zone, since = "2026-01-01 00:00", ...fields } = {
   const course = {
     home,
     givings: [],
+    withheldDoses: [],
 
     edit(change, moment) {
       course.medication = applyChange("medications", course.medication, change, home.at(moment));
@@ -23,18 +30,18 @@ export function createCourse({ zone, since = "2026-01-01 00:00", ...fields } = {
 
     /** What the rules take, as things stand at a moment. */
     at(moment) {
-      const { medication, givings } = course;
-      return { medication, givings, now: home.at(moment), calendar: home.calendar };
+      const { medication, givings, withheldDoses } = course;
+      const { pet, calendar } = home;
+      return { medication, pet, givings, withheldDoses, now: home.at(moment), calendar };
     },
 
-    scheduledOn: (date) => scheduledDosesOn(course.medication, date, home.calendar),
+    scheduledOn: (date) => judgeDoses({ ...course.at(`${date} 00:00`), dates: [date] }),
 
     give(dose, moment, details = {}) {
       const givenAt = toIso(home.at(moment));
       const giving = {
         id: `giving-${course.givings.length}`,
-        medicationId: USUAL.id,
-        scheduledAt: toIso(doseOf(dose).at),
+        ...doseFields(doseOf(dose)),
         givenAt,
         createdAt: givenAt,
         ...details,
@@ -43,8 +50,16 @@ export function createCourse({ zone, since = "2026-01-01 00:00", ...fields } = {
       return giving;
     },
 
-    ask: (dose, moment) =>
-      findReasonToAskAboutDose({ ...course.at(moment), dose: doseOf(dose), at: home.at(moment) }),
+    withhold(dose, note) {
+      const entry = { id: `withheld-${note}`, ...doseFields(doseOf(dose)), note };
+      course.withheldDoses.push(entry);
+      return entry;
+    },
+
+    ask(dose, moment, tap) {
+      const asked = { ...course.at(moment), dose: doseOf(dose), at: home.at(moment), ...tap };
+      return findReasonToAskAboutDose(asked);
+    },
 
     /** Time of day → status. */
     statuses(moment, date = TUESDAY) {

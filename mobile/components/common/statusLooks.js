@@ -16,7 +16,6 @@ export const STATUS_LOOKS = {
   fedTwice: DOUBLED,
   givenTwice: DOUBLED,
   missed: PASSED,
-  overdue: PASSED,
   skipped: { icon: "skip-next-circle", tone: "secondary" },
   untracked: { icon: "minus", tone: "secondary" },
 };

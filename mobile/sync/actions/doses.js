@@ -1,34 +1,77 @@
 import { findReasonToAskAboutDose } from "@pet-feeding-log/rules/medications/guard";
+import { doseFields, givenAtOf, matchDose } from "@pet-feeding-log/rules/medications/matching";
+import { asItStood } from "@pet-feeding-log/rules/records/documents";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
-import { NEARBY_MS, readEntries } from "../store/reading.js";
-import { stateToGuardOn } from "./feedings.js";
+import { readAround } from "../store/reading.js";
+import { findPet, GONE, stateToGuardOn, wasLoggedBefore } from "./feedings.js";
 
-/** A giving to log is `{ medication, dose, at }`. */
-export function createDoses({ store, engine, queueing, now }) {
+const findMedication = ({ view }, id) => view?.medications.find((one) => one.id === id);
+
+/** A medication with its pet and its entries around some instants, as the rules take them. */
+async function readCourse(state, medication, instants) {
+  const range = { petIds: [medication.petId], instants };
+  const [givings, withheldDoses] = await Promise.all([
+    readAround(state, "doses", range),
+    readAround(state, "withheldDoses", range),
+  ]);
+  const pet = findPet(state, medication.petId);
+  return { medication, pet, givings, withheldDoses, calendar: state.view.calendar };
+}
+
+async function guard(state, { medication: shown, dose, at, accepted }) {
+  const medication = findMedication(state, shown.id);
+  if (!medication) return GONE;
+  const course = await readCourse(state, medication, [at, dose.at]);
+  const clockOffsetMs = state.position.clockOffset;
+  return findReasonToAskAboutDose({ ...course, dose, at, accepted, clockOffsetMs });
+}
+
+function draftGiving(state, { medication: shown, dose, at }) {
+  const medication = findMedication(state, shown.id) ?? shown;
+  return { ...doseFields(dose), givenAt: toIso(at), dose: asItStood(medication, at).dose };
+}
+
+/** A giving to log is `{ medication, dose, at }`. The guard works as it does for feedings. */
+export function createDoses({ store, engine, queueing }) {
+  async function check(givings) {
+    const state = await stateToGuardOn({ store, engine });
+    return Promise.all(givings.map((giving) => guard(state, giving)));
+  }
+
   return {
-    /** The guard. Resolves to what should give pause for each giving, or null. */
-    async findReasonsToAsk(wanted) {
-      const state = await stateToGuardOn({ store, engine });
-      const { medications, calendar } = state.view;
-      return Promise.all(
-        wanted.map(async ({ medication: shown, dose, at }) => {
-          const medication = medications.find(({ id }) => id === shown.id) ?? shown;
-          const range = { petIds: [medication.petId], from: Math.min(at, dose.at) - NEARBY_MS };
-          const givings = await readEntries(state, "doses", range);
-          return findReasonToAskAboutDose({ medication, dose, givings, at, now: now(), calendar });
-        }),
-      );
+    check,
+
+    findReasonsToAsk: check,
+
+    async recheck(logged, accepted) {
+      const state = store.getState();
+      const medication = findMedication(state, logged.medicationId);
+      if (!medication) return null;
+      const instants = [givenAtOf(logged), Date.parse(logged.scheduledAt)];
+      const course = await readCourse(state, medication, instants);
+      const giving = course.givings.find(({ id }) => id === logged.id);
+      if (!giving) return null;
+      return findReasonToAskAboutDose({
+        ...course,
+        givings: course.givings.filter(wasLoggedBefore(giving)),
+        dose: matchDose(medication, giving, course.calendar, course.pet),
+        at: givenAtOf(giving),
+        clockOffsetMs: giving.clockOffsetMs,
+        accepted,
+      });
     },
 
-    log: (wanted) =>
-      queueing.addEntries(
-        "doses",
-        wanted.map(({ medication, dose, at }) => ({
-          medicationId: medication.id,
-          petId: medication.petId,
-          scheduledAt: toIso(dose.at),
-          givenAt: toIso(at),
-        })),
-      ),
+    log(givings) {
+      const drafts = givings.map((giving) => draftGiving(store.getState(), giving));
+      return queueing.addEntries("doses", drafts);
+    },
+
+    withhold: (dose, note) => queueing.addEntries("withheldDoses", [{ ...doseFields(dose), note }]),
+
+    /** Changes a giving's time `at`, or the `dose` that was given. */
+    revise(giving, { at, ...details }) {
+      const moved = at !== undefined && { givenAt: toIso(at), clockOffsetMs: null };
+      return queueing.reviseEntries("doses", [giving], { ...moved, ...details });
+    },
   };
 }

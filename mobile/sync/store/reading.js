@@ -2,6 +2,9 @@ import { isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { compareCodes } from "@pet-feeding-log/rules/order";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { monthOf } from "@pet-feeding-log/rules/records/entries";
+import { findSlot } from "@pet-feeding-log/rules/records/slots";
+import { correctedTime, likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
 import { syncStateOf } from "./view.js";
@@ -74,18 +77,73 @@ export async function readNewest(state, collection, { limit, before, where, ...r
   return found.slice(0, limit);
 }
 
+/** A wrong clock misfiles an entry: ahead, some days back, or in the year that the clock reset to. */
+const SLOW_CLOCK_MS = 7 * millisecondsInDay;
+const RESET_CLOCK_MS = 3650 * millisecondsInDay;
+
+const LOGS_OF_SCHEDULES = { events: "pets", doses: "medications", withheldDoses: "medications" };
+
+/** For each every-N-days slot, its pet and a test of whether an entry is of that slot. */
+function intervalsOf({ view }, collection, petIds) {
+  return view[LOGS_OF_SCHEDULES[collection]].flatMap((owner) => {
+    const petId = owner.petId ?? owner.id;
+    if (petIds && !petIds.includes(petId)) return [];
+    const isOf = (slot) => (entry) =>
+      entry.slotId ? Boolean(findSlot([slot], entry.slotId)) : entry.medicationId === owner.id;
+    return intervalSlotsOf(owner).map((slot) => ({ petIds: [petId], where: isOf(slot) }));
+  });
+}
+
+/**
+ * All that bears on the meals or doses around some instants, oldest first: the entries of those
+ * days, by their stated or their likely time, and the last earlier one of each every-N-days slot.
+ */
+export async function readAround(state, collection, { petIds, instants }) {
+  const { clockOffset } = state.position;
+  const corrected = instants.map((at) => correctedTime(at, clockOffset) ?? at);
+  const first = Math.min(...corrected);
+  const intervals = intervalsOf(state, collection, petIds);
+  const ranges = [
+    { from: first - SLOW_CLOCK_MS },
+    { to: first - RESET_CLOCK_MS },
+    ...instants
+      .filter((at) => at - NEARBY_MS < first - SLOW_CLOCK_MS)
+      .map((at) => ({ from: at - NEARBY_MS, to: at + NEARBY_MS })),
+  ];
+  const read = (range) => readEntries(state, collection, { petIds, ...range });
+  const readLast = (interval) =>
+    readNewest(state, collection, { ...interval, to: first - NEARBY_MS, limit: 1 });
+  const found = await Promise.all([...ranges.map(read), ...intervals.map(readLast)]);
+
+  const isNear = (time) =>
+    [...instants, ...corrected].some((at) => time !== null && Math.abs(time - at) <= NEARBY_MS);
+  const isWanted = (entry) =>
+    isNear(Date.parse(entry[COLLECTIONS[collection].time])) ||
+    isNear(likelyTimeOf(entry)) ||
+    intervals.some(({ where }) => where(entry));
+  return withoutRepeats(found.flat().filter(isWanted)).sort(oldestFirst(collection));
+}
+
+const withoutRepeats = (entries) => [...new Map(entries.map((one) => [one.id, one])).values()];
+
 /** What Today, reminders and widgets need: the days around now, and each pet's last feeding. */
 export async function readRecent(state, now) {
-  const from = now - NEARBY_MS;
-  const [events, doses] = await Promise.all([
-    readEntries(state, "events", { from }),
-    readEntries(state, "doses", { from }),
-  ]);
-  const fedLately = new Set(events.filter(isFeeding).map((event) => event.petId));
-  const earlier = await Promise.all(
-    state.view.pets
-      .filter((pet) => !fedLately.has(pet.id))
-      .map((pet) => readNewest(state, "events", { petIds: [pet.id], limit: 1, where: isFeeding })),
+  const [events, doses, withheldDoses] = await Promise.all(
+    Object.keys(LOGS_OF_SCHEDULES).map((one) => readAround(state, one, { instants: [now] })),
   );
-  return { events: [...earlier.flat(), ...events], doses };
+  const trueNow = correctedTime(now, state.position.clockOffset) ?? now;
+  const wasLately = (event) =>
+    trueTimeOf(event) <= trueNow && trueTimeOf(event) > trueNow - NEARBY_MS;
+  const fedLately = new Set(
+    events
+      .filter(isFeeding)
+      .filter(wasLately)
+      .map(({ petId }) => petId),
+  );
+  const readLastFeeding = ({ id }) =>
+    readNewest(state, "events", { petIds: [id], to: trueNow, limit: 1, where: isFeeding });
+  const earlier = await Promise.all(
+    state.view.pets.filter((pet) => !fedLately.has(pet.id)).map(readLastFeeding),
+  );
+  return { events: withoutRepeats([...earlier.flat(), ...events]), doses, withheldDoses };
 }

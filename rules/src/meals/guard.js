@@ -1,38 +1,127 @@
-import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { belongsTo, matchMeal, mealFields, nearestMeal } from "./matching.js";
-import { byFedAt, fedAtOf, isFeeding, judgeMeal } from "./status.js";
+import { correctedTime, likelyTimeOf } from "../schedule/clock.js";
+import {
+  coversTap,
+  findDoubled,
+  firstUnanswered,
+  mayDouble,
+  nextDueAfter,
+  pairDoubles,
+} from "../schedule/doubles.js";
+import { lookBackMs } from "../schedule/intervals.js";
+import { datesAround, isInWindow } from "../schedule/windows.js";
+import {
+  matchByPresentWindows,
+  matchByWindow,
+  matchIn,
+  mealOfEvent,
+  nearestMeal,
+  openMeals,
+  weeklyMealsAround,
+} from "./matching.js";
+import { byFedAt, fedAtOf, isFeeding, isSkip, judgeDayIn } from "./status.js";
 
-const OFF_SCHEDULE_GAP = 3 * millisecondsInHour;
-const SMALLEST_GAP = 30 * millisecondsInMinute;
-
-/**
- * The closest of some feedings (or doses), given oldest first, that a new one may double: it is of
- * the same meal, or so near in time that the new one is probably an accident.
- */
-export function findClosestDouble(entries, { gapTo, isSame, eitherIsOffSchedule }) {
-  const isTooSoon = (entry) =>
-    gapTo(entry) < SMALLEST_GAP || (gapTo(entry) < OFF_SCHEDULE_GAP && eitherIsOffSchedule(entry));
-  return entries
-    .filter((entry) => isSame(entry) || isTooSoon(entry))
-    .sort((a, b) => gapTo(a) - gapTo(b))[0];
+/** A tap or a feeding at one instant, as `schedule/doubles.js` compares them. */
+function place(meals, at, countAs) {
+  const { pet, calendar } = meals.schedule;
+  const inWindow = matchByWindow(meals, at);
+  return {
+    at,
+    occurrences: [countAs, inWindow ?? (!countAs && matchIn(meals, at))].filter(Boolean),
+    nearest: inWindow || countAs ? null : nearestMeal(pet, at, calendar),
+    isOffSchedule: !inWindow,
+  };
 }
 
-/**
- * The event that should give pause before logging a feeding at `at`: the closest feeding that it
- * may double, or else the skip of its meal. Null means that it can be logged with no question.
- * `countAs` is the meal chosen by hand, if any.
- */
-export function findReasonToAsk({ pet, events, at, calendar, countAs }) {
-  const matched = matchMeal(pet, at, calendar);
-  const meals = [countAs, matched ?? (!countAs && nearestMeal(pet, at, calendar))].filter(Boolean);
-  const own = events.filter((event) => event.petId === pet.id);
-  // Matched again, since the slot that it was logged to may have been replaced by another.
-  const rematch = (event) => mealFields(matchMeal(pet, fedAtOf(event), calendar));
-  const isOfTheMeal = (tie) => meals.some((meal) => belongsTo(tie, meal));
-  const closest = findClosestDouble(own.filter(isFeeding).sort(byFedAt), {
-    gapTo: (event) => Math.abs(fedAtOf(event) - at),
-    isSame: (event) => isOfTheMeal(event) || isOfTheMeal(rematch(event)),
-    eitherIsOffSchedule: (event) => !matched || !rematch(event).slotId,
+/** A feeding at the time that it states, and also at its likely time if its clock was wrong. */
+function placeFeeding(meals, entry) {
+  const { pet, calendar } = meals.schedule;
+  const meal = mealOfEvent(pet, entry, calendar);
+  const stated = place(meals, fedAtOf(entry), meal);
+  // Its meal may have been removed and added again, and then the new one has been fed too.
+  const replacement = meal?.isDropped && matchByPresentWindows(meals, stated.at);
+  if (replacement) stated.occurrences.push(replacement);
+
+  const likelyAt = likelyTimeOf(entry);
+  const placings = likelyAt === null ? [stated] : [stated, place(meals, likelyAt)];
+  return placings.map((placing) => ({ ...placing, entry }));
+}
+
+const placeFeedings = (meals, events) =>
+  events
+    .filter((event) => event.petId === meals.schedule.pet.id && isFeeding(event))
+    .flatMap((event) => placeFeeding(meals, event));
+
+/** An extra feeding between a meal and the next was probably that meal, given late. */
+function isExtraAfterMealOf(tap, { entry, at }, { pet, calendar }) {
+  if (entry.slotId) return false;
+  return tap.occurrences.some((meal) => {
+    const next = weeklyMealsAround(pet, meal.at, calendar).find((other) => other.at > meal.at);
+    return !meal.everyDays && meal.at < at && at < (next?.at ?? Infinity);
   });
-  return closest ?? meals.map((meal) => judgeMeal(meal, own, at).skip).find(Boolean) ?? null;
 }
+
+function feedingFindings(meals, events, taps) {
+  const isDouble = (tap, other) =>
+    mayDouble(tap, other) || isExtraAfterMealOf(tap, other, meals.schedule);
+  return findDoubled(taps, placeFeedings(meals, events), isDouble).map(
+    ({ entry, occurrences }) => ({
+      key: entry.id,
+      reason: { type: "fed", event: entry, ...nextDueAfter(occurrences, taps) },
+    }),
+  );
+}
+
+function skipFindings({ schedule: { pet, calendar } }, events, taps) {
+  const skips = events.filter((event) => event.petId === pet.id && isSkip(event));
+  return skips.sort(byFedAt).flatMap((event) => {
+    const meal = mealOfEvent(pet, event, calendar);
+    if (!meal || !taps.some((tap) => coversTap(meal, tap))) return [];
+    return [{ key: event.id, reason: { type: "skipped", event, ...nextDueAfter([meal], taps) } }];
+  });
+}
+
+/** A feeder's meal that nothing has logged is taken to be served at its time. */
+function feederFindings(meals, taps) {
+  return taps.flatMap((tap) =>
+    datesAround(tap.at, meals.schedule.calendar)
+      .flatMap((date) => judgeDayIn(meals, date, tap.at))
+      .filter((meal) => meal.status === "automatic")
+      .filter((meal) => {
+        const occurrences = isInWindow(meal, tap.at) ? [meal] : [];
+        return mayDouble(tap, { at: meal.at, occurrences, isOffSchedule: false });
+      })
+      .map((meal) => ({ key: `${meal.slotId}/${meal.date}`, reason: { type: "feeder", meal } })),
+  );
+}
+
+/**
+ * The double-feeding guard: why to ask before logging a feeding at `at`, or null.
+ *   { type: "fed", event, nextDueDate? }       The closest feeding that it may double.
+ *   { type: "skipped", event, nextDueDate? }   Its meal was skipped.
+ *   { type: "feeder", meal }                   The feeder serves a meal near it.
+ * `countAs` is a meal chosen by hand, and `clockOffsetMs` how wrong the tapping phone's clock is.
+ * `accepted` holds the `keys` of the reasons that the user has already answered.
+ */
+export function findReasonToAsk({ pet, events, at, calendar, countAs, ...tap }) {
+  const meals = openMeals(pet, events, calendar);
+  const correctedAt = correctedTime(at, tap.clockOffsetMs);
+  const taps = [place(meals, at, countAs)];
+  if (correctedAt !== null) taps.push(place(meals, correctedAt));
+
+  const findings = [
+    ...feedingFindings(meals, events, taps),
+    ...skipFindings(meals, events, taps),
+    ...(tap.byFeeder ? [] : feederFindings(meals, taps)),
+  ];
+  return firstUnanswered(findings, tap.accepted);
+}
+
+/** The feeding that the guard would name if a meal were fed at its time, or null. */
+export function findExtraBefore({ pet, meal, events, calendar }) {
+  const reason = findReasonToAsk({ pet, events, at: meal.at, calendar, countAs: meal });
+  return reason?.type === "fed" ? reason.event : null;
+}
+
+/** Pairs `{ earlier, later }` of a pet's feedings that the guard asks about, or would have. */
+export const findDoubles = ({ pet, events, calendar }) =>
+  pairDoubles(placeFeedings(openMeals(pet, events, calendar), events), lookBackMs(pet));

@@ -1,67 +1,100 @@
-import { millisecondsInHour } from "date-fns/constants";
-import { datesAround, hasClosed } from "../meals/matching.js";
+import { compareCodes } from "../order.js";
+import { byTime } from "../schedule/occurrences.js";
+import { findNextDue, listDay, shownAt, unloggedStatusOf } from "../schedule/status.js";
+import { addedAtOf } from "../schedule/timeline.js";
+import { datesAround } from "../schedule/windows.js";
 import { addDays, datesBetween } from "../time/dates.js";
-import { byGivenAt, givingsOf, isSameDose, matchDose } from "./matching.js";
-import { scheduledDosesOn } from "./schedule.js";
+import { byGivenAt, entriesOf, givenAtOf, openDoses } from "./matching.js";
 
-/** Longer than its window, so that a late dose is not mistaken for the next night's. */
-const YESTERDAYS_DOSE_STAYS = 6 * millisecondsInHour;
+// Most functions here take a course: `{ medication, pet, givings, withheldDoses, now, calendar }`.
 
-function statusOf(dose, givings, now) {
+const isLogged = (dose) => dose.givings.length > 0 || dose.withholdings.length > 0;
+
+function statusOf(dose, givings, withholdings, now) {
   if (givings.length > 1) return "givenTwice";
   if (givings.length === 1) return "given";
-  if (!hasClosed(dose, now)) return "due";
-  return dose.expected ? "overdue" : "untracked";
+  return withholdings.length > 0 ? "withheld" : unloggedStatusOf(dose, now);
 }
 
-const byDoseTime = (a, b) => a.at - b.at;
+function judgeDose(dose, entries, now) {
+  const givings = entries.filter((entry) => entry.givenAt).sort(byGivenAt);
+  const withholdings = entries
+    .filter((entry) => !entry.givenAt)
+    .sort((a, b) => compareCodes(a.createdAt, b.createdAt) || compareCodes(a.id, b.id));
+  const status = statusOf(dose, givings, withholdings, now);
+  return { ...dose, givings, withholdings, withheld: withholdings[0] ?? null, status };
+}
 
-/**
- * A medication's doses on a run of dates, in order of time: those of its schedule, and any other that
- * was given. Each has its `givings` (oldest first) and a `status`: due, given, givenTwice, overdue,
- * or untracked when its window had ended before it was set up.
- */
-export function judgeDoses({ medication, dates, givings, now, calendar }) {
-  const doses = dates.flatMap((date) => scheduledDosesOn(medication, date, calendar));
-  // No zone is a day from UTC. This spares a long course the matching of every giving.
-  const [from, to] = [addDays(dates[0], -1), addDays(dates[dates.length - 1], 2)];
-  const matches = givingsOf(medication, givings)
-    .filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < to)
-    .sort(byGivenAt)
-    .map((giving) => ({ giving, dose: matchDose(medication, giving, calendar) }));
-  for (const { dose } of matches) {
-    const isListed = doses.some((listed) => isSameDose(listed, dose));
-    if (!isListed && dates.includes(dose.date)) doses.push(dose);
+/** Date → the judged doses that belong to no slot. */
+function judgeDosesOfNoSlot(ties, now) {
+  const byDate = new Map();
+  for (const { dose, entry } of ties.filter(({ slotId }) => slotId === null)) {
+    const byInstant = byDate.get(dose.date) ?? new Map();
+    const entries = [...(byInstant.get(dose.at)?.entries ?? []), entry];
+    byDate.set(dose.date, byInstant.set(dose.at, { dose, entries }));
   }
+  return (date) =>
+    [...(byDate.get(date)?.values() ?? [])].map(({ dose, entries }) =>
+      judgeDose(dose, entries, now),
+    );
+}
 
-  return doses.sort(byDoseTime).map((dose) => {
-    const own = matches.filter((match) => isSameDose(match.dose, dose)).map(({ giving }) => giving);
-    return { ...dose, givings: own, status: statusOf(dose, own, now) };
+/** Daylight saving can push one dose's time onto another's. Two are never due at once. */
+const withoutCoinciding = (doses) =>
+  doses.filter((dose) => {
+    const twins = doses.filter((other) => other.at === dose.at && !other.isDropped);
+    return isLogged(dose) || dose.isDropped || (dose === twins[0] && !twins.some(isLogged));
   });
+
+/** Reads a course's entries once, and gives `judgeDate` for any number of dates. */
+function openCourse({ now, ...course }) {
+  const { schedule, log, ties } = openDoses(course);
+  const today = course.calendar.dateOf(now);
+  const ofNoSlotOn = judgeDosesOfNoSlot(ties, now);
+  function judgeDate(date) {
+    const listed = listDay(schedule, log, date, today);
+    const judged = listed.map((dose) => judgeDose(dose, log.entriesOf(dose), now));
+    return [...withoutCoinciding(judged), ...ofNoSlotOn(date)].sort(byTime);
+  }
+  return { schedule, log, today, judgeDate };
 }
 
-/** Today's doses show, with last night's and any of tomorrow's that is open. */
-export const isDoseShownAt = (dose, now, calendar) =>
-  dose.date === calendar.dateOf(now) ||
-  (dose.opensAt <= now && now < dose.at + YESTERDAYS_DOSE_STAYS);
+/** A medication's judged doses on some dates: those of its schedule, and any other with an entry. */
+export const judgeDoses = ({ dates, ...course }) => dates.flatMap(openCourse(course).judgeDate);
 
-export function dosesShownAt({ medications, givings, now, calendar }) {
-  const dates = datesAround(now, calendar);
-  return medications
-    .flatMap((medication) => judgeDoses({ medication, dates, givings, now, calendar }))
-    .filter((dose) => isDoseShownAt(dose, now, calendar))
-    .sort(byDoseTime);
+/** The doses that Today shows of one pet's medications, in order of time. */
+export function dosesShownAt({ medications, ...rest }) {
+  const { now, calendar } = rest;
+  // Last night's dose, given late, must not vanish and leave only the next one in sight.
+  const wasGivenToday = ({ givings }) =>
+    givings.some((giving) => calendar.dateOf(givenAtOf(giving)) === calendar.dateOf(now));
+  const shownOf = (medication) => {
+    const days = datesAround(now, calendar).map(openCourse({ ...rest, medication }).judgeDate);
+    return shownAt(now, days, isLogged, wasGivenToday);
+  };
+  return medications.flatMap(shownOf).sort(byTime);
 }
 
-/** The first and last dates up to now on which a course could be kept, or none. */
-function trackedSpanOf({ startDate, endDate, timeVersions }, now, calendar) {
+/** The first dose that is still due, however far ahead, or null. */
+export function nextDoseOf(course) {
+  const { schedule, log, today, judgeDate } = openCourse(course);
+  return findNextDue(schedule, log, today, judgeDate);
+}
+
+/** The first and last dates up to now on which the course has ever had a dose, or none. */
+function trackedSpanOf(medication, now, calendar) {
   const today = calendar.dateOf(now);
-  const first = [startDate, calendar.dateOf(Date.parse(timeVersions[0].effectiveFrom))].sort()[1];
-  const last = [endDate ?? today, today].sort()[0];
+  const addedOn = calendar.dateOf(addedAtOf(medication));
+  const starts = medication.versions.map(({ startDate }) => startDate).filter(Boolean);
+  const editedOn = calendar.dateOf(Date.parse(medication.versions.at(-1).effectiveFrom));
+  // An end date that was set afterwards leaves the days up to that edit as they were.
+  const endedOn = medication.endDate ? [medication.endDate, editedOn].sort()[1] : today;
+  const first = [starts.sort()[0], addedOn].sort()[1];
+  const last = [endedOn, today].sort()[0];
   return first <= last ? [first, last] : [];
 }
 
-/** The date before which `pastDoses` needs no givings, or undefined when it needs them all. */
+/** The date before which `pastDoses` needs no entries, or undefined when it needs them all. */
 export function pastDosesBegin({ medication, days, now, calendar }) {
   const [first, last] = trackedSpanOf(medication, now, calendar);
   const begin = last && addDays(last, 1 - days);
@@ -69,22 +102,20 @@ export function pastDosesBegin({ medication, days, now, calendar }) {
 }
 
 /** `{ doses, hasEarlier }`: the last `days` days of a course up to now, newest first. */
-export function pastDoses({ medication, givings, days, now, calendar }) {
-  const dateOf = (iso) => calendar.dateOf(Date.parse(iso));
-  // What was given stays on the list, also when the course's dates have been changed since.
-  const given = givingsOf(medication, givings).map((giving) => dateOf(giving.scheduledAt));
+export function pastDoses({ days, ...course }) {
+  const { medication, givings, now, calendar } = course;
+  const dateOf = ({ scheduledAt }) => calendar.dateOf(Date.parse(scheduledAt));
+  const given = entriesOf(medication, givings).map(dateOf);
   const known = [...trackedSpanOf(medication, now, calendar), ...given].sort();
   if (known.length === 0) return { doses: [], hasEarlier: false };
 
-  const last = known[known.length - 1];
+  const last = known.at(-1);
   const first = [known[0], addDays(last, 1 - days)].sort()[1];
-  const doses = judgeDoses({
-    medication,
-    dates: datesBetween(first, last),
-    givings,
-    now,
-    calendar,
-  });
-  const isPast = ({ status }) => status !== "due" && status !== "untracked";
+  const doses = judgeDoses({ ...course, dates: datesBetween(first, last) });
+  const isPast = (dose) => isLogged(dose) || dose.status === "missed";
   return { doses: doses.filter(isPast).reverse(), hasEarlier: first > known[0] };
 }
+
+export const isDoseShownAt = (dose, now, calendar) =>
+  [addDays(calendar.dateOf(now), -1), calendar.dateOf(now)].includes(dose.date) ||
+  (dose.opensAt <= now && now <= dose.closesAt);

@@ -21,3 +21,6 @@ export function daysBetween(from, to) {
 export function datesBetween(from, to) {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
 }
+
+/** Monday is 1, and Sunday 7. */
+export const weekdayOf = (date) => new Date(date).getUTCDay() || 7;

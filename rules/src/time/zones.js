@@ -1,8 +1,16 @@
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { remember } from "../remember.js";
 import { toIso, toMinute } from "./dates.js";
 
 const LARGEST_OFFSET = 15 * millisecondsInHour;
 const WALL_CLOCK_PARTS = ["year", "month", "day", "hour", "minute"];
+
+/** Offsets are sampled this far apart. No zone changes its clocks and back again in less. */
+const SAMPLE_GAP = 14 * millisecondsInDay;
+
+/** Requests choose the zones and the instants, so both caches have a limit. */
+const MOST_ZONES = 64;
+const MOST_SAMPLES = 4096;
 
 /** The device cannot place this zone. Guessing an offset would show the wrong meal. */
 export class ZoneError extends Error {
@@ -15,23 +23,23 @@ export class ZoneError extends Error {
 
 const zones = new Map();
 
-function openZone(zone) {
-  if (!zones.has(zone)) {
-    try {
-      // Numeric parts only: Hermes has no `longOffset`, and mis-splits zone names on iOS.
-      const numeric = Object.fromEntries(WALL_CLOCK_PARTS.map((part) => [part, "numeric"]));
-      const format = new Intl.DateTimeFormat("en-US", {
-        ...numeric,
-        hour12: false,
-        timeZone: zone,
-      });
-      zones.set(zone, { format, offsetsByDay: new Map() });
-    } catch (cause) {
-      throw new ZoneError(zone, cause);
-    }
+function formatterFor(zone) {
+  // Numeric parts only: Hermes has no `longOffset`, and mis-splits zone names on iOS.
+  const numeric = Object.fromEntries(WALL_CLOCK_PARTS.map((part) => [part, "numeric"]));
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...numeric, hour12: false, timeZone: zone });
+  } catch (cause) {
+    throw new ZoneError(zone, cause);
   }
-  return zones.get(zone);
 }
+
+/** Intl takes a zone's name in any letter case, so every spelling shares one formatter. */
+const openZone = (zone) =>
+  remember(zones, zone.toLowerCase(), MOST_ZONES, () => ({
+    format: formatterFor(zone),
+    offsets: new Map(),
+    changes: new Map(),
+  }));
 
 function lookUpOffset(zone, instant) {
   const minuteStart = toMinute(instant);
@@ -46,19 +54,26 @@ function lookUpOffset(zone, instant) {
   return offset;
 }
 
-function offsetAtStartOf(zone, utcDay) {
-  const { offsetsByDay } = openZone(zone);
-  if (!offsetsByDay.has(utcDay)) {
-    offsetsByDay.set(utcDay, lookUpOffset(zone, utcDay * millisecondsInDay));
+/** The first minute after a sample at which the offset is no longer the sample's. */
+function findChange(zone, sampledAt, offset) {
+  let [before, after] = [sampledAt, sampledAt + SAMPLE_GAP];
+  while (after - before > millisecondsInMinute) {
+    const middle = toMinute((before + after) / 2);
+    if (lookUpOffset(zone, middle) === offset) before = middle;
+    else after = middle;
   }
-  return offsetsByDay.get(utcDay);
+  return after;
 }
 
-/** Milliseconds ahead of UTC. Intl is slow, so it is asked per instant only on a day of change. */
+/** Milliseconds ahead of UTC. Intl is slow on a phone, so it is asked as seldom as possible. */
 export function offsetAt(zone, instant) {
-  const utcDay = Math.floor(instant / millisecondsInDay);
-  const offset = offsetAtStartOf(zone, utcDay);
-  return offset === offsetAtStartOf(zone, utcDay + 1) ? offset : lookUpOffset(zone, instant);
+  const { offsets, changes } = openZone(zone);
+  const sample = (at) => remember(offsets, at, MOST_SAMPLES, () => lookUpOffset(zone, at));
+  const start = Math.floor(instant / SAMPLE_GAP) * SAMPLE_GAP;
+  const [before, after] = [sample(start), sample(start + SAMPLE_GAP)];
+  if (before === after) return before;
+  const changedAt = remember(changes, start, MOST_SAMPLES, () => findChange(zone, start, before));
+  return instant < changedAt ? before : after;
 }
 
 /** What a wall clock in the zone shows: `{ date: "2027-03-14", time: "07:40" }`. */

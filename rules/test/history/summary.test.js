@@ -12,6 +12,7 @@ const isoOf = (day, time) =>
 const createdAt = "2027-02-01T00:00:00.000Z";
 const slot = (id, timeOfDay, ...edits) => ({
   id,
+  active: true,
   versions: [
     { label: id, timeOfDay, windowMinutes: 90, active: true, effectiveFrom: createdAt },
     ...edits,
@@ -20,6 +21,8 @@ const slot = (id, timeOfDay, ...edits) => ({
 const pet = {
   id: "milo",
   createdAt,
+  away: [],
+  versions: [{ effectiveFrom: createdAt }],
   slots: [
     slot("Breakfast", "07:30", { timeOfDay: "10:00", effectiveFrom: isoOf(20, "05:00") }),
     slot("Supper", "23:30"),
@@ -28,7 +31,16 @@ const pet = {
 
 const event = (slotId, day, fedAt, details) => {
   const mealDate = slotId && dateOf(day);
-  return { id: slotId + fedAt, kind: "fed", note: "", slotId, mealDate, fedAt, ...details };
+  return {
+    id: slotId + fedAt,
+    petId: "milo",
+    kind: "fed",
+    note: "",
+    slotId,
+    mealDate,
+    fedAt,
+    ...details,
+  };
 };
 
 /** By day of the month. Every other meal was fed on the dot. */
