@@ -16,6 +16,9 @@ import { syncStateOf } from "./view.js";
 /** Wide enough for any meal of yesterday or tomorrow, and for a feeding counted toward one. */
 export const NEARBY_MS = 3 * millisecondsInDay;
 
+/** False while older months, or a damaged one, are still being fetched. */
+export const isHistoryWhole = ({ position }) => !position.older;
+
 /** Stored times are all UTC and of one length, so they compare as text. */
 function prepare(state, collection, { petIds, from, to }) {
   const pets = petIds ?? state.view.pets.map((pet) => pet.id);
