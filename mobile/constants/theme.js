@@ -78,20 +78,24 @@ export const HAS_LARGE_TEXT = fontScale >= 1.5;
 /** A width in body-text letters, so that things side by side stack when the text is large. */
 export const ems = (count) => count * 15 * fontScale;
 
-const type = (size, fontWeight) => ({
+const type = (size, fontWeight, leading = 1.3) => ({
   fontSize: size * textScale,
-  lineHeight: Math.round(size * 1.3) * textScale,
+  lineHeight: Math.round(size * leading) * textScale,
   fontWeight,
 });
 
 export const TYPE = {
   title: type(30, "700"),
+  large: type(22, "700"),
   header: type(19, "600"),
   section: type(18, "600"),
+  name: type(18, "700"),
   button: type(17, "700"),
   cardTitle: type(16, "700"),
   strong: type(15, "600"),
   body: type(15, "400"),
   label: type(13, "600"),
   caption: type(13, "400"),
+  smallTitle: type(13, "600", 1.2),
+  small: type(13, "400", 1.2),
 };

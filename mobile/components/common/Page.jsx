@@ -13,9 +13,9 @@ export const SCROLL_CLEARANCE = 96;
 
 /**
  * A scrolling, centred column that keeps clear of the keyboard and the phone's edges. `footer`
- * stays in view below it.
+ * stays in view below it, and `style` is the column's.
  */
-export function Page({ children, footer }) {
+export function Page({ children, footer, style }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const headerHeight = use(HeaderHeightContext) ?? 0;
@@ -34,7 +34,7 @@ export function Page({ children, footer }) {
       <View style={[styles.fill, edges]}>
         <Scroller
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !footer && styles.clearance]}
+          contentContainerStyle={[styles.content, !footer && styles.clearance, style]}
         >
           {children}
         </Scroller>

@@ -8,7 +8,7 @@ import { ToastLane } from "./ToastLane";
 
 /** Draws the toasts and the question above the app. An open modal draws the toasts above itself. */
 export function OverlayHost({ children }) {
-  const question = useOverlays((overlays) => overlays.question);
+  const question = useOverlays(({ questions }) => questions[0]);
   const shieldKey = useOverlays((overlays) => overlays.shieldKey);
   const hasModal = useOverlays(({ modals }) => modals.length > 0);
   const { colors } = useTheme();

@@ -16,7 +16,8 @@ export function Question(props) {
   const { title, message, confirmLabel, cancelLabel, icon = "alert", tone = "error" } = props;
   const { colors } = useTheme();
   const cancel = () => props.answer(false);
-  const spoken = `${title} ${message}`;
+  const details = props.details ?? [];
+  const spoken = [title, message, ...details].join(" ");
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
 
@@ -31,6 +32,11 @@ export function Question(props) {
             </View>
             <Heading centered>{title}</Heading>
             <Text centered>{message}</Text>
+            {details.map((line) => (
+              <Text key={line} variant="strong" centered>
+                {line}
+              </Text>
+            ))}
             <View style={styles.buttons}>
               <Button
                 label={cancelLabel ?? t("common.cancel")}

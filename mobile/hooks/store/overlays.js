@@ -5,13 +5,13 @@ const UNDO_MS = 10_000;
 const MESSAGE_MS = 6000;
 
 /**
- * What floats above the screens: the toasts, at most one question and one named sheet. `modals` has
+ * What floats above the screens: the toasts, the questions and at most one named sheet. `modals` has
  * the id of every sheet and dialog that shows, the topmost last. `cardsShown` has the id of each pet
  * whose card is on the screen.
  */
 export const useOverlays = create(() => ({
   toasts: [],
-  question: null,
+  questions: [],
   sheet: null,
   modals: [],
   cardsShown: [],
@@ -23,12 +23,13 @@ let lastKey = 0;
 /** For a modal that has closed: a finger on its way there must not reach the "Fed" beneath it. */
 export const shieldScreen = () => useOverlays.setState({ shieldKey: ++lastKey });
 
-const changeToasts = (change) => useOverlays.setState(({ toasts }) => ({ toasts: change(toasts) }));
+const changeList = (name, change) =>
+  useOverlays.setState((overlays) => ({ [name]: change(overlays[name]) }));
 
 export const closeToast = (key) =>
-  changeToasts((toasts) => toasts.filter((one) => one.key !== key));
+  changeList("toasts", (toasts) => toasts.filter((one) => one.key !== key));
 
-export const hideToast = () => changeToasts(() => []);
+export const hideToast = () => changeList("toasts", () => []);
 
 /**
  * `actions` are `{ label, onPress }`, and pressing one also closes the toast. A toast with actions
@@ -37,7 +38,7 @@ export const hideToast = () => changeToasts(() => []);
  */
 export function showToast(message, actions = [], petId = null) {
   const toast = { key: ++lastKey, message, actions, petId };
-  changeToasts((toasts) => [...toasts.filter((one) => one.actions.length > 0), toast]);
+  changeList("toasts", (toasts) => [...toasts.filter((one) => one.actions.length > 0), toast]);
   setTimeout(() => closeToast(toast.key), actions.length > 0 ? UNDO_MS : MESSAGE_MS);
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -46,27 +47,30 @@ export function showToast(message, actions = [], petId = null) {
 export const isOnCard = ({ petId }, { cardsShown, modals }) =>
   modals.length === 0 && cardsShown.includes(petId);
 
-/** Says that a pet's card is on the screen, until the returned function is called. */
-export function reportCardShown(petId) {
-  useOverlays.setState(({ cardsShown }) => ({ cardsShown: [...cardsShown, petId] }));
-  return () =>
-    useOverlays.setState(({ cardsShown }) => ({
-      cardsShown: cardsShown.filter((_id, index) => index !== cardsShown.indexOf(petId)),
-    }));
+function addToList(name, id) {
+  changeList(name, (ids) => [...ids, id]);
+  return () => changeList(name, (ids) => ids.filter((_id, index) => index !== ids.indexOf(id)));
 }
 
+/** Says that a pet's card is on the screen, until the returned function is called. */
+export const reportCardShown = (petId) => addToList("cardsShown", petId);
+
+/** The same for a sheet or a dialog. */
+export const reportModalShown = (id) => addToList("modals", id);
+
 /**
- * Asks `{ title, message, confirmLabel, cancelLabel?, icon?, tone? }`, and resolves to whether the
- * person confirmed. Every other way out of the dialog is a no.
+ * Asks `{ title, message, details?, confirmLabel, cancelLabel?, icon?, tone?, petId? }`, and resolves
+ * to whether the person confirmed. Every other way out of the dialog is a no, and so is the deletion
+ * of the pet with that id. A question waits for those asked before it.
  */
 export function ask(content) {
-  useOverlays.getState().question?.answer(false);
+  const key = ++lastKey;
   return new Promise((resolve) => {
-    const answer = (isConfirmed) => {
-      useOverlays.setState({ question: null });
+    function answer(isConfirmed) {
+      changeList("questions", (questions) => questions.filter((one) => one.key !== key));
       resolve(isConfirmed);
-    };
-    useOverlays.setState({ question: { key: ++lastKey, content, answer } });
+    }
+    changeList("questions", (questions) => [...questions, { key, content, answer }]);
   });
 }
 
@@ -79,6 +83,6 @@ export const closeSheet = () => useOverlays.setState({ sheet: null });
 
 /** For when the screen beneath them has gone. */
 export function closeModals() {
-  useOverlays.getState().question?.answer(false);
+  useOverlays.getState().questions.forEach(({ answer }) => answer(false));
   closeSheet();
 }
