@@ -88,13 +88,19 @@ const LOGS_OF_SCHEDULES = { events: "pets", doses: "medications", withheldDoses:
 
 /** For each every-N-days slot, its pet and a test of whether an entry is of that slot. */
 function intervalsOf({ view }, collection, petIds) {
-  return view[LOGS_OF_SCHEDULES[collection]].flatMap((owner) => {
+  return (view[LOGS_OF_SCHEDULES[collection]] ?? []).flatMap((owner) => {
     const petId = owner.petId ?? owner.id;
     if (petIds && !petIds.includes(petId)) return [];
     const isOf = (slot) => (entry) =>
       entry.slotId ? Boolean(findSlot([slot], entry.slotId)) : entry.medicationId === owner.id;
     return intervalSlotsOf(owner).map((slot) => ({ petIds: [petId], where: isOf(slot) }));
   });
+}
+
+/** The last entry before `to` of each every-N-days slot, from which its next one is counted. */
+export async function readLastOfIntervals(state, collection, { petIds, to }) {
+  const readLast = (interval) => readNewest(state, collection, { ...interval, to, limit: 1 });
+  return (await Promise.all(intervalsOf(state, collection, petIds).map(readLast))).flat();
 }
 
 /**
@@ -114,9 +120,8 @@ export async function readAround(state, collection, { petIds, instants }) {
       .map((at) => ({ from: at - NEARBY_MS, to: at + NEARBY_MS })),
   ];
   const read = (range) => readEntries(state, collection, { petIds, ...range });
-  const readLast = (interval) =>
-    readNewest(state, collection, { ...interval, to: first - NEARBY_MS, limit: 1 });
-  const found = await Promise.all([...ranges.map(read), ...intervals.map(readLast)]);
+  const lastOfIntervals = readLastOfIntervals(state, collection, { petIds, to: first - NEARBY_MS });
+  const found = await Promise.all([...ranges.map(read), lastOfIntervals]);
 
   const isNear = (time) =>
     [...instants, ...corrected].some((at) => time !== null && Math.abs(time - at) <= NEARBY_MS);
