@@ -129,7 +129,7 @@ test("a picture with no text says so, and leads back to what was typed", async (
   await expect(textbox(page, "Food brand")).toHaveValue("Typed brand");
 });
 
-test("the reader is fetched only to read, and a failed fetch can be tried again", async ({
+test("the reader is fetched only to read, shows its progress, and can be tried again", async ({
   world,
   camera,
 }) => {
@@ -141,10 +141,17 @@ test("the reader is fetched only to read, and a failed fetch can be tried again"
   await expect(button(page, "Read label")).toBeEnabled();
   expect(fetched.filter((url) => url.includes("/readers/"))).toEqual([]);
 
-  await page.context().route("**/eng.traineddata.gz", (route) => route.abort(), { times: 1 });
+  await page.context().route("**/*_rec_infer.onnx", (route) => route.abort(), { times: 1 });
   await button(page, "Read label").click();
   await expect(shown(page, "The label reader couldn't be loaded")).toBeVisible(READING);
+
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.context().route("**/*_rec_infer.onnx", (route) => held.then(() => route.continue()));
   await button(page, "Read label").click();
+  const progress = page.getByRole("progressbar", { name: /^Getting the label reader/ });
+  await expect(progress).toHaveAttribute("aria-valuenow", /^6\d$/, READING);
+  release();
   await button(page, "Use these details").click(READING);
   await expect(textbox(page, "Pet name")).toBeVisible();
   await expect(textbox(page, "Food brand")).toHaveValue("Bramblewick");

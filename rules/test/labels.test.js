@@ -67,6 +67,91 @@ describe("a pack's front", () => {
   });
 });
 
+describe("a brand that is made of everyday words", () => {
+  test.each([
+    [
+      [
+        ["Tolliver's", 60],
+        ["Gourmet Chicken Dinner", 30],
+      ],
+      "Tolliver's",
+      "Gourmet Chicken Dinner",
+    ],
+    [
+      [
+        ["GOURMET", 60],
+        ["Duck Terrine", 30],
+      ],
+      "Gourmet",
+      "Duck Terrine",
+    ],
+    [["Quillby Gourmet Salmon"], "Quillby", "Gourmet Salmon"],
+    [
+      [
+        ["Natural Instinct", 60],
+        ["Country Banquet", 30],
+      ],
+      "Natural Instinct",
+      "Country Banquet",
+    ],
+    [
+      [
+        ["NATURAL", 60],
+        ["INSTINCT", 58],
+        ["Lamb", 30],
+      ],
+      "Natural Instinct",
+      "Lamb",
+    ],
+    [["Natural Instinct Chicken and Lamb"], "Natural Instinct", "Chicken and Lamb"],
+    [
+      [
+        ["Quillby", 40],
+        ["Natural Chicken", 60],
+      ],
+      "Quillby",
+      "Natural Chicken",
+    ],
+  ])("%j is by %j", (lines, brand, product) => {
+    expect(read(...lines)).toMatchObject({ brand, product });
+  });
+});
+
+test.each([
+  [
+    [
+      ["PURINA", 20],
+      ["ONE", 70],
+      ["Chicken & Rice Formula", 24],
+    ],
+    "Purina One",
+  ],
+  [["PURINA", "ONE", "Chicken & Rice Formula"], "Purina One"],
+  [["HPURINA®", "PRO", "PLAN", "Chicken & Rice Formula"], "Purina Pro Plan"],
+  [["ROYALCANIN", "Chicken & Rice Formula"], "Royal Canin"],
+])("a listed brand is found in %j", (lines, brand) => {
+  expect(read(...lines)).toMatchObject({ brand, product: "Chicken & Rice Formula" });
+});
+
+describe("a line that was read with little confidence", () => {
+  const line = (text, height, confidence) => ({ text, height, confidence });
+
+  test("is no brand, and the next tallest does not take its place", () => {
+    const lines = [line("Qu1llhy", 60, 0.7), line("Lamb Stew", 30, 0.99)];
+    expect(parseLabel(lines)).toMatchObject({ brand: "", product: "Lamb Stew" });
+  });
+
+  test("is no part of the product", () => {
+    const lines = [line("Quillby", 60, 0.9), line("Lamb Stew", 30, 0.99), line("Hmhn", 30, 0.9)];
+    expect(parseLabel(lines)).toMatchObject({ brand: "Quillby", product: "Lamb Stew" });
+  });
+
+  test("is nothing read, alone or among specks", () => {
+    expect(parseLabel([line("PCO", 16, 0.91), line("Qu-0", 70, 0.8)])).toBeNull();
+    expect(parseLabel([line("Qu1llhy", 60, 0.7)])).toBeNull();
+  });
+});
+
 test.each([
   ["Otter Creek Adult Lamb 2kg", "Otter Creek", "Adult Lamb"],
   ["Lucky Cat Salmon", "Lucky Cat", "Salmon"],
@@ -136,9 +221,12 @@ describe("a portion", () => {
   });
 });
 
-test.each([[[]], [[""]], [["~ |", "8 7 4"]]])("%j is nothing read", (lines) => {
-  expect(read(...lines)).toBeNull();
-});
+test.each([[[]], [[""]], [["~ |", "8 7 4"]], [["Net weigh", "USA"]]])(
+  "%j is nothing read",
+  (lines) => {
+    expect(read(...lines)).toBeNull();
+  },
+);
 
 test("whatever is read, the suggestions are valid in the Pet Editor", () => {
   const word = fc.oneof(

@@ -1,10 +1,11 @@
 import { parseLabel } from "@pet-feeding-log/rules/labels/parseLabel";
 import { useMutation } from "@tanstack/react-query";
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
+import { DownloadProgress } from "@/components/scanning/DownloadProgress";
 import { Viewfinder } from "@/components/scanning/Viewfinder";
 import { readText } from "@/platform/textReader";
 import { t } from "@/utils/translate";
@@ -13,16 +14,23 @@ import { t } from "@/utils/translate";
 export function LabelCamera({ onRead, manualEntry }) {
   const camera = useRef(null);
   const [isReady, setIsReady] = useState(false);
+  const [progress, setProgress] = useState(1);
+  const reading = useRef(null);
+  useEffect(() => () => reading.current?.abort(), []);
+
   const { mutate, isIdle, isPending, error } = useMutation({
     async mutationFn() {
+      reading.current = new AbortController();
+      const { signal } = reading.current;
       const { uri } = await camera.current.takePictureAsync({ shutterSound: false });
-      return parseLabel(await readText(uri));
+      return parseLabel(await readText(uri, { onProgress: setProgress, signal }));
     },
   });
   const problem = error?.name === "ReaderError" ? "readerMissing" : "unreadable";
 
   const footer = (
     <>
+      {isPending && progress < 1 && <DownloadProgress progress={progress} />}
       <Button
         label={t(isPending ? "scanning.label.reading" : "scanning.label.read")}
         icon="camera"

@@ -1,4 +1,5 @@
-import { DESCRIPTION, KNOWN_BRANDS, RUNNING_TEXT, SLOGAN, splitSentences } from "./vocabulary.js";
+import { joinBrandLines, splitAtEverydayBrand, splitAtKnownBrand } from "./brands.js";
+import { BRAND_OPENER, DESCRIPTION, RUNNING_TEXT, SLOGAN, splitSentences } from "./vocabulary.js";
 
 const PACK_SIZE =
   /(?:net\s*(?:wt|weight)\.?:?\s*)?\(?(?:\d+\s*[x×]\s*)?\d+(?:[.,]\d+)?\s*(?:kg|g|oz|lbs?|ml)\b\.?\)?/gi;
@@ -14,6 +15,8 @@ const SAME_TYPE = 0.8;
 /** A line this much smaller than the product's tallest is not part of its name. */
 const PART_OF_NAME = 0.55;
 const MOST_PRODUCT_LINES = 3;
+/** A line read with less confidence is usually misspelt. Logos score lower than plain type. */
+const LEAST_CONFIDENCE = { brand: 0.85, product: 0.93 };
 
 const wordsOf = (text) => text.split(/\s+/).filter(Boolean);
 const isLong = (text) => wordsOf(text).length > LONGEST_NAME_WORDS;
@@ -21,23 +24,33 @@ const textOf = (lines) => lines.map(({ text }) => text).join(" ");
 const tallestOf = (lines) =>
   lines.reduce((best, line) => (line.height > best.height ? line : best));
 
-function splitAtKnownBrand(text) {
-  const found = KNOWN_BRANDS.map(({ brand, pattern }) => ({ brand, match: pattern.exec(text) }))
-    .filter(({ match }) => match)
-    .sort((a, b) => a.match.index - b.match.index)[0];
-  return found && { brand: found.brand, product: text.replace(found.match[0], " ") };
+/** Whether a word describes the food, which the first word of "Natural Instinct" does not. */
+function describes(word, index, words) {
+  const next = words[index + 1];
+  const opensBrand = index === 0 && BRAND_OPENER.test(word) && next && !DESCRIPTION.test(next);
+  return DESCRIPTION.test(word) && !opensBrand;
 }
+
+function isDescription({ text }) {
+  const words = wordsOf(text);
+  return describes(words[0], 0, words);
+}
+
+const isEverydayBrand = ({ text }) => splitAtEverydayBrand(text)?.product === "";
+
+const isBrandOpener = ({ text }) => wordsOf(text).length === 1 && BRAND_OPENER.test(text);
 
 function countBrandWords(words) {
   // "Lucky Cat Salmon" is by Lucky Cat, but "Acme Cat Food" is by Acme.
   if (ANIMAL.test(words[1]) && !AFTER_ANIMAL.test(words[2] ?? "food")) return 2;
-  const described = words.findIndex((word) => DESCRIPTION.test(word));
-  return described >= 0 && described <= LONGEST_BRAND_WORDS ? described : 1;
+  const described = words.findIndex(describes);
+  if (described >= 0 && described <= LONGEST_BRAND_WORDS) return described;
+  return BRAND_OPENER.test(words[0]) ? 2 : 1;
 }
 
 /** Brand and product from a name written in one run, such as "Acme Farm Adult Chicken". */
 function splitName(name) {
-  const known = splitAtKnownBrand(name);
+  const known = splitAtKnownBrand(name) ?? splitAtEverydayBrand(name);
   if (known) return known;
   const [, marked, rest] = MARKED_BRAND.exec(name) ?? [];
   if (marked && wordsOf(marked).length <= LONGEST_BRAND_WORDS && !DESCRIPTION.test(marked)) {
@@ -56,8 +69,8 @@ function couldBeName({ text }) {
 
 /** Once the small print has begun, only taller type is a name: the rest is its run-on lines. */
 function headlinesOf(lines) {
-  const pieces = lines
-    .flatMap(({ text, height }) => splitSentences(text).map((one) => ({ text: one, height })))
+  const pieces = joinBrandLines(lines)
+    .flatMap((line) => splitSentences(line.text).map((text) => ({ ...line, text })))
     .map((piece) => ({ ...piece, text: piece.text.replace(PACK_SIZE, " ").trim() }));
   const start = pieces.findIndex(({ text }) => RUNNING_TEXT.test(text) || isLong(text));
   const standsOut = ({ height }, index) =>
@@ -67,38 +80,61 @@ function headlinesOf(lines) {
 
 /** The tallest line, with a neighbour in the same type if a brand has been set on two lines. */
 function brandLinesOf(lines) {
-  const plain = lines.filter(({ text }) => !DESCRIPTION.test(wordsOf(text)[0]));
+  const plain = lines.filter((line) => !isDescription(line) || isEverydayBrand(line));
   if (plain.length === 0) return [];
   const tallest = tallestOf(plain);
   const at = lines.indexOf(tallest);
+  const opensIt = (line) => line === lines[at - 1] && isBrandOpener(line);
   const run = lines
     .slice(Math.max(at - 1, 0), at + 2)
-    .filter((line) => plain.includes(line) && line.height >= tallest.height * SAME_TYPE);
+    .filter((line) => plain.includes(line) || opensIt(line))
+    .filter((line) => line.height >= tallest.height * SAME_TYPE);
   return wordsOf(textOf(run)).length <= LONGEST_BRAND_WORDS ? run : [tallest];
 }
 
-function productOf(lines) {
-  if (lines.length === 0) return "";
-  const least = tallestOf(lines).height * PART_OF_NAME;
-  return textOf(lines.filter(({ height }) => height >= least).slice(0, MOST_PRODUCT_LINES));
+const isSure = (kind) => (line) => line.confidence >= LEAST_CONFIDENCE[kind];
+
+function productOf(lines, brand) {
+  // Packs repeat their brand, and a multipack repeats everything.
+  const isRepeat = ({ text }, index) =>
+    [brand, ...lines.slice(0, index).map((line) => line.text)].some(
+      (earlier) => earlier.toLowerCase() === text.toLowerCase(),
+    );
+  const usable = lines.filter((line, index) => isSure("product")(line) && !isRepeat(line, index));
+  if (usable.length === 0) return "";
+  const least = tallestOf(usable).height * PART_OF_NAME;
+  return textOf(usable.filter(({ height }) => height >= least).slice(0, MOST_PRODUCT_LINES));
 }
 
-function readFront(lines) {
-  if (lines.length === 1) return splitName(lines[0].text);
+/** The names when one of the lines holds a listed brand, which `split` parts from the rest of it. */
+function readAround(lines, branded, split) {
+  const { brand, product: text } = split(branded.text);
+  const rest = lines.map((line) => (line === branded ? { ...line, text } : line));
+  return { brand, product: productOf(rest.filter(couldBeName), brand) };
+}
+
+/** `logoHeight` is that of the tallest line that was misread, which is usually a drawn logo. */
+function readFront(lines, logoHeight) {
   // Where size tells nothing, a first line too long for a brand holds the product too.
   const isOneType = lines.every(({ height }) => height >= tallestOf(lines).height * SAME_TYPE);
-  if (isOneType && wordsOf(lines[0].text).length > LONGEST_BRAND_WORDS) {
-    return splitName(lines[0].text);
-  }
-  const branded = lines.find(({ text }) => splitAtKnownBrand(text));
-  if (branded) {
-    const { brand, product: text } = splitAtKnownBrand(branded.text);
-    const rest = lines.map((line) => (line === branded ? { ...line, text } : line));
-    return { brand, product: productOf(rest.filter(couldBeName)) };
-  }
+  const isOneRun = lines.length === 1 || wordsOf(lines[0].text).length > LONGEST_BRAND_WORDS;
+  if (isOneType && isOneRun && isSure("brand")(lines[0])) return splitName(lines[0].text);
+
+  const known = lines.find(({ text }) => splitAtKnownBrand(text));
+  if (known) return readAround(lines, known, splitAtKnownBrand);
+
   const brandLines = brandLinesOf(lines);
-  const product = productOf(lines.filter((line) => !brandLines.includes(line)));
-  return { brand: textOf(brandLines), product };
+  if (brandLines.length === 1 && splitAtEverydayBrand(brandLines[0].text)) {
+    return readAround(lines, brandLines[0], splitAtEverydayBrand);
+  }
+  const rest = lines.filter((line) => !brandLines.includes(line));
+  const couldBeBrand = (line) => isSure("brand")(line) && line.height >= logoHeight * PART_OF_NAME;
+  if (brandLines.every(couldBeBrand)) {
+    return { brand: textOf(brandLines), product: productOf(rest, textOf(brandLines)) };
+  }
+  // The next tallest line is no brand either, and is worth offering only if it describes a food.
+  const product = productOf(rest, "");
+  return { brand: "", product: DESCRIPTION.test(product) ? product : "" };
 }
 
 /** `{ brand, product }` as printed. Either may be "". */
@@ -108,6 +144,8 @@ export function findNames(lines) {
   if (stated) return splitName(wordsOf(stated).slice(-LONGEST_NAME_WORDS).join(" "));
 
   const headlines = headlinesOf(lines);
-  if (headlines.length > 0) return readFront(headlines);
+  const misread = lines.filter((line) => !isSure("brand")(line));
+  const logoHeight = Math.max(0, ...misread.map(({ height }) => height));
+  if (headlines.length > 0) return readFront(headlines, logoHeight);
   return { brand: splitAtKnownBrand(textOf(lines))?.brand ?? "", product: "" };
 }

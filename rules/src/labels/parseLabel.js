@@ -22,13 +22,15 @@ function tidy(printed) {
 }
 
 /**
- * Suggests `{ brand, product, portion, guide }` from a pack's `{ text, height? }` lines, in reading
- * order. `portion` is `{ amount, unit }` for one meal. Null when nothing useful was read.
+ * Suggests `{ brand, product, portion, guide }` from a pack's `{ text, height?, confidence? }`
+ * lines, in reading order. `portion` is `{ amount, unit }` for one meal. Null when nothing useful
+ * was read.
  */
 export function parseLabel(recognised) {
-  const lines = recognised.map(({ text, height = 1 }) => ({
+  const lines = recognised.map(({ text, height = 1, confidence = 1 }) => ({
     text: text.replace(/\s+/g, " ").trim(),
     height,
+    confidence,
   }));
   const names = findNames(lines);
   const label = { brand: tidy(names.brand), product: tidy(names.product), ...findServing(lines) };

@@ -1,26 +1,26 @@
 // What pet food packs say, whatever the brand.
 
-const anyOf = (phrases) =>
-  phrases
-    .trim()
-    .split(/\s*[,\n]\s*/)
-    .join("|");
+export const phrasesOf = (list) => list.trim().split(/\s*[,\n]\s*/);
 
-/** Any of the phrases as whole words. `\b` would end a word at an accent. */
-const wholeWords = (phrases) => new RegExp(`(?:^|[^\\p{L}])(?:${anyOf(phrases)})(?!\\p{L})`, "iu");
+/** Any phrase of the list as whole words. `\b` would end a word at an accent. */
+export const wholeWords = (list) =>
+  new RegExp(`(?:^|[^\\p{L}])(?:${phrasesOf(list).join("|")})(?!\\p{L})`, "iu");
 
 /** A name on one line has its brand before the first of these. */
 export const DESCRIPTION = wholeWords(`
   adult(?:s|es?|os?)?, puppy, puppies, kittens?, senior, junior, mature, sterili[sz]ed, sensitive
   indoor, active, light, urinary, hairball, dental, digestive, mini, medium, maxi, small, large
-  complete, original, classic, (?:super)?premium, natural, organic, bio, nourishing, fine, grain
-  dry, wet, kibble, p[aâ]t[eé]e?, chunks, gravy, jelly, mousse, terrine, recipe, formula, food
+  complete, original, classic, (?:super)?premium, natural, organic, bio, nourishing, fine, gourmet, grain
+  dry, wet, kibble, p[aâ]t[eé]e?, chunk[sy], gravy, jelly, mousse, terrine, recipe, formula, food
   dinner, entr[eé]e, feast, stew, treats?, bites, cats?, dogs?, high, with, for, in
   chicken, beef, lamb, turkey, duck, salmon, tuna, fish, whitefish, rabbit, venison, pork, liver
   croquettes?, chats?, chatons?, chiens?, chiots?, poulet, b(?:oe|œ)uf, saumon, lapin, aux?, pour
   katzen?, hunde?, huhn, rind, lachs, lamm, pute, ente, leber, geflügel, mit
   gatos?, perros?, gatt[oi], can[ei], pollo, ternera, manzo, salm[oó]ne?, con
 `);
+
+/** Describing words that also begin brands, as in "Natural Instinct" or "Cat Chow". */
+export const BRAND_OPENER = wholeWords("natural, organic, bio, original, classic, fine, cat, dog");
 
 /** These open or belong to the small print. */
 export const RUNNING_TEXT = wholeWords(`
@@ -34,21 +34,8 @@ export const RUNNING_TEXT = wholeWords(`
 export const SLOGAN = wholeWords(`
   vitamins?, minerals, preservatives, artificial, no added, made in, made with, www, https?
   guaranteed?, balanced, supports?, helps?, promotes?, recommended, new look, ^new$, since \\d{4}
+  net ?w\\p{L}*, ^u\\.?s\\.?a\\.?$, proven, 100 ?%\\p{L}*
 `);
-
-/** Widely sold brands, found even in small print. Any other is found by its size or its place. */
-const BRANDS = `
-  Acana, Advance, Almo Nature, Animonda, Applaws, Blue Buffalo, Canidae, Cesar, Edgard & Cooper
-  Eukanuba, Fancy Feast, Felix, Friskies, Gourmet, Hill's, Iams, James Wellbeloved, Lily's Kitchen
-  Meow Mix, Merrick, Natural Balance, Nutro, Orijen, Pedigree, Perfect Fit, Purina, Purina One
-  Purina Pro Plan, Pro Plan, Rachael Ray, Royal Canin, Sheba, Taste of the Wild, Tiki Cat, Whiskas
-`;
-
-/** Longest first, so that "Purina One" wins over "Purina". */
-export const KNOWN_BRANDS = anyOf(BRANDS)
-  .split("|")
-  .sort((a, b) => b.length - a.length)
-  .map((brand) => ({ brand, pattern: wholeWords(brand.replace("'", "['’]?")) }));
 
 /** Not at the stop of an abbreviation before a figure, as in "approx. 4 kg". */
 export const splitSentences = (text) => text.split(/(?<=[\p{L})]{2})\. (?=\p{Lu})/u);
