@@ -4,7 +4,7 @@ import { openDatabase } from "./database/connection.js";
 import { listen } from "./httpServer.js";
 import { RATE_LIMITS } from "./limits.js";
 import { createServices } from "./services/index.js";
-import { createWaitingRoom } from "./services/sync/waitingRoom.js";
+import { createWaitingRoom } from "./services/sync/pullService.js";
 import { DEFAULTS } from "./settings.js";
 import { scheduleCleanUp } from "./tasks/cleanUp.js";
 import { createEraser } from "./tasks/eraser.js";

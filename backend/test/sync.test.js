@@ -1,4 +1,3 @@
-import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { SERVER_LIMITS } from "../src/limits.js";
 import { newFamily, newSam, outcome, request } from "./support/phone.js";
 import { DELETED_AT, edit, idsOf, newEvent, times } from "./support/records.js";
@@ -75,9 +74,7 @@ describeServer("Sync", (server) => {
     const events = times(SERVER_LIMITS.entriesPerPage + 300, () =>
       newEvent(milo, { slotId: null }),
     );
-    for (let at = 0; at < events.length; at += LIMITS.recordsPerPush) {
-      await sam.push("events", ...events.slice(at, at + LIMITS.recordsPerPush));
-    }
+    await sam.saveAll("events", events);
     const rename = await sam.save("pets", edit(milo, { name: "Rex" }));
 
     const { body: first, headers } = await alex.send("GET", "/sync");
@@ -104,7 +101,7 @@ describeServer("Sync", (server) => {
     });
 
     test.each([
-      ["feedings", ({ sam, milo }) => sam.push("events", newEvent(milo), newEvent(milo))],
+      ["a feeding", ({ sam, milo }) => sam.save("events", newEvent(milo))],
       ["an edit", ({ sam, milo }) => sam.save("pets", edit(milo, { name: "Rex" }))],
       ["a newcomer", ({ sam }) => sam.addMember("Kim")],
     ])("tells of %s exactly as a later request does", async (_news, act) => {

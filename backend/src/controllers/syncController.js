@@ -33,6 +33,12 @@ function recordsOf(body, collection) {
   return records;
 }
 
+/** A phone that hangs up gives up its place at once. */
+function holdOpen(res, endHold) {
+  if (res.closed) endHold();
+  res.once("close", endHold).emit("held");
+}
+
 export function createSyncController({ pulls, pushes }) {
   function readAnswer(caller, { since, older, recent, wait }, onHold) {
     if (older) return pulls.pullOlder(caller, older);
@@ -43,7 +49,7 @@ export function createSyncController({ pulls, pushes }) {
   return {
     async pull(req, res) {
       const query = parse(SYNC_QUERY, req.query);
-      sendJson(res, await readAnswer(res.locals.caller, query, (end) => res.once("close", end)));
+      sendJson(res, await readAnswer(res.locals.caller, query, (end) => holdOpen(res, end)));
     },
 
     pushTo: (collection) => async (req, res) => {

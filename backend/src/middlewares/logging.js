@@ -1,4 +1,4 @@
-/** Names a request by its route's pattern. Its address can hold an invite code, so never by that. */
+/** Names a request by its route's pattern. Its URL is never logged: it can hold an invite code. */
 export function describeRequest(req, res) {
   return { method: req.method, route: req.route?.path, household: res.locals.caller?.householdId };
 }
@@ -6,6 +6,9 @@ export function describeRequest(req, res) {
 export function logRequests(logger) {
   return (req, res, next) => {
     const startedAt = performance.now();
+    res.once("held", () => {
+      logger.debug({ ...describeRequest(req, res), member: res.locals.caller.memberId }, "holding");
+    });
     res.once("finish", () => {
       const ms = Math.round(performance.now() - startedAt);
       logger.debug({ ...describeRequest(req, res), status: res.statusCode, ms }, "answered");

@@ -2,15 +2,20 @@ import { sql } from "kysely";
 import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
 
-// Entries by pet and time. Times are ISO text, and a place in the log is `{ time, seq }`.
-// Every read gives rows of `{ collection, time, seq, body }`, newest first.
+// Entries by pet and time. Times are ISO text, and a place in the log is `{ time, seq }`,
+// with an `upToSeq` that leaves out later changes. Rows are `{ collection, seq, body }`, newest first.
 
 const entries = householdTable("entries");
 
 const ofPet = (db, householdId, petId) =>
   entries.select(db, householdId).where("pet_id", "=", petId).where("kind", "!=", "deleted");
 
-const isBefore = ({ time, seq }) => sql`(${sql.ref("time")}, seq) < (${time}, ${seq})`;
+// The sum keeps the database from choosing the index by seq, and then sorting the whole log.
+const upTo = (db, householdId, seq) =>
+  entries.select(db, householdId).where(sql`seq + 0`, "<=", seq);
+
+const beforePlace = (db, householdId, { time, seq, upToSeq }) =>
+  upTo(db, householdId, upToSeq).where(sql`("time", seq) < (${time}, ${seq})`);
 
 /** The newest rows of a query that fit in a page. Their sizes are read first, which is cheap. */
 async function readPage(db, householdId, query, limit) {
@@ -31,7 +36,7 @@ async function readPage(db, householdId, query, limit) {
 
   const found = await entries
     .select(db, householdId)
-    .select(["collection", "time", "seq", "body"])
+    .select(["collection", "seq", "body"])
     .where("seq", "in", sql`(${sql.raw(places.map(({ seq }) => seq).join())})`)
     .execute();
   // An entry that was revised between the two reads has a new seq, and comes with the next pull.
@@ -42,19 +47,19 @@ async function readPage(db, householdId, query, limit) {
 }
 
 export async function hasAnyBefore(db, householdId, place) {
-  const query = entries.select(db, householdId).select("seq").where(isBefore(place));
+  const query = beforePlace(db, householdId, place).select("seq");
   return Boolean(await query.limit(1).executeTakeFirst());
 }
 
 /** `{ rows, isFull, last }`: the entries from a time on, deleted ones included. */
-export function findPageFrom(db, householdId, time) {
-  const query = entries.select(db, householdId).where("time", ">=", time);
+export function findPageFrom(db, householdId, { time, upToSeq }) {
+  const query = upTo(db, householdId, upToSeq).where("time", ">=", time);
   return readPage(db, householdId, query, SERVER_LIMITS.entriesPerPage);
 }
 
 /** `{ rows, isFull, last }`: the entries before a place, deleted ones included. */
 export function findPageBefore(db, householdId, place) {
-  const query = entries.select(db, householdId).where(isBefore(place));
+  const query = beforePlace(db, householdId, place);
   return readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage);
 }
 

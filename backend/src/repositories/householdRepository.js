@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql } from "kysely";
+import { sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
@@ -16,32 +16,6 @@ async function deleteOldest(db, householdId, name, count) {
   return (await query.executeTakeFirst()).numDeletedRows > 0;
 }
 
-const selectHead = (db, $) =>
-  db
-    .selectFrom("households")
-    .select([
-      "seq",
-      "mark",
-      "state_mark as stateMark",
-      "log_bytes as logBytes",
-      "edit_count as editCount",
-    ])
-    .where("id", "=", $.householdId);
-
-const readHead = prepared(selectHead);
-
-// SQLite has one writer at a time, and no row locks.
-const readHeadLocked = prepared((db, $) =>
-  selectHead(db, $).$if(db.getExecutor().adapter instanceof PostgresAdapter, (head) =>
-    head.forUpdate(),
-  ),
-);
-
-export const findHead = async (db, householdId) => (await readHead(db, { householdId }))[0];
-
-/** A household's writers take turns from here to their commit, so `seq` follows commit order. */
-export const lockHead = async (db, householdId) => (await readHeadLocked(db, { householdId }))[0];
-
 export async function insertIfNew(db, householdId) {
   await db
     .insertInto("households")
@@ -49,23 +23,6 @@ export async function insertIfNew(db, householdId) {
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
-
-export const updateHead = prepared((db, $) =>
-  db
-    .updateTable("households")
-    .set({
-      seq: $.seq,
-      mark: $.mark,
-      state_mark: $.stateMark,
-      log_bytes: $.logBytes,
-      edit_count: $.editCount,
-    })
-    .where("id", "=", $.householdId),
-);
-
-export const insertCommit = prepared((db, $) =>
-  db.insertInto("commits").values({ household_id: $.householdId, seq: $.seq, mark: $.mark }),
-);
 
 /** A phone whose cursor names that commit is then answered from the start, and loses nothing. */
 export const deleteOldestCommit = (db, householdId) => deleteOldest(db, householdId, "commits", 1);

@@ -1,7 +1,52 @@
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { sql } from "kysely";
+import { PostgresAdapter, sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 import { SERVER_LIMITS } from "../limits.js";
+
+// The queries of a push and of a pull.
+
+const selectHead = (db, $) =>
+  db
+    .selectFrom("households")
+    .select([
+      "seq",
+      "mark",
+      "state_mark as stateMark",
+      "log_bytes as logBytes",
+      "edit_count as editCount",
+    ])
+    .where("id", "=", $.householdId);
+
+const readHead = prepared(selectHead);
+
+// SQLite has one writer at a time, and no row locks.
+const readHeadLocked = prepared((db, $) =>
+  selectHead(db, $).$if(db.getExecutor().adapter instanceof PostgresAdapter, (head) =>
+    head.forUpdate(),
+  ),
+);
+
+export const findHead = async (db, householdId) => (await readHead(db, { householdId }))[0];
+
+/** A household's writers take turns from here to their commit, so `seq` follows commit order. */
+export const lockHead = async (db, householdId) => (await readHeadLocked(db, { householdId }))[0];
+
+export const updateHead = prepared((db, $) =>
+  db
+    .updateTable("households")
+    .set({
+      seq: $.seq,
+      mark: $.mark,
+      state_mark: $.stateMark,
+      log_bytes: $.logBytes,
+      edit_count: $.editCount,
+    })
+    .where("id", "=", $.householdId),
+);
+
+export const insertCommit = prepared((db, $) =>
+  db.insertInto("commits").values({ household_id: $.householdId, seq: $.seq, mark: $.mark }),
+);
 
 /** Gives `save(db, householdId, rows)`, which adds each row or replaces the one with its id. */
 function saverFor(table, columns) {

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
+import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { newPet } from "./records.js";
-
-const SETTLE_MS = 40;
+import { until } from "./waiting.js";
 
 /** One HTTP request. `text` is a body to send as it is. */
 export async function request(server, method, path, { token, body, text, headers, signal } = {}) {
@@ -58,9 +57,17 @@ export class Phone {
 
   /** Pushes a record that must be accepted. */
   async save(collection, record) {
-    const [result] = await this.push(collection, record);
-    if (result !== "200") throw new Error(`Expected 200, got ${result}`);
+    await this.saveAll(collection, [record]);
     return record;
+  }
+
+  /** Pushes any number of records, all of which must be accepted. */
+  async saveAll(collection, records) {
+    for (let at = 0; at < records.length; at += LIMITS.recordsPerPush) {
+      const results = await this.push(collection, ...records.slice(at, at + LIMITS.recordsPerPush));
+      const refused = results.find((result) => result !== "200");
+      if (refused) throw new Error(`Expected 200, got ${refused}`);
+    }
   }
 
   addPet(fields) {
@@ -81,14 +88,21 @@ export class Phone {
   }
 
   /**
-   * Starts a held sync from the present, sees that it waits, and gives its coming `answer`.
-   * That rejects before the wait is up, so an answer proves that the request was woken.
+   * Starts a held sync from the present, waits until the server's log says that it is held, and
+   * gives its coming `answer`. That rejects before the wait is up, so an answer proves a wake-up.
    */
   async hold() {
     const path = `/sync?since=${(await this.pull()).cursor}&wait=25`;
     const options = { token: this.token, signal: AbortSignal.timeout(20_000) };
+    const countHolds = () => this.server.log.split(`"${this.memberId}","msg":"holding"`).length;
+    const before = countHolds();
     const answer = request(this.server, "GET", path, options);
-    const early = await Promise.race([answer, sleep(SETTLE_MS)]);
+    let early;
+    answer.then(
+      (given) => (early = given),
+      () => {},
+    );
+    await until(() => early || countHolds() > before);
     if (early) throw new Error(`The sync was not held: ${outcome(early)}`);
     return { answer };
   }

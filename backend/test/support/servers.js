@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
+import pino from "pino";
 import { startServer } from "../../src/server.js";
 import { describeOnEachDatabase } from "./databases.js";
 import { spawnLimited } from "./smallDisk.js";
@@ -12,12 +13,22 @@ export const HOUR = 60 * 60 * 1000;
 export const DAY = 24 * HOUR;
 export const START = "2027-03-01T05:00:00.000Z";
 
+/** Starts a server in this process. As with a launched one, `server.log` is all that it has logged. */
+async function startInto(server, options) {
+  server.log = "";
+  const logger = pino({ level: "debug" }, { write: (line) => (server.log += line) });
+  return Object.assign(
+    server,
+    await startServer({ port: 0, billing: "local", logger, ...options }),
+  );
+}
+
 /** Gives `start(options)`. Its servers close after each test. */
 export function serversPerTest() {
   const servers = [];
   afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
   return async (options) => {
-    servers.push(await startServer({ port: 0, billing: "local", ...options }));
+    servers.push(await startInto({}, options));
     return servers.at(-1);
   };
 }
@@ -28,8 +39,7 @@ export function describeServer(title, define) {
     const server = { time: Date.parse(START) };
     beforeAll(async () => {
       server.storage = await newStorage();
-      const options = { port: 0, billing: "local", now: () => server.time };
-      Object.assign(server, await startServer({ ...options, ...server.storage.options }));
+      await startInto(server, { now: () => server.time, ...server.storage.options });
     });
     beforeEach(() => {
       server.time = Date.parse(START);
@@ -58,7 +68,10 @@ export function processesPerTest() {
   afterEach(() => Promise.all(launched.splice(0).map((server) => server.stop("SIGKILL"))));
 
   return async (settings, disk) => {
-    const options = { env: environmentOf(settings), stdio: ["ignore", "pipe", "inherit"] };
+    const options = {
+      env: environmentOf({ LOG_LEVEL: "debug", ...settings }),
+      stdio: ["ignore", "pipe", "inherit"],
+    };
     const child = spawnLimited([process.execPath, CLI], options, disk);
     const closed = once(child, "close");
     const server = {

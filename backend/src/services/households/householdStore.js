@@ -130,14 +130,14 @@ async function save(draft, head) {
     await records.saveEntries(db, householdId, numbered(entries));
     if (changeIds.size > 0) await records.saveChangeIds(db, householdId, [...changeIds], ++seq);
     mark = newMark();
-    await households.insertCommit(db, { householdId, seq, mark });
+    await records.insertCommit(db, { householdId, seq, mark });
     logBytes = draft.logBytes + BYTES_PER_COMMIT;
     // A full household can still delete things and change its members, but must not grow by it.
     if (logBytes > SERVER_LIMITS.logBytes) await households.deleteOldestCommit(db, householdId);
   }
   if (documents.size > 0 || accessChanged) stateMark = newMark();
   const saved = { seq, mark, stateMark, logBytes, editCount };
-  await households.updateHead(db, { householdId, ...saved });
+  await records.updateHead(db, { householdId, ...saved });
   return saved;
 }
 
@@ -172,7 +172,7 @@ export function createHouseholdStore({ database, now }) {
   async function transact(householdId, { caller, create, isRestoring }, work) {
     const { result, state, draft, saved } = await database.transact(async (db) => {
       if (create) await households.insertIfNew(db, householdId);
-      const head = await households.lockHead(db, householdId);
+      const head = await records.lockHead(db, householdId);
       const state = await stateAt(db, householdId, head);
       const draft = new HouseholdDraft({ db, id: householdId, head, state, now: now() });
       if (!isRestoring && hasOverdueGuest(state, draft.now)) await removeOverdueGuests(draft);
@@ -202,7 +202,7 @@ export function createHouseholdStore({ database, now }) {
   }
 
   const admit = async (caller) =>
-    admitAt(caller, await households.findHead(database.db, caller.householdId));
+    admitAt(caller, await records.findHead(database.db, caller.householdId));
 
   return {
     admitAt,

@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { Refusal } from "../../errors/refusal.js";
-import * as households from "../../repositories/householdRepository.js";
+import { lockHead } from "../../repositories/recordRepository.js";
 import * as recoveryKeys from "../../repositories/recoveryKeyRepository.js";
 import * as sessions from "../../repositories/sessionRepository.js";
 import { hashOf, newToken } from "../secrets.js";
@@ -37,7 +37,7 @@ export async function signInAgain(draft, device) {
 
 /** A token in use proves that its answer arrived, so the request and any key in it are spent. */
 async function markUsed(db, { householdId, memberId, tokenHash, spentKeyHash }) {
-  await households.lockHead(db, householdId);
+  await lockHead(db, householdId);
   const isHeld = await sessions.markUsed(db, householdId, tokenHash);
   const key = isHeld && (await recoveryKeys.findOfMember(db, householdId, memberId));
   if (key && key.keyHash === spentKeyHash) {

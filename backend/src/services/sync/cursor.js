@@ -18,12 +18,14 @@ export function parseCursor(text) {
 }
 
 // An `older` token is a place in the log: a time, and a `seq` to order the entries of that time.
+// `upToSeq` is the commit that the phone started from. Its cursor brings whatever came after that.
 
-const OLDER = /^(\d{1,13})-(\d{1,15})$/;
+const OLDER = /^(\d{1,13})-(\d{1,15})-(\d{1,15})$/;
 
-export const formatOlder = ({ time, seq }) => `${Date.parse(time)}-${seq}`;
+export const formatOlder = ({ time, seq, upToSeq }) => `${Date.parse(time)}-${seq}-${upToSeq}`;
 
 export function parseOlder(text) {
-  const [, instant, seq] = OLDER.exec(text) ?? [];
-  return instant ? { time: toIso(Number(instant)), seq: Number(seq) } : null;
+  const [, instant, seq, upToSeq] = OLDER.exec(text) ?? [];
+  if (!instant) return null;
+  return { time: toIso(Number(instant)), seq: Number(seq), upToSeq: Number(upToSeq) };
 }

@@ -23,9 +23,16 @@ function assertOwn(collection, id, draft, caller) {
 function checkPet(draft, held, pet, caller) {
   const isPutAway = pet.deletedAt || (pet.archivedAt && !held?.archivedAt);
   if (held && isPutAway) assertNotGuest(draft, caller);
-  if (held || pet.deletedAt) return;
-  if (hasRoomForPet(draft.list("pets").filter(isLive).length, draft.isPro)) return;
-  throw draft.isPro ? limitReached(LIMITS.petsPerHousehold, "pets") : new Refusal("pet_limit");
+  if (pet.deletedAt) return;
+
+  const kept = draft.list("pets").filter(isLive);
+  if (!held && kept.length >= LIMITS.petsPerHousehold) {
+    throw limitReached(LIMITS.petsPerHousehold, "pets, archived ones included");
+  }
+  // Bringing a pet back from the archive counts as adding one.
+  const takesAPlace = !pet.archivedAt && (!held || held.archivedAt);
+  const activeCount = kept.filter((other) => !other.archivedAt).length;
+  if (takesAPlace && !hasRoomForPet(activeCount, draft.isPro)) throw new Refusal("pet_limit");
 }
 
 function checkMedication(draft, held, medication) {

@@ -45,13 +45,14 @@ async function findLastBefore(draft, pets, instant) {
 /** `{ rows, older }`: the entries that Today needs, and the place where the rest begin, if any. */
 export async function readRecent(draft) {
   const { db, id, now } = draft;
-  const start = { time: toIso(now - RECENT_MS), seq: 0 };
-  const { rows, isFull, last } = await entries.findPageFrom(db, id, start.time);
-  const older = isFull ? last : start;
+  const start = { time: toIso(now - RECENT_MS), seq: 0, upToSeq: draft.seq };
+  const { rows, isFull, last } = await entries.findPageFrom(db, id, start);
+  const older = isFull ? { ...start, ...last } : start;
   if (!(await entries.hasAnyBefore(db, id, older))) return { rows, older: null };
 
-  const earlier = await findLastBefore(draft, draft.list("pets").filter(isLive), now - RECENT_MS);
-  return { rows: [...rows, ...earlier], older };
+  const pets = draft.list("pets").filter((pet) => isLive(pet) && !pet.archivedAt);
+  const earlier = await findLastBefore(draft, pets, now - RECENT_MS);
+  return { rows: [...rows, ...earlier.filter(({ seq }) => seq <= draft.seq)], older };
 }
 
 /** Collection → the live entries that one pet's day at an instant is judged by, oldest first. */
