@@ -1,4 +1,5 @@
-import configPlugins from "expo/config-plugins.js";
+import { withoutDeviceTransfer, withRoomForHistory } from "./plugins/android.js";
+import { withoutBackgroundFetch, withoutPush } from "./plugins/ios.js";
 
 // docs/phone-apps.md explains each of these settings.
 const APP_ID = process.env.APP_ID || "org.petfeedinglog.app";
@@ -20,21 +21,6 @@ function readServerUrl() {
   }
   return origin;
 }
-
-/** Android's AsyncStorage stops at 6 MB by default, and the phone holds the whole history. */
-const withRoomForHistory = (config) =>
-  configPlugins.withGradleProperties(config, (gradle) => {
-    const key = "AsyncStorage_db_size_in_MB";
-    const others = gradle.modResults.filter((property) => property.key !== key);
-    return { ...gradle, modResults: [...others, { type: "property", key, value: "256" }] };
-  });
-
-/** expo-notifications asks for push, which is unused and which a free Apple account cannot sign. */
-const withoutPush = (config) =>
-  configPlugins.withEntitlementsPlist(config, (entitlements) => {
-    delete entitlements.modResults["aps-environment"];
-    return entitlements;
-  });
 
 const CAMERA_ONLY = {
   cameraPermission: "The camera scans invites and food labels, and takes your pet's photo.",
@@ -62,7 +48,7 @@ export default {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: image("icon"),
-  extra: { serverUrl: readServerUrl(), appGroup },
+  extra: { serverUrl: readServerUrl(), allowsHttp, appGroup },
 
   web: { output: "single", favicon: image("icon") },
 
@@ -70,6 +56,15 @@ export default {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     entitlements: { "com.apple.security.application-groups": [appGroup] },
+    // The app writes the widget's timeline to their app group's UserDefaults.
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+          NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
+        },
+      ],
+    },
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsHttp },
       NSLocalNetworkUsageDescription: "Your household's server may be on your home network.",
@@ -88,8 +83,9 @@ export default {
   },
 
   plugins: [
-    // Listed first, so that it runs after the plugin that adds the entitlement.
+    // Plugins run last to first, so these two see what the others have added.
     withoutPush,
+    withoutBackgroundFetch,
     [
       "expo-splash-screen",
       {
@@ -118,5 +114,6 @@ export default {
     ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
     "@bacons/apple-targets",
     withRoomForHistory,
+    withoutDeviceTransfer,
   ],
 };

@@ -1,8 +1,8 @@
 // Generates the Android and iOS projects in a scratch copy, and checks what they ask of a phone.
 import plist from "@expo/plist";
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { execFileSync, execSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -17,22 +17,40 @@ const APP_ID = "org.example.pets";
 const APP_GROUPS = "com.apple.security.application-groups";
 const ML_KIT = "@react-native-ml-kit/text-recognition";
 const LEFT_OUT = new Set(["android", "ios", "dist", ".expo", "test"]);
-const UNSET = { SERVER_URL: "", ALLOW_HTTP: "", ML_KIT: "" };
+const UNSET = {
+  APP_ID: undefined,
+  SERVER_URL: undefined,
+  ALLOW_HTTP: undefined,
+  ML_KIT: undefined,
+};
 
-/** Gives a suite a scratch copy of the app, with projects generated under these `settings`. */
+const makeScratch = () => mkdtempSync(path.join(tmpdir(), "pet-feeding-log-"));
+
+/** Gives a suite a scratch copy of the app, with projects generated from these `.env` settings. */
 function setUpProjects(settings) {
-  const scratch = mkdtempSync(path.join(tmpdir(), "pet-feeding-log-"));
+  const scratch = makeScratch();
   const app = path.join(scratch, "mobile");
   const quiet = { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  const env = { ...process.env, ...quiet, ...UNSET, APP_ID, APPLE_TEAM_ID: "TEAM", ...settings };
-  const run = (program, ...args) =>
-    execFileSync(process.execPath, [require.resolve(program), ...args], { cwd: app, env });
+  const env = { ...process.env, ...quiet, ...UNSET };
+  const dotEnv = Object.entries({ APP_ID, APPLE_TEAM_ID: "TEAM", ...settings })
+    .map((setting) => setting.join("="))
+    .join("\n");
+  const runIn = (folder, program, ...args) =>
+    execFileSync(process.execPath, [require.resolve(program), ...args], {
+      cwd: path.join(app, folder),
+      env,
+    });
+  const run = (...command) => runIn(".", ...command);
+  // Gradle and CocoaPods run it from the generated project's folder.
+  const autolink = (command, platform) =>
+    JSON.parse(runIn(platform, "expo/bin/autolinking", command, "--json", "--platform", platform));
   const read = (file) => readFileSync(path.join(app, file), "utf8");
 
   before(() => {
     const filter = (file) => !LEFT_OUT.has(path.relative(path.join(ROOT, "mobile"), file));
     cpSync(path.join(ROOT, "mobile"), app, { recursive: true, filter });
     symlinkSync(path.join(ROOT, "node_modules"), path.join(scratch, "node_modules"));
+    writeFileSync(path.join(app, ".env"), dotEnv);
     const template = require.resolve("expo/template.tgz");
     run("expo/bin/cli", "prebuild", "--no-install", "--template", template);
   });
@@ -47,11 +65,11 @@ function setUpProjects(settings) {
       const { manifest } = await Manifest.readAndroidManifestAsync(file);
       return { permissions: manifest["uses-permission"], application: manifest.application[0] };
     },
+    autolink,
     linksMlKit: () =>
-      ["android", "ios"].map((platform) => {
-        const args = ["react-native-config", "--json", "--platform", platform];
-        return ML_KIT in JSON.parse(run("expo/bin/autolinking", ...args)).dependencies;
-      }),
+      ["android", "ios"].map(
+        (platform) => ML_KIT in autolink("react-native-config", platform).dependencies,
+      ),
   };
 }
 
@@ -73,6 +91,24 @@ describe("a release build", () => {
     assert.match(project.read("android/gradle.properties"), /^AsyncStorage_db_size_in_MB=256$/m);
   });
 
+  test("Android moves none of the app's data to a new phone", async () => {
+    const { application } = await project.readManifest();
+    const resource = application.$["android:dataExtractionRules"].replace("@", "");
+    const rules = project.read(`android/app/src/main/res/${resource}.xml`);
+    const [transfer] = /<device-transfer>.*<\/device-transfer>/s.exec(rules);
+    for (const domain of ["root", "file", "database", "sharedpref"]) {
+      assert.ok(transfer.includes(`<exclude domain="${domain}" path="." />`), domain);
+    }
+  });
+
+  test("both systems link the app's own background module", () => {
+    for (const platform of ["android", "ios"]) {
+      const { modules } = project.autolink("resolve", platform);
+      const own = modules.find(({ packageName }) => packageName === "background-sync");
+      assert.match(JSON.stringify(own), /BackgroundSyncModule/);
+    }
+  });
+
   test("Android has the widget that the app draws, updated every half hour", async () => {
     const [, name] = /widgetName = "(\w+)"/.exec(project.read("widgets/index.android.js"));
     const { application } = await project.readManifest();
@@ -85,7 +121,7 @@ describe("a release build", () => {
     const info = project.readPlist("PetFeedingLog/Info.plist");
     assert.match(info.NSCameraUsageDescription, /scans invites/);
     assert.equal(info.NSMicrophoneUsageDescription, undefined);
-    assert.ok(info.UIBackgroundModes.includes("processing"));
+    assert.deepEqual(info.UIBackgroundModes, ["processing"]);
     assert.deepEqual({ ...info.NSAppTransportSecurity }, { NSAllowsArbitraryLoads: false });
   });
 
@@ -112,8 +148,21 @@ describe("a release build", () => {
     );
   });
 
+  test("the iOS app and its widget each declare their use of the app group's UserDefaults", () => {
+    for (const folder of ["PetFeedingLog", "../targets/widget"]) {
+      const [use] = project.readPlist(`${folder}/PrivacyInfo.xcprivacy`).NSPrivacyAccessedAPITypes;
+      assert.equal(use.NSPrivacyAccessedAPIType, "NSPrivacyAccessedAPICategoryUserDefaults");
+      assert.ok(use.NSPrivacyAccessedAPITypeReasons.includes("1C8F.1"));
+    }
+    // Xcode bundles every file in the widget's folder, except these.
+    const xcode = project.read("ios/PetFeedingLog.xcodeproj/project.pbxproj");
+    const [, exceptions] = /membershipExceptions = \((.*?)\)/s.exec(xcode);
+    assert.deepEqual(exceptions.match(/[\w.-]+/g), ["Info.plist", "expo-target.config.json"]);
+  });
+
   test("it points at its server, and links ML Kit", () => {
-    assert.equal(project.readConfig().extra.serverUrl, "https://pets.example.org");
+    const { serverUrl, allowsHttp } = project.readConfig().extra;
+    assert.deepEqual([serverUrl, allowsHttp], ["https://pets.example.org", false]);
     assert.deepEqual(project.linksMlKit(), [true, true]);
   });
 });
@@ -126,7 +175,62 @@ describe("a build with ALLOW_HTTP=1 and ML_KIT=0", () => {
     assert.equal(application.$["android:usesCleartextTraffic"], "true");
     const { NSAppTransportSecurity } = project.readPlist("PetFeedingLog/Info.plist");
     assert.equal(NSAppTransportSecurity.NSAllowsArbitraryLoads, true);
+    assert.equal(project.readConfig().extra.allowsHttp, true);
   });
 
   test("neither links ML Kit", () => assert.deepEqual(project.linksMlKit(), [false, false]));
+});
+
+describe("installing patches the native libraries", () => {
+  const scratch = makeScratch();
+  const SOURCES = {
+    [ML_KIT]: "RNMLKitTextRecognition.podspec",
+    "@react-native-async-storage/async-storage":
+      "android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java",
+    "react-native-android-widget":
+      "android/src/main/java/com/reactnativeandroidwidget/RNWidgetImageProvider.java",
+    "react-native-keychain": "android/src/main/java/com/oblador/keychain/DataStorePrefsStorage.kt",
+  };
+  const sourceOf = (name) =>
+    readFileSync(path.join(scratch, "node_modules", name, SOURCES[name]), "utf8");
+
+  // On a copy, so that the result is the same after `npm ci --ignore-scripts`.
+  before(() => {
+    const libraryFiles = Object.entries(SOURCES).flatMap(([name, source]) =>
+      ["package.json", source].map((file) => path.join("node_modules", name, file)),
+    );
+    for (const file of ["package.json", "mobile/patches", ...libraryFiles]) {
+      cpSync(path.join(ROOT, file), path.join(scratch, file), { recursive: true });
+    }
+    const PATH = [path.join(ROOT, "node_modules/.bin"), process.env.PATH].join(path.delimiter);
+    const { postinstall } = require("../mobile/package.json").scripts;
+    execSync(postinstall, { cwd: path.join(scratch, "mobile"), env: { ...process.env, PATH } });
+  });
+  after(() => rmSync(scratch, { recursive: true }));
+
+  test("iOS takes ML Kit 9", () => {
+    const versions = sourceOf(ML_KIT).match(/(?<=GoogleMLKit\/\w+', ')[\d.]+/g);
+    assert.deepEqual([...new Set(versions)], ["9.0.0"]);
+  });
+
+  test("AsyncStorage does not delete a database that fails to open", () => {
+    const source = sourceOf("@react-native-async-storage/async-storage");
+    const [opening] = /boolean ensureDatabase\(\).*?\n {2}\}/s.exec(source);
+    assert.match(opening, /getWritableDatabase/);
+    assert.doesNotMatch(opening, /deleteDatabase/);
+  });
+
+  test("the keychain has one DataStore for the process, declared outside its class", () => {
+    const declarations = sourceOf("react-native-keychain").match(/^.* by preferencesDataStore/gm);
+    assert.deepEqual(
+      declarations.map((line) => line.startsWith("private val")),
+      [true],
+    );
+  });
+
+  test("a widget's picture opens only with the secret that the launcher is given", () => {
+    const source = sourceOf("react-native-android-widget");
+    assert.match(source, /if \(!getSecret\(.*getQueryParameter\("secret"\)\)\) \{\s+throw/);
+    assert.match(source, /appendQueryParameter\("secret", getSecret\(context\)\)/);
+  });
 });
