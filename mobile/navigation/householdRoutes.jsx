@@ -29,7 +29,7 @@ export function useResetOnSwitch() {
     shownId.current = view?.household.id;
     if (!formerId || !view || formerId === view.household.id || !navigationRef.isReady()) return;
     const top = navigationRef.getRootState().routes.at(-1);
-    const linked = hasPet(view, top.params?.petId) ? [top] : [];
+    const linked = top.name === "Join" || hasPet(view, top.params?.petId) ? [top] : [];
     navigationRef.resetRoot({ routes: [{ name: "Tabs" }, ...linked] });
   }, [view]);
 }

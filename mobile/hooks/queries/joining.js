@@ -1,7 +1,12 @@
-import { normalizeCode, RECOVERY_KEY_LENGTH } from "@pet-feeding-log/rules/input/codes";
+import {
+  DEVICE_CODE_LENGTH,
+  normalizeCode,
+  RECOVERY_KEY_LENGTH,
+} from "@pet-feeding-log/rules/input/codes";
 import { useQuery } from "@tanstack/react-query";
 import { useArrival } from "@/hooks/store/arrival";
 import { deviceTimeZone } from "@/platform/clock";
+import { defaultServerUrl } from "@/platform/server";
 import { activeClient, households } from "@/runtime/households";
 import { useAction, useSubmit } from "./action";
 import { queryClient, serverKey } from "./queryClient";
@@ -14,6 +19,11 @@ function arrive({ code, startsWithPet = false } = {}) {
   const linksUsed = { ...useArrival.getState().linksUsed, ...(code && { [householdId]: code }) };
   useArrival.setState({ ...useArrival.getInitialState(), linksUsed, startsWithPet });
   queryClient.removeQueries({ queryKey: serverKey(activeClient()) });
+  // News that a household ended is stale by now, unless it lists entries to pass on.
+  for (const { store, session } of households.clients) {
+    if (store.getState().farewell?.unsent.length === 0)
+      session.dismissFarewell().catch(console.warn);
+  }
 }
 
 /** With `isAnother`, the household is added beside those that the phone already has. */
@@ -26,17 +36,29 @@ export const useCreateHousehold = () =>
   });
 
 /** The id of this phone's household that an invite is for, or null. */
-async function findHouseholdOfInvite(code) {
+async function findHouseholdOfInvite(code, serverUrl) {
   const { linksUsed } = useArrival.getState();
-  const ids = households.joined().map((client) => accountOf(client).householdId);
-  return ids.find((id) => linksUsed[id] === code) ?? null;
+  const used = households.joined().find((one) => linksUsed[accountOf(one).householdId] === code);
+  if (used) return accountOf(used).householdId;
+
+  // A code is a secret of one server, so no other is asked about it.
+  const onServer = households.joined().filter((one) => accountOf(one).serverUrl === serverUrl);
+  const ids = await Promise.all(
+    onServer.map(async (client) => {
+      const { householdId } = accountOf(client);
+      const isOwn = await client.membership.isOwnInvite(code).catch(() => false);
+      return isOwn && householdId;
+    }),
+  );
+  return ids.find(Boolean) ?? null;
 }
 
 /** A query of `findHouseholdOfInvite`, for a link's `{ code, server? }` if there is one. */
 export const useHouseholdOfInvite = (linked) =>
   useQuery({
     queryKey: ["householdOfInvite", linked],
-    queryFn: () => findHouseholdOfInvite(normalizeCode(linked.code), linked.server),
+    queryFn: () =>
+      findHouseholdOfInvite(normalizeCode(linked.code), linked.server ?? defaultServerUrl),
     enabled: Boolean(linked),
     gcTime: 0,
   });
@@ -51,16 +73,24 @@ async function addOrReconnect(signIn) {
   });
 }
 
-/** `code` is an invite code or a recovery key, in its stored form. */
+function signInWith({ code, displayName, serverUrl }, { membership }) {
+  if (code.length === RECOVERY_KEY_LENGTH)
+    return membership.recover({ serverUrl, recoveryKey: code });
+  if (code.length === DEVICE_CODE_LENGTH) return membership.addDevice({ serverUrl, code });
+  return membership.join({ serverUrl, displayName, code });
+}
+
+/** `code` is an invite, a device code or a recovery key, in its stored form. */
 export const useJoin = () =>
-  useSubmit(async ({ code, displayName, serverUrl, isAnother }) => {
+  useSubmit(async ({ isAnother, ...details }) => {
+    const { code, serverUrl } = details;
     const isKey = code.length === RECOVERY_KEY_LENGTH;
-    const signIn = ({ membership }) =>
-      isKey
-        ? membership.recover({ serverUrl, recoveryKey: code })
-        : membership.join({ serverUrl, displayName, code });
+    const ownId = isAnother && !isKey && (await findHouseholdOfInvite(code, serverUrl));
+    if (ownId) return households.show(ownId);
+
+    const signIn = (client) => signInWith(details, client);
     await (isAnother ? addOrReconnect(signIn) : signIn(activeClient()));
-    arrive(isKey ? {} : { code });
+    return arrive(isKey ? {} : { code });
   });
 
 /** For a server that has lost the whole household. */

@@ -6,8 +6,8 @@ const NOTHING_CARRIED = {
   displayName: "",
   /** As typed on Onboarding. */
   serverUrl: null,
-  /** `{ code, server?, keptAt }` from a link, in case the household on screen ends meanwhile. */
-  invite: null,
+  /** The `{ code, server? }` of a link that is on screen, in case the household ends meanwhile. */
+  openInvite: null,
   /** Household id → the code that this phone came in by. A sitter goes on opening that link. */
   linksUsed: {},
   /** Set by "Create household", which leads to the Pet Editor. */
@@ -22,6 +22,6 @@ export const useArrival = create(
     name: "arrival",
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ invite, linksUsed }) => ({ invite, linksUsed }),
+    partialize: ({ linksUsed }) => ({ linksUsed }),
   }),
 );

@@ -1,4 +1,3 @@
-import { INVITE_CODE_LENGTH, normalizeCode } from "@pet-feeding-log/rules/input/codes";
 import { useEffect, useRef, useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Text } from "@/components/common/Text";
@@ -7,6 +6,7 @@ import { CameraDenied } from "@/components/scanning/CameraDenied";
 import { Viewfinder } from "@/components/scanning/Viewfinder";
 import { useCameraAccess } from "@/hooks/useCameraAccess";
 import { t } from "@/utils/translate";
+import { kindOfCode } from "./joinRules";
 
 function LiveScanner({ onInvite }) {
   const [sawOtherCode, setSawOtherCode] = useState(false);
@@ -21,7 +21,7 @@ function LiveScanner({ onInvite }) {
   }, [invite, onInvite]);
 
   const onQrCode = (text) =>
-    normalizeCode(text).length === INVITE_CODE_LENGTH ? setInvite(text) : setSawOtherCode(true);
+    ["invite", "device"].includes(kindOfCode(text)) ? setInvite(text) : setSawOtherCode(true);
 
   return (
     <Stack>

@@ -6,14 +6,13 @@ import { TextField } from "@/components/forms/TextField";
 import { canChooseServer } from "@/platform/server";
 import { t } from "@/utils/translate";
 import { InviteScanner } from "./InviteScanner";
-import { isRecoveryKey } from "./joinRules";
+import { kindOfCode, needsName } from "./joinRules";
 import { NameField } from "./NameField";
 import { ServerField } from "./ServerField";
 
 /** The scanner, and the fields that it fills or that are typed by hand. */
 export function JoinFields({ form, failure, opensCamera = false }) {
   const typed = useStore(form.store, (state) => state.values.code);
-  const isKey = isRecoveryKey(typed);
 
   function enterCode(text) {
     const server = canChooseServer && serverOfInviteLink(text);
@@ -30,13 +29,13 @@ export function JoinFields({ form, failure, opensCamera = false }) {
     <>
       <InviteScanner startsOpen={opensCamera} onInvite={joinByScan} />
       <Stack>
-        {!isKey && <NameField form={form} onSubmitEditing={() => submitOnce(form)} />}
+        {needsName(typed) && <NameField form={form} onSubmitEditing={() => submitOnce(form)} />}
         <form.Field name="code">
           {(field) => (
             <TextField
               field={field}
               label={t("joining.code")}
-              hint={t(isKey ? "joining.keyHint" : "joining.codeHint")}
+              hint={t(`joining.hints.${kindOfCode(typed) ?? "invite"}`)}
               error={failure?.code === typed ? failure.message : undefined}
               autoCapitalize="characters"
               autoCorrect={false}

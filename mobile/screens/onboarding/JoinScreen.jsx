@@ -1,7 +1,5 @@
 import { appInviteLink, normalizeCode } from "@pet-feeding-log/rules/input/codes";
-import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
-import { millisecondsInHour } from "date-fns/constants";
 import { useEffect } from "react";
 import { ActivityIndicator, Linking } from "react-native";
 import { Button } from "@/components/common/Button";
@@ -11,18 +9,16 @@ import { SubmitButton } from "@/components/forms/SubmitButton";
 import { showHousehold, useHousehold, useStage } from "@/hooks/queries/household";
 import { useHouseholdOfInvite } from "@/hooks/queries/joining";
 import { useArrival } from "@/hooks/store/arrival";
-import { useNow } from "@/hooks/useNow";
 import { canChooseServer, defaultServerUrl } from "@/platform/server";
 import { t } from "@/utils/translate";
 import { JoinFields } from "./JoinFields";
+import { needsName } from "./joinRules";
 import { useJoinForm } from "./useJoinForm";
 
 function JoinForm({ linked, usualName = "", ...options }) {
-  const { displayName, serverUrl, invite: kept } = useArrival();
-  const isStillOpen = useNow() - kept?.keptAt < LIMITS.inviteHours * millisecondsInHour;
-  const invite = linked ?? (isStillOpen ? kept : null);
+  const { displayName, serverUrl } = useArrival();
   const joining = useJoinForm({
-    invite,
+    invite: linked,
     displayName: displayName || usualName,
     serverUrl: serverUrl ?? defaultServerUrl,
     ...options,
@@ -34,13 +30,15 @@ function JoinForm({ linked, usualName = "", ...options }) {
     <Page footer={<SubmitButton form={joining.form} label={t("joining.submit")} />}>
       {linked && (
         <Stack>
-          <Heading variant="header">{t("joining.invited")}</Heading>
+          <Heading variant="header">
+            {t(needsName(linked.code) ? "joining.invited" : "joining.addDevice")}
+          </Heading>
           <Text tone="secondary">
             {t(options.isAnother ? "households.addPromise" : "onboarding.promise")}
           </Text>
         </Stack>
       )}
-      <JoinFields {...joining} opensCamera={!invite} />
+      <JoinFields {...joining} opensCamera={!linked} />
       {linked && !canChooseServer && (
         <Button label={t("joining.openInApp")} kind="plain" onPress={openInApp} />
       )}
@@ -55,15 +53,17 @@ function JoinAnother({ linked }) {
   const { data: ownId, isLoading } = useHouseholdOfInvite(linked);
   const openToday = () => navigation.isFocused() && navigation.popTo("Tabs", { screen: "Today" });
 
+  // A sitter who is invited back may learn only now that she was removed, which closes this screen.
   useEffect(() => {
-    if (ownId) {
-      navigation.popTo("Tabs", { screen: "Today" });
-      showHousehold(ownId);
-    }
-    // A sitter who is invited back may learn only now that she was removed, which closes this.
-    const invite = linked && !ownId ? { ...linked, keptAt: Date.now() } : null;
-    useArrival.setState({ invite });
-  }, [ownId, linked, navigation]);
+    useArrival.setState({ openInvite: linked });
+    return navigation.addListener("beforeRemove", () => useArrival.setState({ openInvite: null }));
+  }, [linked, navigation]);
+
+  useEffect(() => {
+    if (!ownId) return;
+    navigation.popTo("Tabs", { screen: "Today" });
+    showHousehold(ownId);
+  }, [ownId, navigation]);
 
   if (ownId || isLoading) {
     return (

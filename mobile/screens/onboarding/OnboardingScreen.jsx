@@ -1,5 +1,7 @@
 import { displayName } from "@pet-feeding-log/rules/input/fields";
+import { useNavigation } from "@react-navigation/native";
 import Joi from "joi";
+import { useEffect } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import icon from "@/public/icon-192.png";
 import { Button } from "@/components/common/Button";
@@ -23,7 +25,22 @@ const schema = Joi.object({
   serverUrl: serverUrlSchema,
 });
 
+/** Reopens an invite whose screen closed when the phone's last household ended. */
+function useOpenInvite() {
+  const navigation = useNavigation();
+  useEffect(() => {
+    // A moment later, once the navigator has this screen for Back to return to.
+    const timer = setTimeout(() => {
+      const { openInvite } = useArrival.getState();
+      useArrival.setState({ openInvite: null });
+      if (openInvite) navigation.navigate("Join", openInvite);
+    });
+    return () => clearTimeout(timer);
+  }, [navigation]);
+}
+
 function Welcome() {
+  useOpenInvite();
   const hasLeft = useArrival((arrival) => arrival.endReason === "left");
   return (
     <>

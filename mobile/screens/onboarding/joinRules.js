@@ -1,5 +1,6 @@
 import {
   CODE_ALPHABET,
+  DEVICE_CODE_LENGTH,
   INVITE_CODE_LENGTH,
   normalizeCode,
   RECOVERY_KEY_LENGTH,
@@ -12,13 +13,21 @@ import { describeError } from "@/utils/describeError";
 import { t } from "@/utils/translate";
 import { serverUrlSchema } from "./ServerField";
 
-export const isRecoveryKey = (typed) => normalizeCode(typed).length === RECOVERY_KEY_LENGTH;
+const KINDS_BY_LENGTH = {
+  [INVITE_CODE_LENGTH]: "invite",
+  [DEVICE_CODE_LENGTH]: "device",
+  [RECOVERY_KEY_LENGTH]: "key",
+};
+
+/** "invite", "device" or "key". Undefined for text that can be none of them. */
+export const kindOfCode = (typed) => KINDS_BY_LENGTH[normalizeCode(typed).length];
+
+/** The other kinds of code sign in a member who already has a name. */
+export const needsName = (typed) => !["device", "key"].includes(kindOfCode(typed));
 
 function checkCode(typed, helpers) {
   const code = normalizeCode(typed);
-  const { length } = code;
-  const fits = [INVITE_CODE_LENGTH, RECOVERY_KEY_LENGTH].includes(length);
-  return fits ? code : helpers.error("code.length", { length });
+  return kindOfCode(code) ? code : helpers.error("code.length", { length: code.length });
 }
 
 export const joinSchema = Joi.object({
@@ -27,7 +36,7 @@ export const joinSchema = Joi.object({
     .custom(checkCode)
     .messages({ "string.empty": t("joining.codeMissing"), "code.length": t("joining.codeLength") }),
   displayName: Joi.when("code", {
-    is: Joi.string().length(RECOVERY_KEY_LENGTH),
+    is: Joi.any().custom((typed, { error }) => (needsName(typed) ? error("any.invalid") : typed)),
     then: Joi.any().strip(),
     otherwise: displayName.label(t("onboarding.yourName")),
   }),
