@@ -63,9 +63,12 @@ export function findPageBefore(db, householdId, place) {
   return readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage);
 }
 
-/** A pet's live entries between two times, both included. */
-export async function findOfPet(db, householdId, petId, { from, until }) {
-  const query = ofPet(db, householdId, petId).where("time", ">=", from).where("time", "<=", until);
+/** A pet's live entries between two times, both included. `slotIds` keeps to those slots. */
+export async function findOfPet(db, householdId, petId, { from, until, slotIds }) {
+  const query = ofPet(db, householdId, petId)
+    .where("time", ">=", from)
+    .where("time", "<=", until)
+    .$if(Boolean(slotIds), (all) => all.where("slot_id", "in", slotIds));
   return (await readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage)).rows;
 }
 

@@ -21,11 +21,11 @@ export function createTurns() {
 }
 
 /** Maps as many of the first items as fit in a few milliseconds, and at least one. */
-export function mapSlice(items, change) {
+export async function mapSlice(items, change) {
   const endsAt = performance.now() + SLICE_MS;
   const results = [];
   for (const item of items) {
-    results.push(change(item));
+    results.push(await change(item));
     if (performance.now() > endsAt) break;
   }
   return results;

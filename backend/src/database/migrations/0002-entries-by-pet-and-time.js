@@ -47,7 +47,7 @@ async function addColumnsToEntries(db) {
       .columns(["household_id", ...columns]);
   await index("entries_by_household", ["seq"]).execute();
   await index("entries_by_time", ["time", "seq"]).execute();
-  await index("entries_by_pet", ["pet_id", "time", "kind"]).execute();
+  await index("entries_by_pet", ["pet_id", "time", "kind", "slot_id"]).execute();
 }
 
 /** What each household has stored so far, to hold against its limits. */

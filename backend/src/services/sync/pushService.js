@@ -1,7 +1,9 @@
-import { matchMeal, mealFields, nearestMealOfSlot } from "@pet-feeding-log/rules/meals/matching";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { matchMeal, mealFields, nearestMealOfSlot } from "@pet-feeding-log/rules/meals/matching";
+import { servingsAt } from "@pet-feeding-log/rules/meals/schedule";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { FIELDS } from "@pet-feeding-log/rules/records/declared";
+import { asItStood } from "@pet-feeding-log/rules/records/documents";
 import { fieldsOfRevision, reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
 import { RECORD_SCHEMAS } from "@pet-feeding-log/rules/records/schemas";
 import { findSlot } from "@pet-feeding-log/rules/records/slots";
@@ -13,10 +15,11 @@ import { findEntries } from "../../repositories/recordRepository.js";
 import { check } from "../../validation/check.js";
 import { createTurns, inSlices, mapSlice } from "../turns.js";
 import { prepareDocumentEdits } from "./documentEdits.js";
+import { readIntervalEvents } from "./recentEntries.js";
 import { assertRoomInLog } from "./storageLimits.js";
 
 /** The `slotId` and `mealDate` of an event. What the sender leaves out is worked out here. */
-function mealOfRecord(draft, pet, { kind, slotId, mealDate, fedAt, deletedAt }) {
+function mealOfRecord(draft, pet, { kind, slotId, mealDate, fedAt, deletedAt }, events) {
   if (slotId === null || kind === "treat") return mealFields(null);
   const slot = findSlot(pet.slots, slotId);
   if (slotId && !slot) {
@@ -29,12 +32,12 @@ function mealOfRecord(draft, pet, { kind, slotId, mealDate, fedAt, deletedAt }) 
   const calendar = createCalendar(draft.household);
   const at = Date.parse(fedAt);
   return mealFields(
-    slot ? nearestMealOfSlot(pet, slot, at, calendar) : matchMeal(pet, at, calendar),
+    slot ? nearestMealOfSlot(pet, slot, at, calendar) : matchMeal(pet, at, calendar, events),
   );
 }
 
-function eventFields(draft, pet, record) {
-  const meal = mealOfRecord(draft, pet, record);
+function eventFields(draft, pet, record, events) {
+  const meal = mealOfRecord(draft, pet, record, events);
   if (record.kind === "skipped" && !meal.slotId && !record.deletedAt) {
     throw invalid("slotId", "A skip must be of a meal");
   }
@@ -51,12 +54,30 @@ function doseFields(draft, held, { medicationId, scheduledAt, givenAt = schedule
 }
 
 /** What the server works out for an entry, once it has found its pet or medication. */
-function derivedFields(draft, collection, held, record) {
+function derivedFields(draft, { collection, held, record, events }) {
   if (record.medicationId) return doseFields(draft, held, record);
   const pet = draft.get("pets", record.petId);
   if (!pet) throw new Refusal("unknown_pet", { field: "petId" });
-  return collection === "events" ? eventFields(draft, pet, record) : {};
+  return collection === "events" ? eventFields(draft, pet, record, events) : {};
 }
+
+/** What the schedule says was served or given, for a new entry whose sender did not say. */
+function scheduledAmountOf(draft, collection, entry) {
+  if (collection === "doses") {
+    const medication = draft.get("medications", entry.medicationId);
+    return { dose: asItStood(medication, Date.parse(entry.givenAt)).dose };
+  }
+  if (collection !== "events" || entry.kind !== "fed") return {};
+  const pet = draft.get("pets", entry.petId);
+  return { served: servingsAt(pet, entry.slotId, Date.parse(entry.fedAt)) };
+}
+
+/**
+ * An entry that names its author, or was revised or deleted, was made by an app and may be years
+ * old, as after a restore. No amount is made up for it.
+ */
+const isToBeFilledIn = ({ namesAuthor, revision, deletedAt, served, dose }) =>
+  !namesAuthor && revision === 0 && !deletedAt && served === undefined && dose === undefined;
 
 /** A phone looks in each of these months for an earlier revision, so the list must stay short. */
 function limitFormerMonths(collection, held, entry) {
@@ -68,9 +89,10 @@ function limitFormerMonths(collection, held, entry) {
 
 /**
  * Puts a new entry, or a revision of `held`, in the draft, and gives the entry as it now stands.
- * A button's entry can be revised by any member, and keeps its author.
+ * A button's entry can be revised by any member, and keeps its author. `events` is what
+ * `readIntervalEvents` gives, for an event that is to be matched to its meal.
  */
-export function applyEntry(draft, { collection, memberId, record, held }) {
+export function applyEntry(draft, { collection, memberId, record, held, events }) {
   const { author } = COLLECTIONS[collection];
   if (held && held[author] !== memberId && !held.buttonId) throw new Refusal("not_author");
   if (!supersedes(record, held)) return held;
@@ -84,12 +106,15 @@ export function applyEntry(draft, { collection, memberId, record, held }) {
     id: record.id,
     [author]: held?.[author] ?? memberId,
     ...fields,
-    ...derivedFields(draft, collection, held, record),
+    ...derivedFields(draft, { collection, held, record, events }),
     revision: record.revision,
     createdAt: held?.createdAt ?? record.createdAt ?? toIso(draft.now),
     deletedAt: record.deletedAt ?? null,
     formerMonths: record.formerMonths,
   });
+  if (!held && isToBeFilledIn(record)) {
+    Object.assign(revised, scheduledAmountOf(draft, collection, revised));
+  }
   const entry = limitFormerMonths(collection, held, revised);
   draft.putEntry(collection, entry);
   return entry;
@@ -99,18 +124,27 @@ export function applyEntry(draft, { collection, memberId, record, held }) {
 async function prepareEntryEdits({ draft, caller: { memberId }, collection, records }) {
   const stored = await findEntries(draft.db, draft.id, collection, records);
   const heldById = new Map(stored.map((entry) => [entry.id, entry]));
-  return (record) => {
+  return async (record) => {
     const held = heldById.get(record.id);
-    heldById.set(record.id, applyEntry(draft, { collection, memberId, record, held }));
+    const isToBeMatched = collection === "events" && record.slotId === undefined;
+    const events = isToBeMatched ? await readIntervalEvents(draft, record) : [];
+    heldById.set(record.id, applyEntry(draft, { collection, memberId, record, held, events }));
   };
 }
 
 const PREPARE = { document: prepareDocumentEdits, entry: prepareEntryEdits };
 
+function checkRecord(collection, sent) {
+  const checked = check(RECORD_SCHEMAS[collection], sent);
+  const { author } = COLLECTIONS[collection];
+  if (author && checked.value) checked.value.namesAuthor = author in sent;
+  return checked;
+}
+
 /** The refusal that `apply` gave, if any. A fault is not one record's, so it fails the request. */
-function refusalOf(apply, record) {
+async function refusalOf(apply, record) {
   try {
-    apply(record);
+    await apply(record);
     return undefined;
   } catch (error) {
     if (error instanceof Refusal) return error;
@@ -140,7 +174,7 @@ export function createPushService({ store }) {
     /** Applies the records in order, and gives a result for each once all are on disk. */
     push: (caller, collection, sent) =>
       inTurn(caller.householdId, async () => {
-        const checkOne = (record) => check(RECORD_SCHEMAS[collection], record);
+        const checkOne = (record) => checkRecord(collection, record);
         const checked = await inSlices(sent, (rest) => mapSlice(rest, checkOne));
         const refusals = await inSlices(checked, (rest) => commitSlice(caller, collection, rest));
         return sent.map((record, index) => resultOf(record, refusals[index]));

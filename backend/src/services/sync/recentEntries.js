@@ -1,5 +1,6 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { intervalSlotsOf, lookBackMs } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import * as entries from "../../repositories/entryRepository.js";
 import { inSlices } from "../turns.js";
@@ -12,13 +13,14 @@ const RECENT_MS = 4 * DAY_MS;
 const LONGEST_INTERVAL_MS = LIMITS.everyDays.max * DAY_MS;
 
 const isLive = (document) => !document.deletedAt;
+const intervalSlotIdsOf = (owner) => intervalSlotsOf(owner).map(({ id }) => id);
 
 /** The ids under which the entries of a pet's every-N-days slots are filed. */
-function intervalSlotIdsOf(pet, medications) {
-  return [pet, ...medications.filter(({ petId }) => petId === pet.id)].flatMap(({ id, slots }) => {
-    const ids = slots.filter((slot) => slot.active && slot.everyDays).map((slot) => slot.id);
+function filingIdsOf(pet, medications) {
+  return [pet, ...medications.filter(({ petId }) => petId === pet.id)].flatMap((owner) => {
+    const ids = intervalSlotIdsOf(owner);
     // A dose that names no slot is filed under its medication.
-    return ids.length > 0 ? [...ids, id] : [];
+    return ids.length > 0 ? [...ids, owner.id] : [];
   });
 }
 
@@ -30,7 +32,7 @@ async function findLastBefore(draft, pets, instant) {
 
   async function findOf(pet) {
     const feedings = await entries.findLastFeeding(db, id, pet.id, before);
-    const slotIds = intervalSlotIdsOf(pet, medications);
+    const slotIds = filingIdsOf(pet, medications);
     if (slotIds.length === 0) return feedings;
     return feedings.concat(
       await entries.findLastOfSlots(db, id, pet.id, slotIds, { from, before }),
@@ -65,4 +67,22 @@ export async function readRecentOfPet(draft, pet, at) {
   const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, []]));
   for (const { collection, body } of rows.reverse()) lists[collection].push(JSON.parse(body));
   return lists;
+}
+
+/**
+ * The other events that decide which meal this one belongs to, those of this transaction included.
+ * Only every-N-days meals depend on any.
+ */
+export async function readIntervalEvents(draft, event) {
+  const pet = draft.get("pets", event.petId);
+  const slotIds = pet ? intervalSlotIdsOf(pet) : [];
+  if (slotIds.length === 0) return [];
+
+  const at = Date.parse(event.fedAt);
+  const range = { from: toIso(at - lookBackMs(pet)), until: toIso(at + RECENT_MS), slotIds };
+  const stored = await entries.findOfPet(draft.db, draft.id, pet.id, range);
+  const events = [...stored, ...draft.entries.values()].map(({ body }) => JSON.parse(body));
+  const byId = new Map(events.map((one) => [one.id, one]));
+  byId.delete(event.id);
+  return [...byId.values()];
 }
