@@ -25,6 +25,8 @@ export const field = (scope, name) => scope.getByLabel(name, { exact: true });
 /** Screens lower in the stack stay in the page, hidden. This finds only what shows. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
+export const card = (page, petName) => page.getByRole("group", { name: petName, exact: true });
+
 /** A meal's row on a pet's card, by the start of its label. */
 export const mealRow = (scope, label) =>
   scope.getByRole("button", { name: new RegExp(`^${label} ·`) });

@@ -87,7 +87,9 @@ export const TOURS = {
     const [milo, luna] = ["Milo", "Luna"].map((name) => page.getByRole("group", { name }));
     await stop(page, "Today", button(page, "Fed Milo"));
     await peek(stop, button(page, "Fed Milo"), "Already fed");
-    await peek(stop, row(luna, /^Fed earlier/), "When was Luna fed?");
+    await peek(stop, button(page, "More for Luna"), "Log for Luna");
+    await button(page, "More for Luna").click();
+    await peek(stop, button(page, "Fed by someone else"), "Who fed Luna?");
     await peek(stop, mealRow(luna, "Breakfast"), "Breakfast for Luna");
     await mealRow(milo, "Dinner").click();
     await peek(stop, row(page, /^Skip this meal/), "Skip Dinner");

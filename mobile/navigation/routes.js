@@ -44,6 +44,11 @@ export const OUTSIDE = {
 
 /** Pushed above the tabs. */
 export const INSIDE = {
+  Feed: {
+    screen: loadedLater(() => import("@/screens/today/FeedScreen")),
+    title: "today.feedTitle",
+    path: "feed/:petId",
+  },
   PetDetail: {
     screen: loadedLater(() => import("@/screens/pets/PetDetailScreen")),
     title: "pets.detail.title",

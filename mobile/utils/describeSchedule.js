@@ -1,6 +1,6 @@
 import { WEEKDAYS } from "@pet-feeding-log/rules/input/fields";
 import { timeOnWeekday } from "@pet-feeding-log/rules/records/slots";
-import { formatDate, formatTime } from "./format";
+import { formatDate, formatList, formatTime } from "./format";
 import { t } from "./translate";
 
 const NAMED_RUNS = { 12345: "weekdays", 67: "weekends" };
@@ -8,12 +8,6 @@ const SHORTEST_RANGE = 3;
 
 /** "Mon" for 1. */
 export const formatWeekday = (weekday) => t("pets.weekdays.short")[weekday - 1];
-
-function listInWords(words) {
-  const last = words[words.length - 1];
-  if (words.length === 1) return last;
-  return t("pets.pattern.and", { others: words.slice(0, -1).join(", "), last });
-}
 
 /** "on weekdays", "at weekends", "Mon to Thu" or "on Mon, Wed and Fri". */
 function describeWeekdays(days) {
@@ -23,7 +17,7 @@ function describeWeekdays(days) {
   const last = days.length - 1;
   const isRange = days.length >= SHORTEST_RANGE && days[last] - days[0] === last;
   if (isRange) return t("pets.pattern.range", { first: names[0], last: names[last] });
-  return t("pets.pattern.on", { days: listInWords(names) });
+  return t("pets.pattern.on", { days: formatList(names) });
 }
 
 /**

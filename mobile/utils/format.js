@@ -57,6 +57,14 @@ export const formatPetFood = (pet) => [pet.foodBrand, pet.foodName].filter(Boole
 
 export const formatZone = (zone) => zone.split("/").pop().replaceAll("_", " ");
 
+/** "Milo, Luna and Pip" */
+export function formatList(words) {
+  const last = words[words.length - 1];
+  return words.length === 1
+    ? last
+    : t("common.list", { others: words.slice(0, -1).join(", "), last });
+}
+
 /** Joins the parts that are there into one line. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(" · ");
 

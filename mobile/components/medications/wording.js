@@ -1,31 +1,47 @@
-import { isInWindow } from "@pet-feeding-log/rules/meals/matching";
-import { STATUS_LOOKS } from "@/components/common/statusLooks";
-import { describeSyncState } from "@/components/today/wording";
+import {
+  describeSyncState,
+  describeWrongClock,
+  isDueNow,
+  statusLook,
+} from "@/components/today/wording";
 import { formatDate, formatTime, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 // How medications and doses read, wherever they show. `context` is `{ names, calendar, now }`.
 
-export const isDueNow = (dose, now) => dose.status === "due" && isInWindow(dose, now);
-
 /** Props for a `Pill`. */
 export function doseLook(dose, now) {
-  const key = isDueNow(dose, now) ? "dueNow" : dose.status;
-  return { ...STATUS_LOOKS[key], label: t(`medications.status.${key}`) };
+  const { status, givings } = dose;
+  if (isDueNow(dose, now)) return statusLook("dueNow");
+  if (givings.length > 2) return statusLook("givenMore", { count: givings.length });
+  return statusLook(status === "given" && dose.withheld ? "withheldButGiven" : status);
 }
 
 /** The log knows only what was logged, so no remark ever says to give a dose. */
-export const remarkOn = ({ status }) => t(`medications.remarks.${status}`, { defaultValue: "" });
+export const remarkOn = ({ status }) => t(`today.dose.remarks.${status}`, { defaultValue: "" });
 
-/** "Given by Sam at 08:02 · Pending" */
-export function describeGiving(giving, { names, calendar }) {
-  const name = nameOf(names, giving.givenBy);
-  const time = formatTimeOf(giving.givenAt, calendar);
-  return joinDetails(t("medications.givenBy", { name, time }), describeSyncState(giving));
+/** "Given by Sam at 08:02 · 2 units · Pending" */
+export function describeGiving(giving, context) {
+  const name = nameOf(context.names, giving.givenBy);
+  const time = formatTimeOf(giving.givenAt, context.calendar);
+  return joinDetails(
+    t("today.dose.givenBy", { name, time }),
+    giving.dose,
+    describeWrongClock(giving, context),
+    describeSyncState(giving),
+  );
 }
 
-export const latestGivingBy = (dose, memberId) =>
-  dose.givings.filter((giving) => giving.givenBy === memberId).pop();
+function describeWithholding(entry, { names }) {
+  const deed = t("today.dose.withheldBy", { name: nameOf(names, entry.memberId) });
+  return joinDetails(deed, entry.note, describeSyncState(entry));
+}
+
+/** A line for each thing logged for a dose: its withholdings, then its givings. */
+export const describeDoseEntries = ({ withholdings, givings }, context) => [
+  ...withholdings.map((entry) => describeWithholding(entry, context)),
+  ...givings.map((giving) => describeGiving(giving, context)),
+];
 
 /** Two lines: how much and when, then for how long. */
 export function describeMedication(medication, today) {

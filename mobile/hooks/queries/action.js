@@ -14,4 +14,7 @@ export const useSubmit = (mutationFn) => useMutation({ mutationFn }).mutateAsync
  * For a change to the log, whose result the store shows. Unlike a mutation, it redraws nothing as it
  * runs, and can outlive its screen. A failure shows as a toast.
  */
-export const asAction = (work) => (input) => work(input).catch(toastFailure);
+export const asAction =
+  (work) =>
+  (...input) =>
+    work(...input).catch(toastFailure);

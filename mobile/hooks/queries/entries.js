@@ -1,64 +1,99 @@
-import { ask, showToast } from "@/hooks/store/overlays";
-import { buzzSuccess, buzzWarning } from "@/platform/haptics";
+import { likelyTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { millisecondsInMinute } from "date-fns/constants";
+import { ask, closeToast, showToast, useOverlays } from "@/hooks/store/overlays";
+import { buzzWarning } from "@/platform/haptics";
 import { activeClient } from "@/runtime/households";
-import { formatMoment } from "@/utils/format";
-import { createTapLatch } from "@/utils/tapLatch";
+import { describeLateNews } from "@/utils/guardWording";
 import { t } from "@/utils/translate";
 import { asAction } from "./action";
 
 // What logging a feeding and logging a dose have in common.
 
-export const undoAction = (undo) => ({ label: t("common.undo"), onPress: asAction(undo) });
+/** For this long after a tap the bowl may not be down yet, so late news is worth a question. */
+const LATE_NEWS_MS = 2 * millisecondsInMinute;
 
-function askFirst(question) {
+const busyIds = new Set();
+
+/** A tap can wait a second for news. Another on the same pet or medication meanwhile is dropped. */
+export async function unlessBusy(ids, work) {
+  if (ids.some((id) => busyIds.has(id))) return;
+  ids.forEach((id) => busyIds.add(id));
+  await work().finally(() => ids.forEach((id) => busyIds.delete(id)));
+}
+
+function askWithBuzz(question) {
   buzzWarning();
   return ask({ ...question, tone: "attention" });
 }
 
-async function guardAndLog(kind, wanted) {
-  const client = activeClient();
-  const { store, queueing } = client;
-  const actions = kind.actionsOf(client);
-  const { collection, questionAbout, describeLogged, offersFor = () => [] } = kind;
-  const reasons = await actions.findReasonsToAsk(wanted);
-  const confirmed = [];
-  for (const [at, one] of wanted.entries()) {
-    if (!reasons[at] || (await askFirst(questionAbout(one, reasons[at])))) confirmed.push(one);
-  }
-  if (confirmed.length === 0) return false;
-
-  const entries = await actions.log(confirmed);
-  const time = formatMoment(confirmed[0].at, store.getState().view.calendar, Date.now());
-  const message = describeLogged(confirmed[0], { count: entries.length, time });
-  const undo = undoAction(() => queueing.removeEntries(collection, entries));
-  buzzSuccess();
-  showToast(message, [...offersFor(entries), undo]);
-  return true;
-}
-
-/** Keyed by the id of a pet or a medication. */
-export const tapLatch = createTapLatch();
-
 /**
- * Gives two functions that guard what is wanted, store it, then offer undo: `onTap` for a card's
- * button, which a double tap can reach, and `onChoice` for a sheet. `kind` gives the `collection`,
- * the `actionsOf` a client for it, the `subjectOf` each thing wanted, the words, and any `offersFor`
- * the toast.
+ * Resolves to those of `wanted` that may be logged. Others can log while a question is open, so all
+ * of them are checked again after each answer. One with no `at` is for now: the moment of the tap,
+ * or of the answer if it was asked about.
  */
-export function guardedLogOf(kind) {
-  const logWith = (latch) =>
-    asAction((wanted) =>
-      latch(
-        wanted.map((one) => kind.subjectOf(one).id),
-        () => guardAndLog(kind, wanted),
-      ),
-    );
-  return { onTap: logWith(tapLatch.unlessBusy), onChoice: logWith(tapLatch.inTurn) };
+export async function passGuard(wanted, check, questionAbout, tappedAt = Date.now()) {
+  const timed = wanted.map(({ answeredAt = tappedAt, ...one }) => ({ at: answeredAt, ...one }));
+  const reasons = timed.length > 0 ? await check(timed) : [];
+  const index = reasons.findIndex(Boolean);
+  if (index < 0) return timed;
+
+  const [one, reason] = [wanted[index], reasons[index]];
+  const isGone = reason.type === "gone";
+  if (isGone) showToast(t("today.gone"));
+  const rest = [...wanted];
+  if (!isGone && (await askWithBuzz(questionAbout(one, reason)))) {
+    const accepted = [...(one.accepted ?? []), ...reason.keys];
+    rest[index] = { ...one, accepted, answeredAt: Date.now() };
+  } else {
+    rest.splice(index, 1);
+  }
+  return passGuard(rest, check, questionAbout, tappedAt);
 }
 
-export const removerOf = (collection) =>
-  asAction(async (entry) => {
-    const { queueing } = activeClient();
-    await queueing.removeEntries(collection, [entry]);
-    showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry(collection, entry))]);
-  });
+/** Offers to remove a new entry as soon as news shows that the guard would have asked about it. */
+export function watchForLateNews(client, { collection, entry, title, recheck }) {
+  const until = Date.now() + LATE_NEWS_MS;
+  let seenRevision = null;
+  let hasAsked = false;
+
+  async function look({ revision, view }) {
+    if (Date.now() > until) return stop();
+    if (!view || revision === seenRevision) return;
+    seenRevision = revision;
+    const reason = await recheck();
+    if (!reason || reason.type === "gone" || hasAsked) return;
+    hasAsked = true;
+    stop();
+    const question = { title, petId: entry.petId, ...describeLateNews(reason, view) };
+    if (await askWithBuzz(question)) await removeEntry(collection, entry, client);
+  }
+
+  const stop = client.store.subscribe(asAction(look));
+}
+
+export const undoAction = (undo) => ({ label: t("common.undo"), onPress: asAction(undo) });
+
+/** The Undo of new entries. It names them, so that its toast can go if they are removed otherwise. */
+export const undoOfLog = ({ queueing }, collection, entries) => ({
+  ...undoAction(() => queueing.removeEntries(collection, entries)),
+  entryIds: entries.map(({ id }) => id),
+});
+
+function closeToastOfLog(entry) {
+  const undoesOnlyIt = ({ entryIds }) => entryIds?.every((id) => id === entry.id);
+  const toast = useOverlays.getState().toasts.find(({ actions }) => actions.some(undoesOnlyIt));
+  if (toast) closeToast(toast.key);
+}
+
+export const removeEntry = asAction(async (collection, entry, { queueing } = activeClient()) => {
+  await queueing.removeEntries(collection, [entry]);
+  closeToastOfLog(entry);
+  showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry(collection, entry))]);
+});
+
+/** For a feeding or a giving that was logged by a wrong clock. */
+export const takeLikelyTime = asAction(async (entry) => {
+  const { feedings, doses } = activeClient();
+  await (entry.medicationId ? doses : feedings).revise(entry, { at: likelyTimeOf(entry) });
+  showToast(t("today.clock.corrected"));
+});

@@ -1,81 +1,87 @@
-import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
-import { fedAtOf, isFeeding } from "@pet-feeding-log/rules/meals/status";
-import { useQuery } from "@tanstack/react-query";
-import { useCallback } from "react";
 import { openSheet, showToast } from "@/hooks/store/overlays";
-import { useNow } from "@/hooks/useNow";
+import { buzzSuccess } from "@/platform/haptics";
 import { activeClient } from "@/runtime/households";
-import { readRecent } from "@/sync/store/reading";
-import { formatMoment, nameOf } from "@/utils/format";
+import { formatList, formatMoment } from "@/utils/format";
+import { describeFeedingQuestion } from "@/utils/guardWording";
 import { t } from "@/utils/translate";
 import { asAction, useSubmit } from "./action";
-import { guardedLogOf, removerOf, undoAction } from "./entries";
-import { useClient, useHousehold } from "./household";
-import { logQuery } from "./queryClient";
+import {
+  passGuard,
+  removeEntry,
+  undoAction,
+  undoOfLog,
+  unlessBusy,
+  watchForLateNews,
+} from "./entries";
 
-export const recentQuery = (client) =>
-  logQuery(client, ["recent"], (state) => readRecent(state, Date.now()));
-
-/** `{ events, doses }` of the days around now, or undefined for the instant before they are read. */
-export const useRecent = () => useQuery(recentQuery(useClient())).data;
-
-/**
- * What each pet's card says (see `describePetDay`), kept current as time passes. A day that has
- * not changed stays the same object, so feeding one pet redraws one card.
- */
-export function usePetDays() {
-  const { pets, calendar } = useHousehold();
-  const now = useNow();
-  const select = useCallback(
-    ({ events }) => pets.map((pet) => describePetDay({ pet, events, now, calendar })),
-    [pets, now, calendar],
-  );
-  return useQuery({ ...recentQuery(useClient()), select }).data;
-}
-
-export const usePetDay = (petId) => usePetDays()?.find((day) => day.pet.id === petId);
+export { useRecent } from "./petDays";
 
 const detailsAction = (event) => ({
   label: t("history.entry.details"),
   onPress: () => openSheet("entry", { event }),
 });
 
-function questionAbout({ pet }, reason) {
-  const { names, calendar } = activeClient().store.getState().view;
-  const name = nameOf(names, reason.memberId);
-  const time = formatMoment(fedAtOf(reason), calendar, Date.now());
-  const skipped = reason.note ? "today.guard.skippedWithReason" : "today.guard.skipped";
-  return {
-    title: pet.name,
-    message: t(isFeeding(reason) ? "today.guard.fed" : skipped, { name, time, why: reason.note }),
-    confirmLabel: t(isFeeding(reason) ? "today.guard.logAgain" : "today.guard.logAnyway"),
-    icon: "bowl-mix",
-  };
+/** One pet's toast shows in its card. That of "Fed all" belongs to no card. */
+function showLogged(client, message, events) {
+  const undo = undoOfLog(client, "events", events);
+  buzzSuccess();
+  if (events.length > 1) showToast(message, [undo]);
+  else showToast(message, [detailsAction(events[0]), undo], events[0].petId);
 }
 
-/** The one way to log feedings, each `{ pet, at, countAs? }`. */
-export const { onTap: tapFed, onChoice: logFeedings } = guardedLogOf({
-  collection: "events",
-  actionsOf: ({ feedings }) => feedings,
-  subjectOf: ({ pet }) => pet,
-  questionAbout,
-  describeLogged: ({ pet }, values) => t("today.logged", { pet: pet.name, ...values }),
-  offersFor: (events) => (events.length === 1 ? [detailsAction(events[0])] : []),
+/** The one way to log feedings, each `{ pet, at?, countAs?, fedBy? }`: guard, store, offer Undo. */
+export const logFeedings = asAction(async (wanted) => {
+  const client = activeClient();
+  const { feedings, store } = client;
+  const passed = await passGuard(wanted, feedings.check, ({ pet }, reason) =>
+    describeFeedingQuestion(pet, reason, store.getState().view),
+  );
+  if (passed.length === 0) return;
+
+  const events = await feedings.log(passed);
+  const pets = formatList(passed.map(({ pet }) => pet.name));
+  const time = formatMoment(passed[0].at, store.getState().view.calendar, Date.now());
+  showLogged(client, t("today.logged", { pets, time }), events);
+
+  passed.forEach(({ pet, accepted }, index) => {
+    const entry = events[index];
+    const recheck = () => feedings.recheck(entry, accepted);
+    watchForLateNews(client, { collection: "events", entry, title: pet.name, recheck });
+  });
+});
+
+export const tapFed = (pets) =>
+  unlessBusy(
+    pets.map(({ id }) => id),
+    () => logFeedings(pets.map((pet) => ({ pet }))),
+  );
+
+export const logTreat = asAction(async (pet) => {
+  const client = activeClient();
+  const events = await client.feedings.treat({ pet, at: Date.now() });
+  showLogged(client, t("today.treat.logged", { pet: pet.name }), events);
 });
 
 export const useSkipMeal = () =>
   useSubmit(async ({ meal, reason }) => {
-    const { feedings, queueing } = activeClient();
-    const events = await feedings.skip(meal, reason);
-    const undo = undoAction(() => queueing.removeEntries("events", events));
-    showToast(t("today.skip.done", { meal: meal.label }), [undo]);
+    const client = activeClient();
+    const events = await client.feedings.skip(meal, reason);
+    showToast(t("today.skip.done", { meal: meal.label }), [undoOfLog(client, "events", events)]);
   });
 
-export const countAsMeal = asAction(async ({ event, meal }) => {
+export const countAsMeal = asAction(async (event, meal) => {
   const { feedings } = activeClient();
   await feedings.revise(event, { countAs: meal });
   const undo = undoAction(() => feedings.revise(event, { countAs: null }));
   showToast(t("today.counted", { meal: meal.label }), [undo]);
+});
+
+export const noteAppetite = asAction(async (event, appetite) => {
+  const { feedings } = activeClient();
+  await feedings.revise(event, { appetite });
+  const undo = undoAction(() => feedings.revise(event, { appetite: null }));
+  const message = t("today.appetite.noted", { appetite: t(`history.appetite.${appetite}`) });
+  showToast(message, [undo], event.petId);
 });
 
 export const useReviseEvent = () =>
@@ -84,4 +90,4 @@ export const useReviseEvent = () =>
     showToast(t("history.entry.saved"));
   });
 
-export const removeEvent = removerOf("events");
+export const removeEvent = (event) => removeEntry("events", event);

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { activeClient } from "@/runtime/households";
 import { launch } from "@/runtime/launch";
-import { recentQuery } from "./feedings";
+import { recentQuery } from "./petDays";
 
 /**
  * Ends once Today can be drawn whole, so that the splash screen never gives way to an empty page.

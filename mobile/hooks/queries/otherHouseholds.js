@@ -1,7 +1,7 @@
 import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
 import { useQueries } from "@tanstack/react-query";
 import { useNow } from "@/hooks/useNow";
-import { recentQuery } from "./feedings";
+import { recentQuery } from "./petDays";
 import { useHouseholds } from "./household";
 
 function petsDueIn({ pets, calendar }, { events }, now) {

@@ -4,7 +4,7 @@ import { notifyManager, QueryClient } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import { millisecondsInDay } from "date-fns/constants";
 import { useArrival } from "@/hooks/store/arrival";
-import { closeModals, hideToast } from "@/hooks/store/overlays";
+import { closeModals, closeToasts } from "@/hooks/store/overlays";
 import { activeClient, households } from "@/runtime/households";
 
 const LOG_KEY = "log";
@@ -62,6 +62,6 @@ for (const client of households.clients) {
     if (client !== activeClient()) return;
     if (households.joined().length === 1) useArrival.setState({ endReason });
     closeModals();
-    hideToast();
+    closeToasts();
   });
 }

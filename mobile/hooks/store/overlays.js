@@ -29,7 +29,7 @@ const changeList = (name, change) =>
 export const closeToast = (key) =>
   changeList("toasts", (toasts) => toasts.filter((one) => one.key !== key));
 
-export const hideToast = () => changeList("toasts", () => []);
+export const closeToasts = () => changeList("toasts", () => []);
 
 /**
  * `actions` are `{ label, onPress }`, and pressing one also closes the toast. A toast with actions
@@ -59,9 +59,9 @@ export const reportCardShown = (petId) => addToList("cardsShown", petId);
 export const reportModalShown = (id) => addToList("modals", id);
 
 /**
- * Asks `{ title, message, details?, confirmLabel, cancelLabel?, icon?, tone?, petId? }`, and resolves
+ * Asks `{ title, message, details?, confirmLabel, cancelLabel?, icon?, tone?, petId?, medicationId? }`, and resolves
  * to whether the person confirmed. Every other way out of the dialog is a no, and so is the deletion
- * of the pet with that id. A question waits for those asked before it.
+ * of that pet or medication. A question waits for those asked before it.
  */
 export function ask(content) {
   const key = ++lastKey;

@@ -6,9 +6,14 @@ import { Text, Heading } from "@/components/common/Text";
 import { Page, Section, Stack } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
-import { describeGiving, describeMedication, doseLook } from "@/components/medications/wording";
+import {
+  describeDoseEntries,
+  describeMedication,
+  doseLook,
+} from "@/components/medications/wording";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import { openDoseSheet, usePastDoses } from "@/hooks/queries/medications";
+import { usePastDoses } from "@/hooks/queries/medications";
+import { openSheet } from "@/hooks/store/overlays";
 import { formatDay, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { MedicationGate } from "./MedicationGate";
@@ -34,9 +39,9 @@ function PastDoses({ medication }) {
             <Row
               key={dose.date + dose.timeOfDay}
               title={joinDetails(formatDay(dose.date, today), formatTime(dose.timeOfDay))}
-              detail={dose.givings.map((giving) => describeGiving(giving, context))}
+              detail={describeDoseEntries(dose, context)}
               trailing={<Pill {...doseLook(dose, context.now)} />}
-              onPress={() => openDoseSheet(dose)}
+              onPress={() => openSheet("dose", dose)}
             />
           ))}
         </Card>
@@ -63,7 +68,7 @@ function Medication({ pet, medication }) {
     <Page>
       <Stack>
         <Heading variant="header">
-          {t("medications.sheet.title", { medication: medication.name, pet: pet.name })}
+          {t("today.dose.title", { medication: medication.name, pet: pet.name })}
         </Heading>
         <Text>{amounts}</Text>
         <Text tone="secondary">{course}</Text>

@@ -4,17 +4,16 @@ import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
 import { Page, Section } from "@/components/common/Page";
 import { PetProfile } from "@/components/pets/PetProfile";
-import { MealRow } from "@/components/today/MealRow";
 import { describeLastFeeding } from "@/components/today/wording";
-import { removeEvent, usePetDay } from "@/hooks/queries/feedings";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
+import { usePetDay } from "@/hooks/queries/petDays";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
 import { LastFeedings } from "@/screens/history/LastFeedings";
 import { MedicationsLink } from "@/screens/medications/MedicationsLink";
 import { ReminderRulesLink } from "@/screens/reminders/ReminderRulesLink";
-import { MealCard, openMealSheet } from "@/screens/today/MealCard";
+import { MealCard, TomorrowsMeals } from "@/screens/today/MealCard";
 import { RefusalNotice } from "@/screens/today/RefusalNotice";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
@@ -60,18 +59,7 @@ export default function PetDetailScreen({ navigation, route }) {
       </Section>
       <LastFeedings petId={petId} />
       <Section title={t("pets.detail.tomorrow")}>
-        <Card>
-          {day.tomorrow.map((meal) => (
-            <MealRow
-              key={meal.slotId}
-              meal={meal}
-              context={context}
-              namesDay={false}
-              onPress={openMealSheet}
-              onRemove={removeEvent}
-            />
-          ))}
-        </Card>
+        <TomorrowsMeals day={day} />
       </Section>
       <Card>
         <MedicationsLink petId={petId} />

@@ -1,76 +1,91 @@
-import { millisecondsInHour, millisecondsInMinute, minutesInHour } from "date-fns/constants";
+import { displayName, timeOfDay } from "@pet-feeding-log/rules/input/fields";
+import { matchMeal } from "@pet-feeding-log/rules/meals/matching";
+import { millisecondsInHour } from "date-fns/constants";
 import Joi from "joi";
 import { useMemo } from "react";
-import { Chip, ChipRow } from "@/components/common/Chips";
-import { Heading } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
+import { Text } from "@/components/common/Text";
 import { PastMomentFields, pastMomentKeys } from "@/components/forms/PastMomentFields";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { Sheet } from "@/components/overlays/Sheet";
-import { logFeedings, usePetDay } from "@/hooks/queries/feedings";
+import { describeHouseholdTime } from "@/components/today/wording";
+import { logFeedings } from "@/hooks/queries/feedings";
+import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useCloseGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
-import { formatTime } from "@/utils/format";
 import { t } from "@/utils/translate";
+import { EarlierChips } from "./EarlierChips";
+import { FedByField } from "./FedByField";
 
-const MINUTES_AGO = [15, 30, 60, 120];
-
-/** A time picked further than this from the meal is about some other meal, and is matched as usual. */
+/** A time further than this from a meal is a slip, or is about some other meal. */
 const FURTHEST_FROM_MEAL = 12 * millisecondsInHour;
 
-const describeAgo = (minutes) =>
-  minutes < minutesInHour
-    ? t("today.earlier.minutesAgo", { count: minutes })
-    : t("today.earlier.hoursAgo", { count: minutes / minutesInHour });
+/** Why a feeding at `at` cannot count as `meal`, or undefined if it can. */
+function findMisfit(pet, meal, at, calendar) {
+  const matched = matchMeal(pet, at, calendar);
+  if (matched?.slotId === meal.slotId && matched.date === meal.date) return undefined;
+  if (Math.abs(at - meal.at) >= FURTHEST_FROM_MEAL)
+    return t("today.earlier.tooFar", { meal: meal.label });
+  return matched ? t("today.earlier.otherMeal", { meal: matched.label }) : undefined;
+}
 
-/** Opened from a `meal`, the time starts at that meal's and the feeding counts toward it. */
-export default function FedEarlierSheet({ petId, meal, onClose }) {
-  const { calendar, now } = useMealContext();
-  const day = usePetDay(petId);
+function schemaFor({ pet, meal, asksWho, calendar }) {
+  const { date, time } = pastMomentKeys(calendar);
+  function fitsTheMeal(picked, { state, message }) {
+    const pickedDate = state.ancestors[0].date;
+    if (date.validate(pickedDate).error || timeOfDay.validate(picked).error) return picked;
+    const misfit = findMisfit(pet, meal, calendar.instantOf(pickedDate, picked), calendar);
+    return misfit ? message("{#misfit}", { misfit }) : picked;
+  }
+  return Joi.object({
+    date,
+    time: meal ? time.custom(fitsTheMeal) : time,
+    fedBy: asksWho ? displayName.label(t("today.someoneElse.label")) : Joi.any().strip(),
+  });
+}
 
-  function log(at, countAs = meal) {
+/**
+ * Logs a feeding at a time picked by hand. Opened from a `meal`, it logs that meal and no other.
+ * With `asksWho`, it first asks who gave it.
+ */
+export default function FedEarlierSheet({ petId, meal, asksWho = false, onClose }) {
+  const context = useMealContext();
+  const { calendar, now } = context;
+  const pet = usePet(petId);
+
+  function log(at, fedBy) {
     onClose();
-    const isAboutIt = countAs && Math.abs(at - countAs.at) < FURTHEST_FROM_MEAL;
-    logFeedings([{ pet: day.pet, at, countAs: isAboutIt ? countAs : undefined }]);
+    logFeedings([{ pet, at, countAs: meal, ...(fedBy && { fedBy }) }]);
   }
 
   const form = useValidatedForm({
-    schema: useMemo(() => Joi.object(pastMomentKeys(calendar)), [calendar]),
-    defaultValues: calendar.wallClockOf(Math.min(meal?.at ?? now, now)),
-    onSubmit: ({ date, time }) => log(calendar.instantOf(date, time)),
+    schema: useMemo(
+      () => schemaFor({ pet, meal, asksWho, calendar }),
+      [pet, meal, asksWho, calendar],
+    ),
+    defaultValues: { ...calendar.wallClockOf(Math.min(meal?.at ?? now, now)), fedBy: "" },
+    onSubmit: ({ date, time, fedBy }) => log(calendar.instantOf(date, time), fedBy),
   });
-  const closeUnlessEdited = useCloseGuard(form, onClose);
-  if (!day) return null;
-
-  const unfed = meal ? [] : day.meals.filter((one) => one.at <= now && one.feedings.length === 0);
+  const householdTime = describeHouseholdTime(context);
 
   return (
     <Sheet
-      title={t("today.earlier.title", { pet: day.pet.name })}
+      title={t(asksWho ? "today.someoneElse.title" : "today.earlier.title", { pet: pet.name })}
       subtitle={meal && t("today.logs.meal", { meal: meal.label })}
-      onClose={closeUnlessEdited}
+      onClose={useCloseGuard(form, onClose)}
     >
-      <ChipRow>
-        {unfed.map((one) => (
-          <Chip
-            key={one.slotId + one.date}
-            icon="bowl-mix"
-            label={t("today.earlier.atMeal", { meal: one.label, time: formatTime(one.timeOfDay) })}
-            onPress={() => log(one.at, one)}
-          />
-        ))}
-        {MINUTES_AGO.map((minutes) => (
-          <Chip
-            key={minutes}
-            label={describeAgo(minutes)}
-            onPress={() => log(now - minutes * millisecondsInMinute)}
-          />
-        ))}
-      </ChipRow>
+      {asksWho && <FedByField form={form} />}
+      {meal && !asksWho && (
+        <EarlierChips isOffered={(at) => !findMisfit(pet, meal, at, calendar)} onChoose={log} />
+      )}
       <Stack>
-        <Heading variant="cardTitle">{t("today.earlier.otherTime")}</Heading>
         <PastMomentFields form={form} />
+        {householdTime && (
+          <Text variant="caption" tone="secondary">
+            {householdTime}
+          </Text>
+        )}
         <SubmitButton form={form} label={t("today.earlier.log")} />
       </Stack>
     </Sheet>

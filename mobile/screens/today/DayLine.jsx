@@ -1,35 +1,59 @@
-import { offsetAt } from "@pet-feeding-log/rules/time/zones";
+import { daysToFeedTogether } from "@pet-feeding-log/rules/meals/petDay";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/Text";
-import { ems, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { Touchable } from "@/components/common/Touchable";
+import { describeHouseholdTime } from "@/components/today/wording";
+import { ems, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { tapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import { useClockGapMinutes } from "@/hooks/queries/sync";
-import { formatLongDate, formatTime, formatZone } from "@/utils/format";
+import { useIsChecking } from "@/hooks/useIsChecking";
+import { formatList, formatLongDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 
-const TOLERATED_CLOCK_GAP_MINUTES = 5;
+function FedAllButton({ pets }) {
+  const { colors } = useTheme();
+  const names = formatList(pets.map((pet) => pet.name));
+  return (
+    <Touchable
+      aria-label={t("today.fedAll")}
+      accessibilityHint={t("today.fedAllHint", { pets: names })}
+      style={[styles.fedAll, { backgroundColor: colors.primaryTint }]}
+      onPress={() => tapFed(pets)}
+    >
+      <Text variant="strong" tone="primary">
+        {t("today.fedAll")}
+      </Text>
+      <Text variant="small" tone="primary" centered>
+        {names}
+      </Text>
+    </Touchable>
+  );
+}
+
+function describeClock({ clockOffsetMs }) {
+  if (clockOffsetMs === 0) return null;
+  const gap = formatDistanceStrict(0, clockOffsetMs);
+  return t(clockOffsetMs > 0 ? "today.clock.slow" : "today.clock.fast", { gap });
+}
 
 /**
- * The household's date, and a quiet word if this phone's clock says something else. It keeps room
- * for a button beside it, so that the cards stay put under a finger when that goes.
+ * The household's date, which gives way to "Checking…" until this phone has heard from the others.
+ * It keeps room for "Fed all" among `days`, so that the cards stay put when that goes.
  */
-export function DayLine({ children }) {
-  const { calendar, now } = useMealContext();
-  const minutes = Math.abs(useClockGapMinutes());
-  const { date, time } = calendar.wallClockOf(now);
-  const zone = calendar.zoneAt(now);
-  const isAbroad = offsetAt(zone, now) !== -new Date(now).getTimezoneOffset() * 60_000;
-
-  const remarks = [
-    isAbroad && t("today.householdTime", { zone: formatZone(zone), time: formatTime(time) }),
-    minutes > TOLERATED_CLOCK_GAP_MINUTES && t("today.clockIsOff", { minutes }),
-  ].filter(Boolean);
+export function DayLine({ days = [] }) {
+  const context = useMealContext();
+  const { calendar, now } = context;
+  const isChecking = useIsChecking();
+  const remarks = [describeHouseholdTime(context), describeClock(context)].filter(Boolean);
+  const together = daysToFeedTogether(days, now).map((day) => day.pet);
 
   return (
     <View style={styles.line}>
       <View style={styles.text}>
-        <Text variant="strong" tone="secondary">
-          {formatLongDate(date)}
+        <Text variant="strong" tone={isChecking ? "attention" : "secondary"} aria-live="polite">
+          {isChecking ? t("today.checking") : formatLongDate(calendar.dateOf(now))}
         </Text>
         {remarks.map((remark) => (
           <Text key={remark} variant="caption" tone="secondary">
@@ -37,7 +61,7 @@ export function DayLine({ children }) {
           </Text>
         ))}
       </View>
-      {children}
+      {together.length > 1 && <FedAllButton pets={together} />}
     </View>
   );
 }
@@ -50,8 +74,15 @@ const styles = StyleSheet.create({
     alignContent: "center",
     gap: SPACE.s,
     minHeight: TOUCH_TARGET,
-    marginTop: -SPACE.l,
-    marginBottom: -SPACE.s,
+    marginBottom: -SPACE.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(10) },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(9) },
+  fedAll: {
+    flexShrink: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    maxWidth: ems(13),
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.control,
+  },
 });

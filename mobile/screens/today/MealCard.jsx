@@ -1,55 +1,93 @@
 import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/common/Card";
-import { FeedControls } from "@/components/today/FeedControls";
-import { ExtraRow, MealRow } from "@/components/today/MealRow";
-import { countAsMeal, removeEvent, tapFed } from "@/hooks/queries/feedings";
+import { CardHead } from "@/components/today/CardHead";
+import { CardStrip } from "@/components/today/CardStrip";
+import { CellGrid } from "@/components/today/Cell";
+import { isDueNow } from "@/components/today/wording";
+import { RADIUS } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { noteAppetite, tapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import { openSheet } from "@/hooks/store/overlays";
-import { TodaysDoses } from "@/screens/medications/TodaysDoses";
+import { openSheet, reportCardShown } from "@/hooks/store/overlays";
+import { useIsChecking } from "@/hooks/useIsChecking";
+import { DoseCell, ExtraCell, MealCell, TreatsCell } from "./cells";
 
-export const openMealSheet = ({ petId, slotId, date }) =>
-  openSheet("meal", { petId, slotId, date });
-
-/** A pet's meals for the day and its "Fed" button, below whatever `children` lead the card. */
-export function MealCard({ day: { pet, meals, extras, openMeal }, children }) {
-  const context = useMealContext();
-
-  const lines = [
-    ...meals.map((meal) => ({ at: meal.at, meal })),
-    ...extras.map((extra) => ({ at: fedAtOf(extra.event), extra })),
+/** The day's meals, doses and extra feedings in order of time, then its treats. */
+function DayCells({ day, context }) {
+  const { rows, extras, treats, doubles, doseDoubles, lastFeeding, openMeal } = day;
+  const inOrder = [
+    ...rows.map((row) => ({ ...row, at: (row.meal ?? row.dose).at })),
+    ...extras.map((extra) => ({ ...extra, at: fedAtOf(extra.event) })),
   ].sort((a, b) => a.at - b.at);
 
+  function cellOf({ meal, dose, medication, event, choices }) {
+    if (meal)
+      return <MealCell key={meal.slotId + meal.date} {...{ meal, openMeal, doubles, context }} />;
+    if (event) return <ExtraCell key={event.id} {...{ event, choices, doubles, context }} />;
+    const key = medication.id + dose.slotId + dose.date;
+    return (
+      <DoseCell key={key} doubles={doseDoubles} {...{ dose, medication, lastFeeding, context }} />
+    );
+  }
+
   return (
-    <Card role="group" aria-label={pet.name}>
-      {children}
-      {lines.map(({ meal, extra }) =>
-        meal ? (
-          <MealRow
-            key={meal.slotId + meal.date}
-            meal={meal}
-            context={context}
-            onPress={openMealSheet}
-            onRemove={removeEvent}
-          />
-        ) : (
-          <ExtraRow
-            key={extra.event.id}
-            extra={extra}
-            context={context}
-            onPress={(event) => openSheet("entry", { event })}
-            onCountAs={countAsMeal}
-          />
-        ),
-      )}
+    <CellGrid>
+      {inOrder.map(cellOf)}
+      {treats.length > 0 && <TreatsCell treats={treats} context={context} />}
+    </CellGrid>
+  );
+}
+
+/** A pet's day and its "Fed" button. See `CardHead` for `onOpenPet`. `children` end the card. */
+export function MealCard({ day, photo, onOpenPet, children }) {
+  const { colors } = useTheme();
+  const context = useMealContext();
+  const isChecking = useIsChecking();
+  const { pet } = day;
+  const needsFeeding = !isChecking && isDueNow(day.openMeal, context.now);
+  useFocusEffect(useCallback(() => reportCardShown(pet.id), [pet.id]));
+
+  return (
+    <Card role="group" aria-label={pet.name} style={needsFeeding && { borderColor: colors.accent }}>
       <>
-        <FeedControls
-          pet={pet}
-          openMeal={openMeal}
-          onFed={() => tapFed([{ pet, at: Date.now() }])}
-          onFedEarlier={() => openSheet("fedEarlier", { petId: pet.id })}
-        />
-        <TodaysDoses petId={pet.id} />
+        <View style={[styles.top, needsFeeding && { backgroundColor: colors.primaryTint }]}>
+          <CardHead
+            {...{ day, photo, context, isChecking, onOpenPet }}
+            onFed={() => tapFed([pet])}
+          />
+          <CardStrip
+            day={day}
+            context={context}
+            onAppetite={noteAppetite}
+            onMore={() => openSheet("more", { petId: pet.id })}
+          />
+        </View>
+        <DayCells day={day} context={context} />
       </>
+      {children}
     </Card>
   );
 }
+
+/** For Pet Detail, where one of them can be skipped ahead of time. */
+export function TomorrowsMeals({ day }) {
+  const context = useMealContext();
+  return (
+    <Card style={styles.clipped}>
+      <CellGrid style={styles.withoutTopLine}>
+        {day.tomorrow.map((meal) => (
+          <MealCell key={meal.slotId} meal={meal} shownDate={meal.date} context={context} />
+        ))}
+      </CellGrid>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  clipped: { overflow: "hidden" },
+  withoutTopLine: { marginTop: -StyleSheet.hairlineWidth },
+});

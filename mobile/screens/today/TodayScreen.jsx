@@ -1,15 +1,11 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo, useDeferredValue } from "react";
-import { StyleSheet } from "react-native";
+import { useDeferredValue } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddButton } from "@/components/common/AddButton";
-import { Button } from "@/components/common/Button";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
-import { PetHeadline } from "@/components/today/PetHeadline";
-import { TOUCH_TARGET } from "@/constants/theme";
-import { tapFed, usePetDays } from "@/hooks/queries/feedings";
-import { useMealContext } from "@/hooks/queries/mealContext";
-import { usePetPhoto } from "@/hooks/queries/pets";
+import { Steady } from "@/components/common/Steady";
+import { COLUMN, ems, SPACE } from "@/constants/theme";
+import { usePetDays } from "@/hooks/queries/petDays";
 import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { Farewells } from "@/screens/households/Farewells";
@@ -18,51 +14,32 @@ import { LapseNotice } from "@/screens/pro/LapseNotice";
 import { ReminderBanner, ReminderPrompt } from "@/screens/reminders/ReminderNotices";
 import { t } from "@/utils/translate";
 import { DayLine } from "./DayLine";
-import { MealCard } from "./MealCard";
+import { PetCard } from "./PetCard";
 import { RefusalNotice } from "./RefusalNotice";
 import { SyncNotice } from "./SyncNotice";
 
-const PetCard = memo(function PetCard({ day, refusals = [] }) {
-  const navigation = useNavigation();
-  const petId = day.pet.id;
-  return (
-    <MealCard day={day}>
-      <PetHeadline
-        day={day}
-        photo={usePetPhoto(petId)}
-        context={useMealContext()}
-        onPress={() => navigation.navigate("PetDetail", { petId })}
-      />
-      {refusals.map((refusal) => (
-        <RefusalNotice key={refusal.id} refusal={refusal} style={styles.inCard} />
-      ))}
-    </MealCard>
-  );
-});
+/** These fill a screen. The cards of further pets follow a moment after the start. */
+const FIRST_ROWS = 3;
 
-/** These fill a phone's screen. The cards of further pets follow a moment after the start. */
-const FIRST_CARDS = 3;
+const NARROWEST_CARD = ems(23);
+const GAP = SPACE.s + 2;
 
-function PetCards({ days, refusals }) {
-  const count = useDeferredValue(Infinity, FIRST_CARDS);
-  return days.slice(0, count).map((day) => {
-    const own = refusals.filter((refusal) => refusal.petId === day.pet.id);
-    return <PetCard key={day.pet.id} day={day} refusals={own.length > 0 ? own : undefined} />;
-  });
+function useColumns(petCount) {
+  const { width } = useWindowDimensions();
+  const fitting = Math.floor((width - 2 * SPACE.l + GAP) / (NARROWEST_CARD + GAP));
+  return Math.max(1, Math.min(fitting, petCount));
 }
 
-function FedAllButton({ days }) {
-  const waiting = days.filter((day) => day.openMeal?.status === "due").map((day) => day.pet);
-  if (waiting.length < 2) return null;
+function PetGrid({ days, columns }) {
+  const rows = useDeferredValue(Infinity, FIRST_ROWS);
   return (
-    <Button
-      label={t("today.fedAll")}
-      accessibilityHint={t("today.fedAllHint", { pets: waiting.map((pet) => pet.name).join(", ") })}
-      icon="check-all"
-      kind="tinted"
-      style={styles.fedAll}
-      onPress={() => tapFed(waiting.map((pet) => ({ pet, at: Date.now() })))}
-    />
+    <View style={styles.grid}>
+      {days.slice(0, rows * columns).map((day) => (
+        <View key={day.pet.id} style={[styles.place, { width: `${100 / columns}%` }]}>
+          <PetCard day={day} />
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -70,25 +47,26 @@ export default function TodayScreen() {
   const days = usePetDays();
   const refusals = useRefusals();
   const addPet = useAddPet();
+  const columns = useColumns(days?.length ?? 1);
   if (!days) return null;
 
   const hasNoCard = (refusal) => !days.some(({ pet }) => pet.id === refusal.petId);
 
   return (
-    <Page>
-      <DayLine>
-        <FedAllButton days={days} />
-      </DayLine>
-      <SyncNotice />
-      <LapseNotice />
-      <Farewells />
-      {refusals.filter(hasNoCard).map((refusal) => (
-        <RefusalNotice key={refusal.id} refusal={refusal} />
-      ))}
-      <ReminderBanner />
-      <PetCards days={days} refusals={refusals} />
+    <Page style={[styles.page, { maxWidth: columns * COLUMN.maxWidth }]}>
+      <Steady style={styles.day}>
+        <DayLine days={days} />
+        <Farewells />
+        <SyncNotice />
+        <LapseNotice />
+        {refusals.filter(hasNoCard).map((refusal) => (
+          <RefusalNotice key={refusal.id} refusal={refusal} />
+        ))}
+        <ReminderBanner />
+        {days.length > 0 && <ReminderPrompt />}
+        <PetGrid days={days} columns={columns} />
+      </Steady>
       {days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
-      {days.length > 0 && <ReminderPrompt />}
       {days.length > 0 && <SoloPrompts />}
       {days.length === 0 && (
         <Placeholder
@@ -103,6 +81,8 @@ export default function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
-  fedAll: { minHeight: TOUCH_TARGET, paddingVertical: 0 },
-  inCard: { borderRadius: 0 },
+  page: { paddingTop: 0, paddingBottom: SPACE.l },
+  day: { gap: GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: GAP, marginHorizontal: -GAP / 2 },
+  place: { paddingHorizontal: GAP / 2 },
 });

@@ -1,0 +1,117 @@
+import { StyleSheet, View } from "react-native";
+import { Glyph } from "@/components/common/Glyph";
+import { Text } from "@/components/common/Text";
+import { Touchable } from "@/components/common/Touchable";
+import { PetAvatar } from "@/components/pets/PetAvatar";
+import { ems, HAS_LARGE_TEXT, RADIUS, SPACE } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { joinDetails } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { describeHeadline, describeTarget } from "./headline";
+import { describeSyncState, isDueNow } from "./wording";
+
+const HEIGHT = 60;
+
+/** Filled only while a meal waits. Otherwise it is an outline with a plus, so it reads as no status. */
+function FedButton({ pet, target, isWaiting, onPress }) {
+  const { colors } = useTheme();
+  const tone = isWaiting ? "onPrimary" : "secondary";
+  const surface = isWaiting
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { borderColor: colors.hairline };
+  return (
+    <Touchable
+      aria-label={t("today.fedPet", { pet: pet.name })}
+      accessibilityHint={target}
+      style={[styles.fed, surface]}
+      onPress={onPress}
+    >
+      <View style={styles.fedTitle}>
+        {!isWaiting && <Glyph name="plus" color={colors[tone]} size={18} />}
+        <Text variant={isWaiting ? "large" : "button"} tone={tone}>
+          {t("today.fed")}
+        </Text>
+      </View>
+      <Text variant="small" tone={tone} numberOfLines={isWaiting ? 2 : 1} centered>
+        {target}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * The top of a pet's card: the answer, and the "Fed" button beside it. With `onOpenPet` it also says
+ * which pet this is, when it was last fed and the first line of its notes, as Pet Detail does itself.
+ */
+export function CardHead({ day, photo, context, isChecking, onOpenPet, onFed }) {
+  const { pet, openMeal } = day;
+  const { text, tone, lastFed } = describeHeadline(day, context, isChecking);
+  const [note] = pet.notes.split("\n");
+  const answer = (
+    <Text variant={onOpenPet ? "strong" : "section"} tone={tone}>
+      {text}
+    </Text>
+  );
+
+  return (
+    <View style={styles.head}>
+      <View style={styles.top}>
+        {onOpenPet ? (
+          <Touchable style={styles.pet} onPress={onOpenPet}>
+            {!HAS_LARGE_TEXT && <PetAvatar species={pet.species} photo={photo} size={44} />}
+            <View style={styles.words}>
+              <Text variant="name" numberOfLines={HAS_LARGE_TEXT ? 2 : 1}>
+                {pet.name}
+              </Text>
+              {answer}
+            </View>
+          </Touchable>
+        ) : (
+          <View style={styles.pet}>{answer}</View>
+        )}
+        <FedButton
+          pet={pet}
+          target={describeTarget(day, context.now)}
+          isWaiting={isDueNow(openMeal, context.now)}
+          onPress={onFed}
+        />
+      </View>
+      {onOpenPet && (
+        <Text variant="caption" tone="secondary">
+          {joinDetails(lastFed, describeSyncState(pet))}
+        </Text>
+      )}
+      {onOpenPet && Boolean(note) && (
+        <Text variant="caption" numberOfLines={HAS_LARGE_TEXT ? 3 : 1}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s + 2 },
+  top: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginBottom: SPACE.xs },
+  pet: {
+    flexGrow: 1000,
+    flexShrink: 1,
+    flexBasis: ems(9),
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s + 2,
+  },
+  words: { flex: 1 },
+  fed: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: ems(7.5),
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: HEIGHT,
+    paddingHorizontal: SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
+  fedTitle: { flexDirection: "row", alignItems: "center", gap: 2 },
+});

@@ -1,0 +1,76 @@
+import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { isInWindow } from "@pet-feeding-log/rules/schedule/windows";
+import { millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
+import { describeServings } from "@/utils/describeFood";
+import { formatDate, formatMoment, joinDetails } from "@/utils/format";
+import { t } from "@/utils/translate";
+import { describeLastFeeding, isDueNow, isRefused } from "./wording";
+
+// The words at the top of a pet's card. `day` is what `describePetDay` gives.
+
+/** "just now", "5 min ago", "13 h ago" or "9 days ago". */
+function describeAgo(event, { now, clockOffsetMs }) {
+  const minutes = Math.ceil((now + clockOffsetMs - trueTimeOf(event)) / millisecondsInMinute);
+  if (minutes < 1) return t("today.ago.now");
+  if (minutes < minutesInHour) return t("today.ago.minutes", { count: minutes });
+  if (minutes < 2 * minutesInDay)
+    return t("today.ago.hours", { count: Math.floor(minutes / minutesInHour) });
+  return t("today.ago.days", { count: Math.floor(minutes / minutesInDay) });
+}
+
+const answer = (key, tone, values) => ({ key, tone, text: t(`today.answer.${key}`, values) });
+
+/** The one thing that someone holding the bowl most needs to know, the most urgent first. */
+function findAnswer(day, context, isChecking) {
+  const { calendar, now } = context;
+  const { openMeal, lastFeeding, meals, rows, away } = day;
+  const today = calendar.dateOf(now);
+  const fedAt = lastFeeding ? trueTimeOf(lastFeeding) : -Infinity;
+  const isFedToday = lastFeeding && calendar.dateOf(fedAt) === today;
+  const dueDose = rows.find(({ dose }) => isDueNow(dose, now));
+  const latest = meals.filter((meal) => meal.at <= now || isInWindow(meal, now)).pop();
+  const isUnfedSince = latest && fedAt < latest.opensAt;
+
+  const due = isDueNow(openMeal, now) ? openMeal.label : dueDose?.medication.name;
+  if (due && isChecking) return answer("maybeDue", "secondary", { what: due });
+  if (due) return answer("due", "primary", { what: due });
+  if (day.doubles.some(({ later }) => later.id === lastFeeding?.id))
+    return answer("doubled", "attention");
+  if (away && !isFedToday)
+    return answer("away", "secondary", { date: formatDate(away.until, today) });
+  if (isUnfedSince && ["missed", "skipped", "automatic"].includes(latest.status)) {
+    const tone = latest.status === "missed" ? "attention" : "secondary";
+    return answer(latest.status, tone, { meal: latest.label });
+  }
+  if (!lastFeeding) return answer("nothing", "secondary");
+  const ago = describeAgo(lastFeeding, context);
+  if (isRefused(lastFeeding)) return answer("refused", "attention", { ago });
+  return answer("fed", isFedToday ? "fed" : "secondary", { ago });
+}
+
+/** `{ text, tone, lastFed }`. How long ago the pet was fed is in one of the two lines. */
+export function describeHeadline(day, context, isChecking) {
+  const { lastFeeding } = day;
+  const { key, text, tone } = findAnswer(day, context, isChecking);
+  const ago =
+    lastFeeding && key !== "fed" && key !== "refused" && describeAgo(lastFeeding, context);
+  return { text, tone, lastFed: joinDetails(describeLastFeeding(lastFeeding, context), ago) };
+}
+
+/** What a tap on "Fed" would log, in a word or two for the button. */
+export function describeTarget({ openMeal }, now) {
+  if (isDueNow(openMeal, now)) return t("today.logs.meal", { meal: openMeal.label });
+  if (!openMeal) return t("today.logs.extra");
+  const key = openMeal.feedings.length > 0 ? "again" : "anyway";
+  return t(`today.logs.${key}`, { meal: openMeal.label });
+}
+
+/** What to give now, or else when the next meal is and what to give then. */
+export function describeWhatToGive({ openMeal, nextMeal, servings }, { calendar, now }) {
+  if (isDueNow(openMeal, now) || !nextMeal) return describeServings(servings);
+  const when =
+    nextMeal.everyDays === null
+      ? t("today.nextAt", { time: formatMoment(nextMeal.at, calendar, now) })
+      : t("today.nextDue", { date: formatDate(nextMeal.date, calendar.dateOf(now)) });
+  return joinDetails(when, describeServings(nextMeal.servings));
+}

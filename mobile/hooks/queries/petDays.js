@@ -1,0 +1,103 @@
+import { findReasonToAsk } from "@pet-feeding-log/rules/meals/guard";
+import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
+import { judgeDay } from "@pet-feeding-log/rules/meals/status";
+import { judgeDoses } from "@pet-feeding-log/rules/medications/status";
+import { lookBackMs } from "@pet-feeding-log/rules/schedule/intervals";
+import { useQuery } from "@tanstack/react-query";
+import { millisecondsInDay } from "date-fns/constants";
+import { useCallback } from "react";
+import { NEARBY_MS, readEntries, readRecent } from "@/sync/store/reading";
+import { useClient, useHousehold, useIsPro, useLogQuery } from "./household";
+import { useMealContext } from "./mealContext";
+import { logQuery } from "./queryClient";
+
+// Each hook here gives undefined for the instant before the log has been read.
+
+const FEEDERS_REMEMBERED_MS = 90 * millisecondsInDay;
+const MOST_FEEDERS_OFFERED = 6;
+
+export const recentQuery = (client) =>
+  logQuery(client, ["recent"], (state) => readRecent(state, Date.now()));
+
+/** The entries of the days around now. */
+export const useRecent = () => useQuery(recentQuery(useClient())).data;
+
+/**
+ * What each pet's card says (see `describePetDay`), kept current as time passes. A day that has
+ * not changed stays the same object, so feeding one pet redraws one card.
+ */
+export function usePetDays(petId) {
+  const { pets, medications: all } = useHousehold();
+  const { now, calendar, clockOffsetMs } = useMealContext();
+  const isPro = useIsPro();
+  const select = useCallback(
+    (recent) =>
+      pets
+        .filter((pet) => (petId ? pet.id === petId : !pet.archivedAt))
+        .map((pet) =>
+          describePetDay({
+            ...recent,
+            pet,
+            medications: isPro ? all : [],
+            now,
+            calendar,
+            clockOffsetMs,
+          }),
+        ),
+    [pets, petId, all, isPro, now, calendar, clockOffsetMs],
+  );
+  return useQuery({ ...recentQuery(useClient()), select }).data;
+}
+
+/** Unlike Today's list, this finds an archived pet too. */
+export const usePetDay = (petId) => usePetDays(petId)?.[0];
+
+/** The entries of some `collections` that bear on one date of a pet's or a medication's schedule. */
+function useEntriesAround({ petId, date }, scheduled, collections) {
+  const from = Date.parse(date) - lookBackMs(scheduled);
+  const range = { petIds: [petId], from, to: Date.parse(date) + NEARBY_MS };
+  const read = (state) => Promise.all(collections.map((name) => readEntries(state, name, range)));
+  return useLogQuery(["around", collections, range], read).data;
+}
+
+/**
+ * `{ meal, nearbyFeeding }` on any date. `meal` is undefined if it has left the schedule, and
+ * `nearbyFeeding` is one that the guard would name if this meal were logged on time.
+ */
+export function useMeal(pet, slotId, date) {
+  const { calendar, now } = useMealContext();
+  const [events] = useEntriesAround({ petId: pet.id, date }, pet, ["events"]) ?? [];
+  if (!events) return undefined;
+  const meal = judgeDay({ pet, date, events, now, calendar }).find((one) => one.slotId === slotId);
+  const reason = meal && findReasonToAsk({ pet, events, calendar, at: meal.at, countAs: meal });
+  return { meal, nearbyFeeding: reason?.type === "fed" ? reason.event : null };
+}
+
+/** `{ dose }` on any date. `dose` is undefined if it has left the schedule. */
+export function useDose(pet, medication, slotId, date) {
+  const { calendar, now } = useMealContext();
+  const entries = useEntriesAround({ petId: pet.id, date }, medication, ["doses", "withheldDoses"]);
+  if (!entries) return undefined;
+  const [givings, withheldDoses] = entries;
+  const doses = judgeDoses({
+    medication,
+    pet,
+    dates: [date],
+    givings,
+    withheldDoses,
+    now,
+    calendar,
+  });
+  return { dose: doses.find((one) => one.slotId === slotId) };
+}
+
+async function readEarlierFeeders(state) {
+  const events = await readEntries(state, "events", { from: Date.now() - FEEDERS_REMEMBERED_MS });
+  const names = events
+    .filter(({ fedBy, buttonId }) => fedBy && !buttonId)
+    .map(({ fedBy }) => fedBy);
+  return [...new Set(names.reverse())].slice(0, MOST_FEEDERS_OFFERED);
+}
+
+/** The names lately given for "Fed by someone else", the latest first. */
+export const useEarlierFeeders = () => useLogQuery(["earlierFeeders"], readEarlierFeeders).data;

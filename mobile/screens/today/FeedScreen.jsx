@@ -1,0 +1,28 @@
+import { Page } from "@/components/common/Page";
+import { Steady } from "@/components/common/Steady";
+import { SPACE } from "@/constants/theme";
+import { usePet } from "@/hooks/queries/household";
+import { usePetDay } from "@/hooks/queries/petDays";
+import { PetGone } from "@/screens/pets/PetGone";
+import { DayLine } from "./DayLine";
+import { PetCard } from "./PetCard";
+import { SyncNotice } from "./SyncNotice";
+
+/** Where a tag by the bowl, a shortcut or a widget leads: one pet's card. Opening it logs nothing. */
+export default function FeedScreen({ route }) {
+  const { petId } = route.params;
+  const pet = usePet(petId);
+  const day = usePetDay(petId);
+  if (!pet) return <PetGone />;
+  if (!day) return null;
+
+  return (
+    <Page>
+      <Steady style={{ gap: SPACE.m }}>
+        <DayLine />
+        <SyncNotice />
+        <PetCard day={day} />
+      </Steady>
+    </Page>
+  );
+}
