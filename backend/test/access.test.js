@@ -36,6 +36,8 @@ const ROUTES = {
   "GET /buttons": {},
   "POST /buttons": { body: () => ({ name: "Hall" }), isNotForGuests: true },
   "DELETE /buttons/:id": { id: (home) => home.button.id, stranger: "404 unknown_button" },
+  "POST /feed": { body: ({ milo }) => ({ pet: milo.id }), stranger: "404 unknown_pet" },
+  "GET /status": {},
   "PUT /members/:id/access": {
     id: (home) => home.guest.memberId,
     body: () => ({ accessUntil: null }),

@@ -10,7 +10,7 @@ import { RESUME_PATH } from "../middlewares/signInCookie.js";
 
 export function addApiRoutes(app, { services, rateLimits }) {
   const { sessions } = services;
-  const { anyone, member } = createAccess({ sessions, rateLimits });
+  const { anyone, member, memberOrButton } = createAccess({ sessions, rateLimits });
   const signIn = createSignInController(services);
   const button = createButtonController(services);
   const household = createHouseholdController(services);
@@ -45,6 +45,8 @@ export function addApiRoutes(app, { services, rateLimits }) {
   app.get("/buttons", member, button.list);
   app.post("/buttons", member, looseBody, button.connect);
   app.delete("/buttons/:id", member, button.revoke);
+  app.post("/feed", memberOrButton, looseBody, button.feed);
+  app.get("/status", memberOrButton, button.status);
 
   app.get("/billing", member, billing("describe"));
   app.post("/billing/purchase", member, billing("purchase"));

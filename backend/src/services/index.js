@@ -1,6 +1,7 @@
 import { Refusal } from "../errors/refusal.js";
 import { createBillingService } from "./billingService.js";
 import { createButtonService } from "./buttons/buttonService.js";
+import { createFeedService } from "./buttons/feedService.js";
 import { createDeviceService } from "./households/deviceService.js";
 import { createHouseholdService } from "./households/householdService.js";
 import { createHouseholdStore } from "./households/householdStore.js";
@@ -23,6 +24,7 @@ export function createServices(given) {
     recovery: createRecoveryService(parts),
     devices: createDeviceService(parts),
     buttons: createButtonService(parts),
+    feeding: createFeedService(parts),
     pulls: createPullService(parts),
     pushes: createPushService(parts),
     billing: createBillingService(parts),

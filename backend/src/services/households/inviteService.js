@@ -18,9 +18,13 @@ export const expiredCode = () => new Refusal("invite_expired", { field: "code" }
 
 /**
  * Ends every open invite and device link, since whoever lost their access may know any of them.
- * They are dated a day back, so that they are also over on a server whose clock is behind.
+ * The household's `inviteRound` goes up, which tells phones to stop showing theirs.
  */
-export const endInvites = (draft) => invites.endOpen(draft.db, draft.id, draft.now - LIFETIME_MS);
+export async function endInvites(draft) {
+  // Dated a day back, so that they are also over on a server whose clock is behind.
+  await invites.endOpen(draft.db, draft.id, draft.now - LIFETIME_MS);
+  draft.amend("households", draft.id, { inviteRound: (draft.household.inviteRound ?? 0) + 1 });
+}
 
 export function assertNotPast(draft, accessUntil) {
   if (isOver(draft, accessUntil)) throw invalid("accessUntil", "The last day has already passed");
