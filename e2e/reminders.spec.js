@@ -11,20 +11,50 @@ async function beforeBreakfast(world) {
   return { sam, alex, milo };
 }
 
-/** Opens the app with notifications allowed. `showing` gives the titles of those on screen. */
+/** Runs in the page. Records what it shows, and tells `onListed` when a plan is being applied. */
+function watchNotifications() {
+  const { prototype } = ServiceWorkerRegistration;
+  const { getNotifications, showNotification } = prototype;
+  window.everShown = [];
+  prototype.showNotification = function (title, options) {
+    window.everShown.push(title);
+    return showNotification.call(this, title, options);
+  };
+  prototype.getNotifications = function (filter) {
+    if (!filter) window.onListed?.();
+    return getNotifications.call(this, filter);
+  };
+}
+
+/**
+ * Opens the app with notifications allowed. `showing` gives the titles of those on screen, and
+ * `everShown` the title of each that the page has shown.
+ */
 async function openAllowed(member) {
   const page = await member.open("/", ALLOWED);
   await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.evaluate(watchNotifications);
   const showing = () =>
     page.evaluate(async () => {
       const notifications = await (await navigator.serviceWorker.ready).getNotifications();
       return notifications.map(({ title }) => title);
     });
-  return { page, showing };
+  return { page, showing, everShown: () => page.evaluate(() => window.everShown) };
 }
 
-/** Reminders follow a change after a moment, and nothing on the page says when they have. */
-const letRemindersSettle = (page) => page.waitForTimeout(1500);
+/**
+ * Waits until a plan has been applied to what the page knows now. Plans run one at a time, and the
+ * first may have read older data. So the second has ended once a third is under way.
+ */
+const remindersApplied = (page) =>
+  page.evaluate(async () => {
+    for (let plan = 1; plan <= 3; plan += 1) {
+      await new Promise((resolve) => {
+        window.onListed = resolve;
+        document.dispatchEvent(new Event("visibilitychange"));
+      });
+    }
+  });
 
 const rulesLink = (page) => page.getByRole("button", { name: /^Reminder rules/ });
 
@@ -33,23 +63,64 @@ test("acceptance 10: an open page reminds at 07:30, only of the pet not fed at 0
 }) => {
   const { sam, alex, milo } = await beforeBreakfast(world);
   const luna = await sam.addPet("Luna");
-  const { page, showing } = await openAllowed(alex);
+  const { page, showing, everShown } = await openAllowed(alex);
+  await remindersApplied(page);
   await sam.feed(milo, "07:20");
   await expect(shown(page, "Fed by Sam at 07:20")).toBeVisible();
-  await letRemindersSettle(page);
-  expect(await showing()).toEqual([]);
+  await remindersApplied(page);
 
   await world.setTime("07:30");
   await expect.poll(showing).toEqual(["Mealtime for Luna"]);
   await sam.feed(luna, "07:30");
   await expect.poll(showing).toEqual([]);
+  expect(await everShown()).toEqual(["Mealtime for Luna"]);
+});
+
+test("when one of two pets is fed, their showing reminder names the other", async ({ world }) => {
+  const { sam, alex, milo } = await beforeBreakfast(world);
+  await sam.addPet("Luna");
+  const { page, showing } = await openAllowed(alex);
+  await remindersApplied(page);
+  await world.setTime("07:30");
+  await expect.poll(showing).toEqual(["Mealtime for Milo, Luna"]);
+  await sam.feed(milo, "07:30");
+  await expect.poll(showing).toEqual(["Mealtime for Luna"]);
+});
+
+test("someone who joins a home with two pets sees the offer without scrolling", async ({
+  world,
+}) => {
+  const { sam, alex } = await beforeBreakfast(world);
+  await sam.addPet("Luna");
+  const page = await alex.open("/", { viewport: { width: 320, height: 568 } });
+  await expect(button(page, "Not now")).toBeInViewport({ ratio: 1 });
+});
+
+test("when Pro lapses in an open page, the plain reminder comes and the rule's does not", async ({
+  world,
+}) => {
+  const { sam, alex, milo } = await beforeBreakfast(world);
+  await buyPro(sam);
+  const { id } = milo.slots[1];
+  const rule = { id, slotId: id, leadMinutes: 30 };
+  await sam.act(({ queueing }) => queueing.editDocuments("reminderRules", [rule]));
+  const lapse = Date.parse((await viewOf(sam)).household.proUntil);
+  const lastDay = new Date(lapse).toISOString().slice(0, 10);
+
+  await world.setTime(`${lastDay} 07:00`);
+  const { page, everShown } = await openAllowed(alex);
+  await remindersApplied(page);
+  await world.setTime(`${lastDay} 17:30`);
+  await remindersApplied(page);
+  await world.setTime(`${lastDay} 18:00`);
+  await expect.poll(everShown).toEqual(["Mealtime for Milo"]);
 });
 
 test("a tap on a reminder leads back to Today", async ({ world }) => {
   const { alex } = await beforeBreakfast(world);
   const { page, showing } = await openAllowed(alex);
   await page.getByRole("button", { name: /^Milo/ }).click();
-  await letRemindersSettle(page);
+  await remindersApplied(page);
   await world.setTime("07:30");
   await expect.poll(showing).toEqual(["Mealtime for Milo"]);
 
@@ -90,7 +161,6 @@ test("a rule saved on one phone reminds its recipient, and is hidden by a lapse"
 }) => {
   const { sam, alex, milo } = await beforeBreakfast(world);
   await buyPro(sam);
-  const other = await openAllowed(alex);
   const page = await sam.open(`/pet/${milo.id}`);
   await rulesLink(page).click();
   await field(page, "Dinner: Lead time").fill(" 15 ");
@@ -105,7 +175,8 @@ test("a rule saved on one phone reminds its recipient, and is hidden by a lapse"
   const recipientIds = [(await viewOf(alex)).me.id];
   const rules = async () => (await viewOf(alex)).reminderRules;
   await expect.poll(rules).toMatchObject([{ ...rule, recipientIds }]);
-  await letRemindersSettle(other.page);
+  const other = await openAllowed(alex);
+  await remindersApplied(other.page);
   await world.setTime("17:45");
   await expect.poll(other.showing).toEqual(["Mealtime soon for Milo"]);
 

@@ -3,3 +3,7 @@
 export function defineBackgroundTask() {}
 
 export async function scheduleBackgroundTask() {}
+
+export async function runBackgroundTaskNow() {}
+
+export async function setBackgroundAlarm() {}

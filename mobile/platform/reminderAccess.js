@@ -1,8 +1,7 @@
 import { getPermissionsAsync, requestPermissionsAsync } from "expo-notifications";
 import { Linking, Platform } from "react-native";
+import { BackgroundSync } from "./backgroundModule";
 import { accessOf } from "./permission";
-
-const ANDROID_12 = 31;
 
 /** "granted", "askable", "denied" or, on the web, "absent". */
 export const readReminderAccess = async () => accessOf(await getPermissionsAsync());
@@ -12,8 +11,9 @@ export const requestReminderAccess = () =>
 
 export const openReminderSettings = () => Linking.openSettings();
 
-/** Null where reminders are always on time. Whether exact alarms are allowed cannot be read. */
-export const openExactAlarmSettings =
-  Platform.OS === "android" && Platform.Version >= ANDROID_12
-    ? () => Linking.sendIntent("android.settings.REQUEST_SCHEDULE_EXACT_ALARM")
-    : null;
+/** Without this permission, which Android 14 denies at first, a reminder can be an hour late. */
+export const readExactAlarmAccess = async () =>
+  Platform.OS !== "android" || BackgroundSync.canScheduleExactAlarms();
+
+/** Opens this app's own "Alarms & reminders" switch. */
+export const openExactAlarmSettings = () => BackgroundSync.openExactAlarmSettings();

@@ -8,4 +8,6 @@ export const requestReminderAccess = () => Notification.requestPermission();
 /** A page cannot open the browser's settings. */
 export const openReminderSettings = null;
 
+export const readExactAlarmAccess = async () => true;
+
 export const openExactAlarmSettings = null;

@@ -3,20 +3,29 @@ import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
 /** A computer that slept through a reminder has not heard what was logged meanwhile. */
 const TOO_LATE_MS = 10 * millisecondsInMinute;
 
+// Both end with the page, as its reminders do.
 const pending = new Map();
+let leadKeys = [];
+
+// Read at once, because the navigator rewrites the address.
+const openedFor = new URLSearchParams(location.search).get("household");
 
 // Phone browsers show notifications only through a service worker. Plain HTTP has neither.
 const getWorker = async () => navigator.serviceWorker?.getRegistration();
 
 const getShowing = async (filter) => (await (await getWorker())?.getNotifications?.(filter)) ?? [];
 
+async function show({ id, title, body, householdId, isUpdate = false }) {
+  pending.delete(id);
+  // The tag makes one notification of those from several tabs.
+  const options = { body, tag: id, icon: "/icon-192.png", data: { householdId }, silent: isUpdate };
+  await (await getWorker())?.showNotification(title, options);
+}
+
 async function showWhatIsDue() {
-  for (const { id, title, body, at } of pending.values()) {
-    if (at > Date.now()) continue;
-    pending.delete(id);
-    if (Date.now() - at > TOO_LATE_MS) continue;
-    // The tag makes one notification of those from several tabs.
-    await (await getWorker())?.showNotification(title, { body, tag: id, icon: "/icon-192.png" });
+  for (const slot of pending.values()) {
+    if (Date.now() - slot.at > TOO_LATE_MS) pending.delete(slot.id);
+    else if (slot.at <= Date.now()) await show(slot);
   }
 }
 
@@ -30,19 +39,34 @@ export const reminderChannel = {
 
   schedule: async (slot, at) => pending.set(slot.id, { ...slot, at }),
 
+  show,
+
   async cancel(id) {
     pending.delete(id);
     (await getShowing({ tag: id })).forEach((notification) => notification.close());
   },
 
   async list() {
-    const showing = (await getShowing()).map(({ tag, title, body }) => ({ id: tag, title, body }));
+    const showing = (await getShowing()).map(({ tag, title, body }) => ({
+      id: tag,
+      title,
+      body,
+      isShowing: true,
+    }));
     return [...pending.values(), ...showing];
   },
 
-  /** `public/reminder-tap.js` sends the message. */
-  onTap: (listener) =>
+  loadLeadKeys: async () => leadKeys,
+
+  async saveLeadKeys(keys) {
+    leadKeys = keys;
+  },
+
+  /** `public/reminder-tap.js` sends an open page a message, or else opens one with a query. */
+  onTap(listener) {
     navigator.serviceWorker?.addEventListener("message", ({ data }) => {
-      if (data === "reminderTapped") listener();
-    }),
+      if (data?.type === "reminderTapped") listener(data.householdId);
+    });
+    if (openedFor) listener(openedFor);
+  },
 };

@@ -5,7 +5,13 @@ export const defaultServerUrl = Constants.expoConfig?.extra?.serverUrl ?? "";
 
 export const canChooseServer = true;
 
+/** Both systems refuse plain HTTP, unless the app was built with ALLOW_HTTP=1. */
+export const canReach = (serverUrl) =>
+  !serverUrl.startsWith("http://") || Constants.expoConfig?.extra?.allowsHttp === true;
+
 /** The app's own scheme, with no path. */
 export const TODAY_LINK = "petfeedinglog://";
+
+export const feedLinkOf = (petId) => `${TODAY_LINK}feed/${petId}`;
 
 export const linkPrefixes = [TODAY_LINK, defaultServerUrl].filter(Boolean);

@@ -3,4 +3,6 @@ export const defaultServerUrl = window.location.origin;
 
 export const canChooseServer = false;
 
+export const canReach = () => true;
+
 export const linkPrefixes = [defaultServerUrl];

@@ -1,20 +1,28 @@
+import { isPro } from "@pet-feeding-log/rules/household";
+import { runBackgroundTaskNow } from "@/platform/backgroundTask";
 import { watchPresence } from "@/platform/presence";
+import { countUnsent } from "./background";
 import { households } from "./households";
 import { preferences } from "./preferences";
-import { refresh, syncAndRefresh } from "./refresh";
+import { refresh } from "./refresh";
 import { reminderAccess } from "./reminderAccess";
 
 /** Long enough for a tap's result to be drawn first, and for a burst of changes to count as one. */
 const REFRESH_DELAY_MS = 300;
 
-const hasUnsent = ({ store }) => store.getState().outbox.length > 0;
+/** Changes whenever a household's reminders may have. Pro can lapse with no change to the data. */
+function versionOf({ store, serverNow }) {
+  const { revision, view } = store.getState();
+  return `${revision}/${Boolean(view) && isPro(view.household, serverNow())}`;
+}
 
 /** Syncs while the app is on screen, and keeps the reminders and the widget following the store. */
 export function followPresence() {
   let isAwake = false;
   let rearm = false;
   let timer = null;
-  const seenRevisions = new Map();
+  let unsentCount = 0;
+  const seenVersions = new Map();
 
   function refreshNow() {
     clearTimeout(timer);
@@ -30,10 +38,16 @@ export function followPresence() {
     else refreshNow();
   }
 
+  /** A feeding logged as the phone is pocketed should still reach the others. */
+  const sendInBackground = () => runBackgroundTaskNow().catch(console.warn);
+
   households.subscribe((client) => {
-    const { revision } = client.store.getState();
-    if (revision !== seenRevisions.get(client)) refreshSoon();
-    seenRevisions.set(client, revision);
+    const version = versionOf(client);
+    if (version !== seenVersions.get(client)) refreshSoon();
+    seenVersions.set(client, version);
+    // A tap's feeding can reach the disk just after the app has left the screen.
+    if (!isAwake && countUnsent() > unsentCount) sendInBackground();
+    unsentCount = countUnsent();
   });
   preferences.subscribe((now, before) => now.remindersOn !== before.remindersOn && refreshSoon());
   reminderAccess.subscribe((now, before) => now.access !== before.access && refreshSoon());
@@ -50,8 +64,7 @@ export function followPresence() {
       isAwake = false;
       households.stop();
       refreshNow();
-      // A feeding logged just before the phone is pocketed should still reach the others.
-      if (households.joined().some(hasUnsent)) syncAndRefresh().catch(() => {});
+      if (countUnsent() > 0) sendInBackground();
     },
   });
 }

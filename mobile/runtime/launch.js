@@ -31,7 +31,10 @@ export async function launch({ openToday }) {
   isLaunched = true;
   followPresence();
   dropPhotosOfDeletedPets();
-  reminderChannel.onTap(() => activeClient().store.getState().view && openToday());
+  reminderChannel.onTap((householdId) => {
+    households.show(householdId).catch(console.warn);
+    if (activeClient().store.getState().view) openToday();
+  });
   // Without it, reminders and the widget still follow the log whenever the app is open.
   scheduleBackgroundTask().catch(console.warn);
 }

@@ -8,6 +8,7 @@ const DEFAULTS = {
   /** For meals. Medication reminders have no switch. */
   remindersOn: true,
   wasAskedAboutReminders: false,
+  dismissedExactAlarms: false,
   /** The member who has seen their recovery key, or waved the prompt for it away. */
   recoveryPromptedFor: null,
   /** The `proUntil` whose passing this phone no longer needs to be told about. */

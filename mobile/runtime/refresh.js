@@ -1,8 +1,8 @@
 import { readRecent } from "@/sync/store/reading";
 import { createTurns } from "@/sync/turns";
-import { showOnWidget } from "@/widgets";
 import { households } from "./households";
 import { reconcileReminders } from "./reminders";
+import { updateWidget } from "./widget";
 
 /** A household's view with its recent entries, `now`, `serverNow` and `heardAt`. */
 async function readLog(client) {
@@ -20,9 +20,12 @@ async function readLogs() {
 }
 
 async function run(options) {
-  const [log = null] = await readLogs();
+  const logs = await readLogs();
   // Neither waits for the other, or is kept from running by the other's failure.
-  const outcomes = await Promise.allSettled([showOnWidget(log), reconcileReminders(log, options)]);
+  const outcomes = await Promise.allSettled([
+    updateWidget(logs),
+    reconcileReminders(logs, options),
+  ]);
   const failed = outcomes.find(({ status }) => status === "rejected");
   if (failed) throw failed.reason;
 }
@@ -31,13 +34,3 @@ const inTurn = createTurns();
 
 /** Brings what shows outside the app, the reminders and the widget, into line with the store. */
 export const refresh = ({ rearm = false } = {}) => inTurn(() => run({ rearm }));
-
-/** The work of a phone whose app is not on screen. A failed sync still refreshes, then throws. */
-export async function syncAndRefresh() {
-  await households.open();
-  try {
-    await households.syncOnce();
-  } finally {
-    await refresh();
-  }
-}

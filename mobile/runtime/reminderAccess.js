@@ -1,11 +1,14 @@
 import { create } from "zustand";
-import { readReminderAccess } from "@/platform/reminderAccess";
+import { readExactAlarmAccess, readReminderAccess } from "@/platform/reminderAccess";
 
-/** Whether notifications may show: undefined until read, then as `readReminderAccess` says. */
-export const reminderAccess = create(() => ({ access: undefined }));
+/**
+ * `access` is whether notifications may show: undefined until read, then as `readReminderAccess`
+ * says. `isPunctual` is false while Android may deliver them late.
+ */
+export const reminderAccess = create(() => ({ access: undefined, isPunctual: true }));
 
 export async function updateReminderAccess() {
-  const access = await readReminderAccess();
-  reminderAccess.setState({ access });
+  const [access, isPunctual] = await Promise.all([readReminderAccess(), readExactAlarmAccess()]);
+  reminderAccess.setState({ access, isPunctual });
   return access;
 }

@@ -10,10 +10,12 @@ import { requireInNode, setUpWorld, signIn } from "./support/world";
 
 const { Language, Parser } = requireInNode("web-tree-sitter");
 
-const FOLDER = path.join(module.path, "../targets/widget");
-const sources = readdirSync(FOLDER)
-  .filter((file) => file.endsWith(".swift"))
-  .map((file) => readFileSync(path.join(FOLDER, file), "utf8"));
+const readSwiftIn = (folder) =>
+  readdirSync(path.join(module.path, folder))
+    .filter((file) => file.endsWith(".swift"))
+    .map((file) => readFileSync(path.join(module.path, folder, file), "utf8"));
+
+const sources = readSwiftIn("../targets/widget");
 
 const world = setUpWorld();
 let parse;
@@ -52,7 +54,8 @@ function expectToDecode(value, struct) {
 }
 
 test("the Swift has no syntax error, and the parser would notice one", () => {
-  expect(sources.map((source) => parse(source).hasError)).toEqual([false, false]);
+  const all = [...sources, ...readSwiftIn("../modules/background-sync/ios")];
+  expect(all.map((source) => parse(source).hasError)).toEqual([false, false, false]);
   expect(parse(sources[0].replace("{", "")).hasError).toBe(true);
 });
 
@@ -66,16 +69,16 @@ test("the Swift decodes exactly the keys and types that the app writes", async (
     now: Date.now(),
     heardAt: Date.now(),
   };
-  const moments = JSON.parse(JSON.stringify([...describeTimeline(log), ...describeTimeline(null)]));
+  const frames = JSON.parse(JSON.stringify([...describeTimeline([log]), ...describeTimeline([])]));
 
-  expect(moments[0].pets).toHaveLength(1);
-  moments.forEach((moment) => expectToDecode(moment, "Moment"));
+  expect(frames[0].pets).toHaveLength(1);
+  frames.forEach((frame) => expectToDecode(frame, "Frame"));
   expect(sources.join()).toContain('string(forKey: "timeline")');
   expect(sources.join()).toContain(`URL(string: "${TODAY_LINK}")`);
 });
 
 test("the widget has the theme's colours for its card and every status", () => {
-  const colors = ["card", "primary", "secondary", "fed", "attention"].map((tone) => [
+  const colors = ["card", "primary", "onPrimary", "secondary", "fed", "attention"].map((tone) => [
     `tone-${tone}`,
     { light: PALETTES.light[tone], dark: PALETTES.dark[tone] },
   ]);

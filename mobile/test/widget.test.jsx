@@ -14,7 +14,7 @@ const [DUE, AS_OF] = Platform.select({
   ios: ["Due now", "As of 07:40"],
   android: ["Due until 09:00", "Tue 12 Jan · As of 07:40"],
 });
-const NOT_FED = ["Milo", DUE, "Breakfast · 07:30", "No feedings logged yet", AS_OF];
+const NOT_FED = ["Milo", DUE, "Breakfast · 07:30", "No feedings logged yet", "Fed", AS_OF];
 const fedBy = (name) => {
   return ["Milo", "Fed", "Breakfast · 07:30", `Last fed 07:40 by ${name}`, AS_OF];
 };
@@ -48,8 +48,10 @@ test("the widget's link opens Today from any screen", async () => {
   act(() => onLink({ url: TODAY_LINK }));
 
   await tap(/^Milo/);
-  await screen.findByText("Today's meals");
+  await findButton("Edit pet");
   act(() => onLink({ url: TODAY_LINK }));
   await findButton("Add pet");
-  expect(screen.queryByText("Today's meals", { includeHiddenElements: true })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: "Edit pet", includeHiddenElements: true }),
+  ).toBeNull();
 });

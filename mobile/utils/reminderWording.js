@@ -1,5 +1,5 @@
-import { toIso } from "@pet-feeding-log/rules/time/dates";
-import { formatTimeOf, joinDetails } from "@/utils/format";
+import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { formatTime, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 // A sleeping phone may not have heard of another phone's feeding. So a reminder says to check the
@@ -7,23 +7,36 @@ import { t } from "@/utils/translate";
 
 const distinct = (values) => [...new Set(values)];
 
-/** `{ title, body }` for calls of one kind. */
-export function describeReminder({ calls, isLast }, calendar) {
+/** `{ title, body }` for calls of one kind, in one household. */
+export function describeReminder(
+  { calls, isLast },
+  { calendar, names, household },
+  { namesHousehold } = {},
+) {
+  const timeOf = (at) => formatTime(calendar.timeOf(at));
+  const describeExtra = (event) =>
+    t("reminders.extra", {
+      name: event.fedBy ?? nameOf(names, event.memberId),
+      time: timeOf(trueTimeOf(event)),
+    });
+
   const pets = distinct(calls.map(({ pet }) => pet));
   const occasions = distinct(calls.map(({ occasion }) => occasion));
-  const lines = calls.map(({ pet, subject, medication }) =>
+  const lines = calls.map(({ pet, subject, medication, extra }) =>
     joinDetails(
       pets.length > 1 && pet.name,
-      ...(medication ? [medication.name, medication.dose] : [subject.label]),
-      formatTimeOf(toIso(subject.at), calendar),
+      ...(medication ? [medication.name, subject.amount] : [subject.label]),
+      timeOf(subject.at),
+      extra && describeExtra(extra),
     ),
   );
   const advice = [t(`reminders.advice.${calls[0].kind}`), isLast && t("reminders.advice.last")];
+  const title = t(`reminders.title.${occasions.length > 1 ? "mealtime" : occasions[0]}`, {
+    pets: pets.map(({ name }) => name).join(", "),
+  });
 
   return {
-    title: t(`reminders.title.${occasions.length > 1 ? "mealtime" : occasions[0]}`, {
-      pets: pets.map(({ name }) => name).join(", "),
-    }),
+    title: joinDetails(title, namesHousehold && household.name),
     body: [advice.filter(Boolean).join(" "), ...lines].join("\n"),
   };
 }

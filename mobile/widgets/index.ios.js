@@ -5,11 +5,11 @@ import { describeTimeline } from "./content";
 /** `targets/widget/Timeline.swift` reads it. */
 const KEY = "timeline";
 
-export async function showOnWidget(log) {
+export async function showOnWidget(logs) {
   const shared = new ExtensionStorage(Constants.expoConfig.extra.appGroup);
-  shared.set(KEY, JSON.stringify(describeTimeline(log)));
+  shared.set(KEY, JSON.stringify(describeTimeline(logs)));
   ExtensionStorage.reloadWidget();
 }
 
-/** iOS steps through the timeline by itself, and never wakes the app for it. */
-export function onWidgetUpdate() {}
+/** iOS steps through the timeline by itself, and its "Fed" button is a link into the app. */
+export function handleWidgetEvents() {}

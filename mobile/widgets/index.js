@@ -1,7 +1,10 @@
 // A browser has no widget. `index.android.js` and `index.ios.js` take this file's place on phones.
 
-/** Shows `log` (see `runtime/refresh.js`) on the Home Screen. Null blanks the widget. */
+/**
+ * Takes `logs` (see `runtime/refresh.js`) and shows them on the Home Screen. Android's also takes
+ * the ids of the pets whose "Fed" button was just stopped by the guard.
+ */
 export async function showOnWidget() {}
 
-/** Runs `work` whenever the system wakes the app to redraw a widget. */
-export function onWidgetUpdate() {}
+/** Takes `{ onUpdate, onFeed }`, to call when the system wakes the app for a widget. */
+export function handleWidgetEvents() {}

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { callsStillCurrent, planReminders } from "../src/reminders/plan.js";
+import { callsStillCurrent, nextCheckAt, planReminders } from "../src/reminders/plan.js";
 import { BASIC_RULE } from "../src/reminders/rule.js";
 import { toIso } from "../src/time/dates.js";
 import { createCourse } from "./oneCourse.js";
@@ -7,22 +7,28 @@ import { createHousehold, MONDAY, TUESDAY } from "./oneHome.js";
 
 const [SAM, ALEX] = [{ id: "sam" }, { id: "alex" }];
 
-/** Sam's plan. A `rule` is Breakfast's. */
-const plan = (home, moment, { rule, ...changes } = {}) =>
-  planReminders({
-    pets: [home.pet],
-    events: home.events,
-    calendar: home.calendar,
-    now: home.at(moment),
-    medications: [],
-    doses: [],
-    reminderRules: rule ? [{ ...BASIC_RULE, slotId: "Breakfast", ...rule }] : [],
-    me: SAM,
-    members: [SAM, ALEX],
-    isPro: true,
-    remindsOfMeals: true,
-    ...changes,
-  });
+const PRO = { id: "home", proUntil: "2099-01-01T00:00:00.000Z" };
+const FREE = { id: "home", proUntil: null };
+
+/** What Sam's phone holds. A `rule` is Breakfast's. */
+const logOf = (home, moment, { rule, ...changes } = {}) => ({
+  household: PRO,
+  pets: [home.pet],
+  events: home.events,
+  calendar: home.calendar,
+  now: home.at(moment),
+  serverNow: home.at(moment),
+  medications: [],
+  doses: [],
+  withheldDoses: [],
+  reminderRules: rule ? [{ ...BASIC_RULE, slotId: "Breakfast", ...rule }] : [],
+  me: SAM,
+  members: [SAM, ALEX],
+  ...changes,
+});
+
+const plan = (home, moment, { remindsOfMeals = true, limit, leadKeys, ...changes } = {}) =>
+  planReminders([logOf(home, moment, changes)], { remindsOfMeals, limit, leadKeys });
 
 /** The clock times of what is still to come on a date. */
 const timesOn = (date, home, ...rest) =>
@@ -81,6 +87,63 @@ describe("the basic reminder", () => {
   });
 });
 
+describe("a schedule beyond every day", () => {
+  const SATURDAY = "2027-01-16";
+  const edited = (slotId, settings) => {
+    const home = createHousehold();
+    home.editSlot(slotId, settings, "2027-01-01 00:00");
+    return home;
+  };
+  const firstReminders = (home, moment, changes) =>
+    plan(home, moment, changes)
+      .upcoming.slice(0, 2)
+      .map(({ at }) => toIso(at).slice(0, 16));
+
+  test("reminds at a weekday's own time, and not on a weekday that is left out", () => {
+    expect(timesOn(SATURDAY, edited("Breakfast", { dayTimes: { 6: "09:30" } }), "05:00")).toEqual([
+      "09:30",
+      "18:00",
+    ]);
+    expect(timesOn(SATURDAY, edited("Breakfast", { days: [1, 2, 3, 4, 5] }), "05:00")).toEqual([
+      "18:00",
+    ]);
+  });
+
+  test("never reminds of the feeder's meal", () => {
+    const rule = { leadMinutes: 15, followUpMinutes: 30 };
+    expect(tuesday(edited("Breakfast", { automatic: true }), "05:00", { rule })).toEqual(["18:00"]);
+  });
+
+  test.each([
+    [10, ["2027-01-14T18:00", "2027-01-15T18:00"]],
+    [365, ["2028-01-04T18:00", "2028-01-05T18:00"]],
+  ])("every %i days, fed on 4 January, reminds daily from its day on", (everyDays, times) => {
+    const home = createHousehold({ meals: { Mouse: "18:00" } });
+    home.editSlot("Mouse", { everyDays }, "2027-01-01 00:00");
+    home.feed("2027-01-04 18:00");
+    expect(firstReminders(home, "05:00")).toEqual(times);
+  });
+
+  test("is silent, doses too, while the pet is away or archived", () => {
+    const { home, medication } = createCourse({ petId: "pets" });
+    const withPet = (fields) => ({ pets: [{ ...home.pet, ...fields }], medications: [medication] });
+    const away = withPet({ away: [{ from: "2027-01-10", until: SATURDAY }] });
+    expect(firstReminders(home, "05:00", away)).toEqual(["2027-01-17T07:30", "2027-01-17T08:00"]);
+    expect(firstReminders(home, "05:00", withPet({ archivedAt: toIso(home.at("04:00")) }))).toEqual(
+      [],
+    );
+  });
+
+  test.each([
+    ["Australia/Sydney", "14:00", "2027-01-12T20:30"],
+    ["America/Los_Angeles", "2027-01-13 01:00", "2027-01-13T02:00"],
+  ])("after a move to %s at %s, the next one is at its clock time there", (zone, moment, next) => {
+    const home = createHousehold();
+    home.changeZone(zone, moment);
+    expect(firstReminders(home, moment)[0]).toBe(next);
+  });
+});
+
 describe("a Pro rule", () => {
   const NUDGING = { leadMinutes: 15, followUpMinutes: 120 };
 
@@ -97,7 +160,7 @@ describe("a Pro rule", () => {
   });
 
   test("does not apply without Pro", () => {
-    const settings = { rule: { ...NUDGING, recipientIds: [ALEX.id] }, isPro: false };
+    const settings = { rule: { ...NUDGING, recipientIds: [ALEX.id] }, household: FREE };
     expect(tuesday(createHousehold(), "05:00", settings)).toEqual(["07:30", "18:00"]);
   });
 
@@ -106,6 +169,31 @@ describe("a Pro rule", () => {
     expect(tuesday(home, "09:15", { rule: NUDGING })).toEqual(["09:30", "18:00"]);
     home.feed(moment);
     expect(tuesday(home, "09:15", { rule: NUDGING })).toEqual(["18:00"]);
+  });
+
+  test("gives way to the basic reminder from the moment that Pro ends", () => {
+    const home = createHousehold();
+    const household = { ...PRO, proUntil: toIso(home.at("12:00")) };
+    const settings = { rule: { ...NUDGING, recipientIds: [SAM.id] }, household };
+    expect(tuesday(home, "05:00", settings)).toEqual(["07:15", "09:30", "18:00"]);
+    expect(timesOn("2027-01-13", home, "05:00", settings)).toEqual(["07:30", "18:00"]);
+  });
+
+  test("names an extra feeding at the meal's reminder, and then has no follow-up", () => {
+    const home = createHousehold();
+    const extra = home.feed("05:30");
+    expect(tuesday(home, "05:31", { rule: NUDGING })).toEqual(["07:15", "18:00"]);
+    expect(plan(home, "05:31", { rule: NUDGING }).upcoming[0].calls[0].extra).toBe(extra);
+  });
+
+  test("moves a lead time that passed unscheduled to the meal's time", () => {
+    const home = createHousehold();
+    const [short, long] = [10, 30].map((leadMinutes) => ({ leadMinutes }));
+    const { leadKeys } = plan(home, "06:00", { rule: short });
+    expect(tuesday(home, "07:15", { rule: long, leadKeys })).toEqual(["07:30", "18:00"]);
+    expect(tuesday(home, "07:25", { rule: short, leadKeys })).toEqual(["18:00"]);
+    const quiet = { ...long, quietStart: "07:20", quietEnd: "08:00" };
+    expect(tuesday(home, "07:15", { rule: quiet, leadKeys })).toEqual(["18:00"]);
   });
 
   test("reaches across midnight both ways", () => {
@@ -129,7 +217,16 @@ describe("medication", () => {
     expect(tuesday(course.home, "07:00", muted)).toEqual(["08:00", "20:00"]);
     course.give("08:00", "07:50");
     expect(tuesday(course.home, "07:51", muted)).toEqual(["20:00"]);
-    expect(tuesday(course.home, "07:51", { ...muted, isPro: false })).toEqual([]);
+    expect(tuesday(course.home, "07:51", { ...muted, household: FREE })).toEqual([]);
+  });
+
+  test("does not remind of a withheld dose", () => {
+    const { course, settings } = onCourse();
+    const scheduledAt = toIso(course.home.at("08:00"));
+    const withheldDoses = [{ id: "withheld", medicationId: course.medication.id, scheduledAt }];
+    expect(
+      tuesday(course.home, "07:00", { ...settings, withheldDoses, remindsOfMeals: false }),
+    ).toEqual(["20:00"]);
   });
 
   test("wins a tie for the last place", () => {
@@ -165,6 +262,30 @@ test("whatever the rule, the plan is the soonest sixty, and the last of them say
     expect(planned.upcoming.findIndex(({ isLast }) => isLast)).toBe(59);
   });
   fc.assert(property, { seed: 10, numRuns: 40 });
+});
+
+test("a busy household leaves a quiet one its next three of the sixty", () => {
+  const busy = createHousehold({ meals: { A: "06:00", B: "10:00", C: "14:00", D: "18:00" } });
+  const quiet = createHousehold({ meals: { Mouse: "18:00" } });
+  quiet.editSlot("Mouse", { everyDays: 40 }, "2027-01-01 00:00");
+  quiet.feed("2027-01-04 18:00");
+  const logs = [logOf(busy, "05:00"), logOf(quiet, "05:00", { household: { id: "quiet" } })];
+  const { upcoming } = planReminders(logs, { remindsOfMeals: true });
+
+  const marksOf = (id) => upcoming.filter((one) => one.householdId === id).map((one) => one.isLast);
+  expect(marksOf("quiet")).toEqual([false, false, true]);
+  expect(marksOf("home")).toEqual([...Array(56).fill(false), true]);
+});
+
+test.each([
+  [1, "07:00", "07:29"],
+  [1, "07:29", "07:39"],
+  [9, "07:00", "07:21"],
+  [9, "07:21", "17:51"],
+  [9, "07:30", "17:51"],
+])("with a lead of %i minutes, the check after %s is at %s", (minutes, moment, next) => {
+  const home = createHousehold({ meals: { First: "07:30", Second: "07:40", Dinner: "18:00" } });
+  expect(nextCheckAt(plan(home, moment), home.at(moment), minutes * 60_000)).toBe(home.at(next));
 });
 
 test("an open app points a meal out from its reminder until its window ends", () => {

@@ -1,38 +1,34 @@
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { callsStillCurrent, planReminders } from "@pet-feeding-log/rules/reminders/plan";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { usePreferences } from "@/hooks/store/preferences";
 import { useNow } from "@/hooks/useNow";
 import { activeClient } from "@/runtime/households";
 import { useSubmit } from "./action";
 import { useRecent } from "./feedings";
-import { useHousehold, useIsPro } from "./household";
-
-/** Longer than a double tap, whose second half must find the page where the first left it. */
-const LAG_MS = 800;
-
-function useLagging(value) {
-  const [lagging, setLagging] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setLagging(value), LAG_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return lagging;
-}
+import { useClient, useHousehold, useIsPro } from "./household";
 
 /** The meals and doses that a notification would be pointing out now. */
 export function useCurrentCalls() {
   const view = useHousehold();
-  const recent = useLagging(useRecent());
+  const recent = useRecent();
   const now = useNow();
-  const isPro = useIsPro();
+  const client = useClient();
   const remindsOfMeals = usePreferences(({ remindersOn }) => remindersOn);
 
   return useMemo(() => {
     if (!recent) return [];
-    const { due } = planReminders({ ...view, ...recent, now, isPro, remindsOfMeals, limit: 0 });
+    const log = { ...view, ...recent, now, serverNow: client.serverNow() };
+    const { due } = planReminders([log], { remindsOfMeals, limit: 0 });
     return callsStillCurrent(due, now);
-  }, [view, recent, now, isPro, remindsOfMeals]);
+  }, [view, recent, now, client, remindsOfMeals]);
+}
+
+/** Whether this phone has anything to remind of. Medication reminders have no switch. */
+export function useIsReminding() {
+  const remindsOfMeals = usePreferences(({ remindersOn }) => remindersOn);
+  const { medications } = useHousehold();
+  return (useIsPro() && medications.length > 0) || remindsOfMeals;
 }
 
 /** `originals` are the rules as the form first showed them, in the order of `rules`. */

@@ -1,6 +1,6 @@
 import Joi from "joi";
 import { TextField } from "@/components/forms/TextField";
-import { canChooseServer } from "@/platform/server";
+import { canChooseServer, canReach } from "@/platform/server";
 import { t } from "@/utils/translate";
 
 const ADDRESS = /^(https?:\/\/)?([\p{L}\d_.-]+?|\[[\da-f:]+\])(:\d+)?([/?#]\S*|[.,]?)$/iu;
@@ -14,7 +14,11 @@ export const serverUrlSchema = Joi.string()
       ADDRESS.exec(typed.normalize("NFKC").replace(/\p{Cf}/gu, "")) ?? [];
     return host ? `${scheme}${host}${port}`.toLowerCase() : helpers.error("string.empty");
   })
-  .messages({ "string.empty": t("onboarding.server.invalid") });
+  .custom((url, helpers) => (canReach(url) ? url : helpers.error("server.plainHttp")))
+  .messages({
+    "string.empty": t("onboarding.server.invalid"),
+    "server.plainHttp": t("onboarding.server.plainHttp"),
+  });
 
 /** For a form with a `serverUrl`. The web app has no choice of server, so there it is left out. */
 export function ServerField({ form }) {

@@ -1,9 +1,11 @@
 import { Notice } from "@/components/common/Notice";
 import { describeReminder } from "@/utils/reminderWording";
+import { useAction } from "@/hooks/queries/action";
 import { useHousehold } from "@/hooks/queries/household";
-import { useCurrentCalls } from "@/hooks/queries/reminders";
+import { useCurrentCalls, useIsReminding } from "@/hooks/queries/reminders";
 import { usePreferences } from "@/hooks/store/preferences";
 import { endReminderPrompt, useReminderAccess } from "@/hooks/store/reminderAccess";
+import { openExactAlarmSettings } from "@/platform/reminderAccess";
 import { t } from "@/utils/translate";
 import { useAllowReminders } from "./useAllowReminders";
 
@@ -16,7 +18,7 @@ function useAnswer() {
 }
 
 function CurrentReminders() {
-  const { calendar } = useHousehold();
+  const household = useHousehold();
   const current = useCurrentCalls();
 
   return ["dose", "meal"].map((kind) => {
@@ -27,7 +29,7 @@ function CurrentReminders() {
         key={kind}
         icon="bell-ring"
         tone="primary"
-        title={describeReminder({ calls }, calendar).title}
+        title={describeReminder({ calls }, household).title}
         message={t("reminders.banner")}
       />
     );
@@ -38,17 +40,40 @@ function CurrentReminders() {
 export const ReminderBanner = () => useAnswer() === "refused" && <CurrentReminders />;
 
 /** For someone who joined, and so was never asked on saving a first pet. */
-export function ReminderPrompt() {
-  const answer = useAnswer();
+function NotificationsPrompt() {
   const allow = useAllowReminders();
-  const remindersOn = usePreferences((preferences) => preferences.remindersOn);
-  if (answer !== "undecided" || !remindersOn) return null;
   return (
     <Notice
       icon="bell"
       title={t("reminders.prompt.title")}
-      message={t("reminders.prompt.message")}
       actions={[allow, { label: t("reminders.prompt.dismiss"), onPress: endReminderPrompt }]}
     />
   );
+}
+
+/** Android has no question for exact alarms, only a switch in its settings. */
+function ExactAlarmsPrompt() {
+  const { isPunctual } = useReminderAccess();
+  const isDismissed = usePreferences(({ dismissedExactAlarms }) => dismissedExactAlarms);
+  const openSwitch = useAction(openExactAlarmSettings).mutate;
+  if (isPunctual || isDismissed) return null;
+  const dismiss = () => usePreferences.setState({ dismissedExactAlarms: true });
+  return (
+    <Notice
+      icon="clock-outline"
+      title={t("reminders.punctual.title")}
+      actions={[
+        { label: t("reminders.punctual.allow"), onPress: () => openSwitch() },
+        { label: t("reminders.prompt.dismiss"), onPress: dismiss },
+      ]}
+    />
+  );
+}
+
+/** Asks on Today for the next permission that reminders need, if there is one. */
+export function ReminderPrompt() {
+  const answer = useAnswer();
+  if (!useIsReminding()) return null;
+  if (answer === "undecided") return <NotificationsPrompt />;
+  return answer === "granted" && <ExactAlarmsPrompt />;
 }

@@ -1,4 +1,4 @@
-import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
+import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
 import { useState } from "react";
 import { Text } from "@/components/common/Text";
 import { Page } from "@/components/common/Page";
@@ -18,7 +18,7 @@ function RulesForm({ pet }) {
   const household = useHousehold();
   const saveRules = useSaveReminderRules();
   // Edits are measured against the rules as they were shown, so they never undo another phone's.
-  const [slots] = useState(() => activeSlots(pet));
+  const [slots] = useState(() => activeSlots(pet).filter((slot) => !slot.automatic));
   const [originals] = useState(() => slots.map((slot) => ruleOf(slot, household)));
 
   const form = useValidatedForm({
@@ -35,8 +35,11 @@ function RulesForm({ pet }) {
   return (
     <Page footer={<SubmitButton form={form} />}>
       <Text tone="secondary">{t("reminders.rules.intro", { pet: pet.name })}</Text>
+      {activeSlots(pet).some((slot) => slot.automatic) && (
+        <Text tone="secondary">{t("reminders.rules.feeder")}</Text>
+      )}
       {slots.map((slot, index) => (
-        <RuleEditor key={slot.id} form={form} index={index} pet={pet} slot={slot} />
+        <RuleEditor key={slot.id} form={form} index={index} slot={slot} />
       ))}
     </Page>
   );

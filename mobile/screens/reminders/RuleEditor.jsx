@@ -1,5 +1,4 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { mealOf } from "@pet-feeding-log/rules/meals/schedule";
 import { timesToRemind } from "@pet-feeding-log/rules/reminders/rule";
 import { useStore } from "@tanstack/react-form";
 import { StyleSheet } from "react-native";
@@ -15,15 +14,16 @@ import { TextField } from "@/components/forms/TextField";
 import { SPACE } from "@/constants/theme";
 import { useHousehold } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
+import { describeTiming } from "@/utils/describeSchedule";
 import { formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { ruleSchema } from "./ruleForm";
 
 /** What the settings add up to, so that quiet hours never swallow a reminder unnoticed. */
-function Summary({ pet, slot, values }) {
+function Summary({ slot, values }) {
   const { calendar, now } = useMealContext();
   const { value: rule, error } = ruleSchema.validate(values);
-  const meal = mealOf(pet, slot, calendar.dateOf(now), calendar);
+  const meal = { at: calendar.instantOf(calendar.dateOf(now), slot.timeOfDay) };
   const times = (error ? [] : timesToRemind(meal, rule, calendar))
     .map(({ at }) => formatTime(calendar.timeOf(at)))
     .join(t("reminders.rules.and"));
@@ -65,7 +65,7 @@ function Recipients({ field, label, "aria-label": name }) {
 }
 
 /** The rule of one slot, which is `rules[index]` in the form. */
-export function RuleEditor({ form, index, pet, slot }) {
+export function RuleEditor({ form, index, slot }) {
   const values = useStore(form.store, (state) => state.values.rules[index]);
   const pathOf = (key) => `rules[${index}].${key}`;
   const names = (key) => {
@@ -74,8 +74,8 @@ export function RuleEditor({ form, index, pet, slot }) {
   };
 
   return (
-    <Section title={joinDetails(slot.label, formatTime(slot.timeOfDay))}>
-      <Summary pet={pet} slot={slot} values={values} />
+    <Section title={joinDetails(slot.label, describeTiming(slot))}>
+      <Summary slot={slot} values={values} />
       <Card>
         <Stack style={styles.part}>
           {["leadMinutes", "followUpMinutes"].map((key) => (

@@ -5,7 +5,7 @@ import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { Toggle } from "@/components/common/Toggle";
 import { useAction } from "@/hooks/queries/action";
-import { useHousehold, useIsPro } from "@/hooks/queries/household";
+import { useIsReminding } from "@/hooks/queries/reminders";
 import { usePreferences } from "@/hooks/store/preferences";
 import { useReminderAccess } from "@/hooks/store/reminderAccess";
 import { openExactAlarmSettings } from "@/platform/reminderAccess";
@@ -28,11 +28,9 @@ function NotificationsOff({ access }) {
 }
 
 export function ReminderSettings() {
-  const { access } = useReminderAccess();
+  const { access, isPunctual } = useReminderAccess();
   const remindersOn = usePreferences((preferences) => preferences.remindersOn);
-  const { medications } = useHousehold();
-  const remindsOfDoses = useIsPro() && medications.length > 0;
-  const isReminding = remindersOn || remindsOfDoses;
+  const isReminding = useIsReminding();
   const openExactAlarms = useAction(openExactAlarmSettings).mutate;
 
   return (
@@ -43,7 +41,7 @@ export function ReminderSettings() {
           title={say("meals")}
           detail={[
             say(Platform.OS === "web" ? "browser" : "phone"),
-            remindsOfDoses && !remindersOn && say("medicationStaysOn"),
+            isReminding && !remindersOn && say("medicationStaysOn"),
           ]}
           trailing={
             <Toggle
@@ -53,7 +51,7 @@ export function ReminderSettings() {
             />
           }
         />
-        {isReminding && openExactAlarmSettings && (
+        {isReminding && !isPunctual && (
           <Row
             icon="clock-outline"
             title={say("exact")}

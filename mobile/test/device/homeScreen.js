@@ -20,12 +20,25 @@ export const AndroidWidget = {
 
 const textsOf = ({ props, children = [] }) => [props.text, ...children.flatMap(textsOf)];
 
+const frameOnIos = () => timeline.findLast(({ startsAt }) => startsAt <= Date.now());
+
 function textsOnIos() {
-  const { message, pets, footer } = timeline.findLast(({ startsAt }) => startsAt <= Date.now());
-  const lines = pets.flatMap(({ name, status, meal, lastFed }) => [name, status, meal, lastFed]);
+  const { message, pets, footer } = frameOnIos();
+  const lines = pets.flatMap((pet) => [pet.name, pet.status, pet.meal, pet.lastFed, pet.button]);
   return [message, ...lines, footer];
 }
 
-/** The widget's words, from top to bottom. */
+/** The widget's words, in reading order. */
 export const readWidget = () =>
   (Platform.OS === "ios" ? textsOnIos() : textsOf(drawing)).filter(Boolean);
+
+const propsOf = ({ props, children = [] }) => [props, ...children.flatMap(propsOf)];
+
+/** What a tap on the widget's button of this name does: `{ clickAction, clickActionData }`. */
+export function findWidgetButton(name) {
+  if (Platform.OS === "android") {
+    return propsOf(drawing).find(({ accessibilityLabel }) => accessibilityLabel === name);
+  }
+  const pet = frameOnIos().pets.find(({ button, buttonName }) => button && buttonName === name);
+  return pet && { clickAction: "OPEN_URI", clickActionData: { uri: pet.link } };
+}

@@ -8,7 +8,19 @@ let lastId = 0;
 
 export const countOpenRequests = () => open.size;
 
-function send(id, { method, url, headers, data, timeout }) {
+/** A test can make the next requests fail at once, as they do with no signal. */
+export const network = { failuresAhead: 0 };
+
+/** Both systems follow a redirect by themselves. iOS then sends none of the app's headers. */
+function redirected({ headers, ...request }, url) {
+  const { authorization, ...others } = headers;
+  const isSameOrigin = new URL(url).origin === new URL(request.url).origin;
+  const kept = Platform.select({ ios: {}, android: isSameOrigin ? headers : others });
+  return { ...request, url, headers: kept };
+}
+
+function send(id, query) {
+  const { method, url, headers, data, timeout } = query;
   // Android refuses a call whose arguments are not of the declared types.
   if (typeof timeout !== "number") throw new Error(`Expected a number, but got ${timeout}`);
 
@@ -19,6 +31,11 @@ function send(id, { method, url, headers, data, timeout }) {
     open.delete(id);
   };
   const request = httpRequest(url, { method, headers, agent: false }, (response) => {
+    const { location } = response.headers;
+    if (location && response.statusCode >= 300) {
+      response.resume();
+      return send(id, redirected(query, new URL(location, url).href));
+    }
     tell("didReceiveNetworkResponse", response.statusCode, response.headers, url);
     text(response).then((body) => {
       tell("didReceiveNetworkData", body);
@@ -26,7 +43,10 @@ function send(id, { method, url, headers, data, timeout }) {
     }, end);
   });
   open.set(id, request);
-  request.on("error", end).end(data.string);
+  request.on("error", end);
+  if (network.failuresAhead === 0) return void request.end(data.string);
+  network.failuresAhead -= 1;
+  request.destroy(new Error("The network is unreachable"));
 }
 
 export const Networking = {

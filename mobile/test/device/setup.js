@@ -14,7 +14,10 @@ jest.mock("expo-crypto", () => ({
 jest.mock("react-native/Libraries/AppState/AppState", () => require("./appState"));
 jest.mock("react-native-keychain", () => require("./keychain"));
 jest.mock("expo-localization", () => require("./localization"));
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+}));
 jest.mock("expo-image-picker", () => require("./pictures"));
 jest.mock("expo-image-manipulator", () => require("./pictures"));
 jest.mock("expo-camera/build/ExpoCameraManager", () => require("./camera").cameraModule);
@@ -22,8 +25,11 @@ jest.mock("expo-camera/build/ExpoCamera", () => require("./camera").NativeCamera
 jest.mock("expo-notifications", () => require("./notifications"));
 jest.mock("expo-background-task", () => require("./tasks"));
 jest.mock("expo-task-manager", () => require("./tasks"));
+jest.mock("../../platform/backgroundModule", () => require("./backgroundSync"));
 jest.mock("expo-constants", () => ({
-  expoConfig: { extra: { serverUrl: "", appGroup: require("./homeScreen").APP_GROUP } },
+  expoConfig: {
+    extra: { serverUrl: "", allowsHttp: true, appGroup: require("./homeScreen").APP_GROUP },
+  },
 }));
 
 const { NativeModules, Platform } = require("react-native");

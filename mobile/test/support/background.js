@@ -1,12 +1,21 @@
-import { AppRegistry, Platform } from "react-native";
-import { defineBackgroundWork } from "@/runtime/background";
+import { Platform } from "react-native";
+import { runHeadlessTask } from "../device/backgroundSync";
 
-const registering = jest.spyOn(AppRegistry, "registerHeadlessTask");
-defineBackgroundWork();
+const runWidgetTask = (details) =>
+  runHeadlessTask("RNWidgetBackgroundTask", { widgetName: "Feedings", widgetId: 1, ...details });
 
 /** Android's half-hourly update of a placed widget. iOS runs none of the app's code for this. */
 export async function updateWidget() {
-  if (Platform.OS === "ios") return;
-  const [[, getTask]] = registering.mock.calls;
-  await getTask()({ widgetAction: "WIDGET_UPDATE", widgetName: "Feedings", widgetId: 1 });
+  if (Platform.OS === "android") await runWidgetTask({ widgetAction: "WIDGET_UPDATE" });
 }
+
+/** A tap on a widget's button that Android hands to the app's JavaScript. */
+export const tapWidgetButton = ({ clickAction, clickActionData }) =>
+  runWidgetTask({
+    widgetAction: "WIDGET_CLICK",
+    clickAction,
+    clickActionData: JSON.stringify(clickActionData),
+  });
+
+/** Declares tests of something that only one system does. */
+export const onlyOn = (system, declare) => Platform.OS === system && declare();

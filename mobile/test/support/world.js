@@ -2,11 +2,13 @@ import { cleanup, configure, waitFor } from "@testing-library/react-native";
 import { useArrival } from "@/hooks/store/arrival";
 import { usePreferences } from "@/hooks/store/preferences";
 import { updateReminderAccess } from "@/hooks/store/reminderAccess";
+import { defineBackgroundWork } from "@/runtime/background";
 import { activeClient, households } from "@/runtime/households";
 import { refresh } from "@/runtime/refresh";
 import { setAppState } from "../device/appState";
+import { background } from "../device/backgroundSync";
 import { resetRegion } from "../device/localization";
-import { countOpenRequests } from "../device/networking";
+import { countOpenRequests, network } from "../device/networking";
 import { notifications } from "../device/notifications";
 
 // The server and the other phones run as plain Node, outside the React Native that Jest sets up.
@@ -16,6 +18,9 @@ const { at, createWorld } = requireInNode("../../../e2e/support/world.js");
 export { at };
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// As `index.js` does when the bundle loads.
+defineBackgroundWork();
 
 /**
  * Gives each test of a file the browser tests' `world`: a real server, members to set a scene
@@ -34,13 +39,16 @@ export function setUpWorld(serverOptions) {
 
   afterEach(async () => {
     cleanup();
+    network.failuresAhead = 0;
     setAppState("background");
     for (const { session } of households.clients) {
       await session.forget(null);
       await session.dismissFarewell();
     }
     [useArrival, usePreferences].forEach((store) => store.setState(store.getInitialState()));
+    await waitFor(() => expect(background.runningTasks).toBe(0));
     await refresh();
+    background.reset();
     notifications.reset();
     resetRegion();
     await world.close();

@@ -1,39 +1,84 @@
-import { fedAtOf, isFeeding, judgeDay } from "../meals/status.js";
+import { findExtraBefore } from "../meals/guard.js";
+import { isFeeding, judgeDays } from "../meals/status.js";
 import { judgeDoses } from "../medications/status.js";
-import { BASIC_RULE, isRecipient, timesToRemind } from "./rule.js";
+import { trueTimeOf } from "../schedule/clock.js";
+import { BASIC_RULE, isQuietAt, isRecipient, timesToRemind } from "./rule.js";
 
 // A call is one reason to remind at one instant: `{ kind, occasion, at, pet, subject }`.
-// Its `kind` is "meal" or "dose", which is what its `subject` is. A dose's has the `medication`.
+// Its `kind` is "meal" or "dose", and its `subject` is that meal or dose. A dose's call also has
+// the `medication`. A meal's has `extra`: a feeding that the guard would ask about, or null.
 
-/** A feeding too late for a meal's window leaves it missed, but in need of no nudge. */
-function mealsWaitingOn(date, pet, { events: householdEvents, now, calendar }) {
-  const events = householdEvents.filter((event) => event.petId === pet.id);
-  const wasFedSince = (meal) =>
-    events.some((event) => isFeeding(event) && fedAtOf(event) > meal.closesAt);
-  return judgeDay({ pet, date, events, now, calendar }).filter(
-    (meal) => meal.status === "due" || (meal.status === "missed" && !wasFedSince(meal)),
-  );
+const isUnlogged = ({ status }) => status === "due" || status === "missed";
+
+const petsAtHome = ({ pets }) => pets.filter((pet) => !pet.archivedAt);
+
+/** When Pro ends, on this phone's clock. */
+const proEndOf = ({ household: { proUntil }, now, serverNow }) =>
+  proUntil ? Date.parse(proUntil) + now - serverNow : -Infinity;
+
+/** Identifies a lead reminder from one plan to the next. */
+export const leadKeyOf = ({ subject, at }) => `${subject.slotId}@${at}`;
+
+/** A meal after Pro has ended gets the basic reminder, even in a plan made before that. */
+function ruleFor(meal, log) {
+  const isPro = Math.max(meal.at, log.now) < proEndOf(log);
+  return (isPro && log.reminderRules.find(({ slotId }) => slotId === meal.slotId)) || BASIC_RULE;
 }
 
-/** The calls for one date's unlogged meals that go to `me`. */
-export function mealCallsOn(date, household) {
-  const { pets, reminderRules, me, members, calendar } = household;
-  return pets.flatMap((pet) =>
-    mealsWaitingOn(date, pet, household).flatMap((meal) => {
-      const rule = reminderRules.find(({ slotId }) => slotId === meal.slotId) ?? BASIC_RULE;
-      const times = isRecipient(rule, me.id, members) ? timesToRemind(meal, rule, calendar) : [];
-      return times.map((time) => ({ kind: "meal", ...time, pet, subject: meal }));
-    }),
-  );
-}
-
-/** Doses remind everyone, and know no quiet hours. */
-export function doseCallsOn(date, { pets, medications, doses: givings, now, calendar }) {
-  return medications.flatMap((medication) => {
-    const pet = pets.find(({ id }) => id === medication.petId);
-    const call = { kind: "dose", occasion: "dose", pet, medication };
-    return judgeDoses({ medication, dates: [date], givings, now, calendar })
-      .filter(({ status }) => status === "due" || status === "overdue")
-      .map((dose) => ({ ...call, at: dose.at, subject: dose }));
+/** A lead reminder that this phone had not scheduled by its time comes at mealtime instead. */
+function timesFor(meal, rule, { now, calendar, wasScheduled }) {
+  return timesToRemind(meal, rule, calendar).flatMap((time) => {
+    const isLost =
+      time.occasion === "lead" &&
+      time.at <= now &&
+      !wasScheduled(leadKeyOf({ subject: meal, at: time.at }));
+    if (!isLost) return [time];
+    return isQuietAt(meal.at, rule, calendar) ? [] : [{ occasion: "mealtime", at: meal.at }];
   });
+}
+
+function callsForMeal(meal, pet, events, log) {
+  const rule = ruleFor(meal, log);
+  if (!isRecipient(rule, log.me.id, log.members)) return [];
+  // A feeding after the window has closed leaves the meal missed, but it needs no reminder.
+  const isLate = (event) => meal.status === "missed" && trueTimeOf(event) > meal.closesAt;
+  if (events.some((event) => isFeeding(event) && isLate(event))) return [];
+
+  const extra = findExtraBefore({ pet, meal, events, calendar: log.calendar });
+  // Someone who fed after a reminder has answered it, even if the feeding is outside the window.
+  const isAnswered = ({ occasion, at }) =>
+    extra && (occasion === "followUp" || (at <= log.now && trueTimeOf(extra) >= at));
+  return timesFor(meal, rule, log)
+    .filter((time) => !isAnswered(time))
+    .map((time) => ({ kind: "meal", ...time, pet, subject: meal, extra }));
+}
+
+/** The calls to this phone's member about the unlogged meals of some dates. */
+export function mealCallsOn(dates, log) {
+  const { now, calendar } = log;
+  return petsAtHome(log).flatMap((pet) => {
+    const events = log.events.filter((event) => event.petId === pet.id);
+    return judgeDays({ pet, dates, events, now, calendar })
+      .flatMap(({ meals }) => meals.filter(isUnlogged))
+      .flatMap((meal) => callsForMeal(meal, pet, events, log));
+  });
+}
+
+/**
+ * Doses remind everyone, and quiet hours do not apply. Those after Pro's end stay in a plan made
+ * before it, so that they stop only once the app can say so.
+ */
+export function doseCallsOn(dates, log) {
+  const { medications, doses: givings, withheldDoses, now, calendar } = log;
+  if (now >= proEndOf(log)) return [];
+  return petsAtHome(log).flatMap((pet) =>
+    medications
+      .filter(({ petId }) => petId === pet.id)
+      .flatMap((medication) => {
+        const call = { kind: "dose", occasion: "dose", pet, medication };
+        return judgeDoses({ medication, pet, dates, givings, withheldDoses, now, calendar })
+          .filter(isUnlogged)
+          .map((dose) => ({ ...call, at: dose.at, subject: dose }));
+      }),
+  );
 }

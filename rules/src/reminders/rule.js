@@ -10,8 +10,9 @@ export const BASIC_RULE = {
 };
 
 /** Quiet hours include their start and not their end, and may wrap midnight. */
-function isQuiet({ quietStart, quietEnd }, time) {
+export function isQuietAt(at, { quietStart, quietEnd }, calendar) {
   if (!quietStart || !quietEnd) return false;
+  const time = calendar.timeOf(at);
   return quietStart <= quietEnd
     ? quietStart <= time && time < quietEnd
     : quietStart <= time || time < quietEnd;
@@ -30,5 +31,5 @@ export function timesToRemind(meal, rule, calendar) {
   return [
     timed(leadMinutes > 0 ? "lead" : "mealtime", -leadMinutes),
     ...(followUpMinutes ? [timed("followUp", followUpMinutes)] : []),
-  ].filter(({ at }) => !isQuiet(rule, calendar.timeOf(at)));
+  ].filter(({ at }) => !isQuietAt(at, rule, calendar));
 }
