@@ -1,5 +1,6 @@
 import { newId } from "@/platform/ids";
 import { openKeychain } from "@/platform/keychain";
+import { isOnline } from "@/platform/network";
 import { openStorage } from "@/platform/storage";
 import { createHouseholds } from "@/sync/households";
 
@@ -7,6 +8,7 @@ import { createHouseholds } from "@/sync/households";
 export const households = createHouseholds({
   openStorage,
   openKeychain,
+  isOnline,
   newId,
   now: () => Date.now(),
 });

@@ -4,13 +4,14 @@ import { createFeedings } from "./actions/feedings.js";
 import { createMembership } from "./actions/membership.js";
 import { createQueueing } from "./actions/queueing.js";
 import { backOff } from "./backoff.js";
+import { serverTimeAt, wrongClockOffset } from "./clock.js";
 import { createEngine } from "./engine.js";
 import { createRecoveryKey } from "./recoveryKey.js";
 import { createSession } from "./session.js";
 import { createStore } from "./store/store.js";
 
 /**
- * One phone, without its screens. Call `session.open()` first, then `engine.start()`.
+ * One household on one phone, without its screens. Call `session.open()` first, then `engine.start()`.
  * `storage` is described in `store/layout.js`; `keychain` has `read`, `write` and `clear`.
  */
 export function createClient({
@@ -18,9 +19,11 @@ export function createClient({
   keychain,
   newId,
   now = Date.now,
-  createApi = createHttpApi,
+  isOnline,
+  createApi: createAnyApi = createHttpApi,
   retryDelay = backOff,
 }) {
+  const createApi = (server) => createAnyApi({ ...server, isOnline });
   const store = createStore(storage);
   const session = createSession({ store, keychain, createApi });
   const recoveryKey = createRecoveryKey({ store, session });
@@ -34,8 +37,19 @@ export function createClient({
     replaceRecoveryKey: recoveryKey.replace,
   };
 
-  /** The server's clock, as last heard. It decides invites and Pro. */
-  const serverNow = () => now() + store.getState().position.clockOffset;
-
-  return { store, session, engine, queueing, feedings, doses, membership, now, serverNow, newId };
+  return {
+    store,
+    session,
+    engine,
+    queueing,
+    feedings,
+    doses,
+    membership,
+    now,
+    newId,
+    /** The server's clock decides invites and Pro. */
+    serverNow: () => serverTimeAt(store.getState().position, now()),
+    /** How far the server's clock is ahead of this phone's, or null unless this one is wrong. */
+    knownClockOffset: () => wrongClockOffset(store.getState().position, now()),
+  };
 }

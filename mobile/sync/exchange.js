@@ -1,125 +1,150 @@
-import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { isAccessRefusal, isTemporary, RefusedError, UnreachableError } from "../api/errors.js";
-import { planComparison } from "./store/comparing.js";
-import { nextBatch, REMOVALS } from "./store/outbox.js";
-import { planReceipt } from "./store/receiving.js";
+import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import {
+  isAccessRefusal,
+  isEviction,
+  isTemporary,
+  RefusedError,
+  UnreachableError,
+} from "../api/errors.js";
+import { compareClocks } from "./clock.js";
+import { fetchEverything, planComparison } from "./restore/compare.js";
+import { confirmedRemovals, REMOVALS } from "./restore/removals.js";
+import { withLaterName } from "./restore/safeguards.js";
+import { isCurable, mendRefusedSlots, nextBatch, settle, withoutFailure } from "./store/outbox.js";
 
-const LISTS = [...Object.keys(COLLECTIONS), "changeIds"];
+// One push and one pull. The engine decides when they run, and gives each a `link`:
+//   api, memberId   the server, and the member that this round acts as
+//   sent            the versions of outbox items that the server accepted and no pull has shown yet
+//   signal          optional, and aborts the round
+//   store, session, now, newId
 
-/** Names one version of an item, also across a reload of the store. */
+/** Names one version of an outbox item, also across a reload of the store. */
 const versionOf = ({ id, record }) => `${id}@${record.revision ?? 0}`;
 
+const wasSentOn = (link) => (item) => link.sent.has(versionOf(item));
+
 /** A round that outlives its account must neither send nor store anything more. */
-const isOwnedBy = (state, { memberId }) => state.account?.memberId === memberId;
+export const isStillMember = ({ store, memberId }) =>
+  store.getState().account?.memberId === memberId;
 
-/**
- * Single rounds of pushing and pulling. When to run them is the engine's business.
- * Each takes a `link`: `{ api, memberId, signal? }`.
- */
-export function createExchange({ store, now, newId, onProgress }) {
-  /** Versions that the server has accepted and that no pull has shown yet. */
-  const sent = new Set();
+/** Resolves to a `{ status, code?, message? }` for each record. */
+function send({ api, signal }, { collection, records }) {
+  function refusalOf(error) {
+    if (!(error instanceof RefusedError) || isAccessRefusal(error)) throw error;
+    return error;
+  }
+  if (collection === REMOVALS) {
+    const remove = ({ id, keep }) => api.removeMember(id, keep).then(() => ({ status: 200 }));
+    return Promise.all(records.map((record) => remove(record).catch(refusalOf)));
+  }
+  return api
+    .push(collection, records, signal)
+    .catch((error) => Array(records.length).fill(refusalOf(error)));
+}
 
-  async function send({ api, signal }, { collection, records }) {
-    const refusalOf = (error) => {
-      if (!(error instanceof RefusedError) || isAccessRefusal(error)) throw error;
-      return error;
-    };
-    if (collection !== REMOVALS) {
-      return api.push(collection, records, signal).catch((error) => {
-        const refusal = refusalOf(error);
-        return records.map(() => refusal);
-      });
+function markFailed(store, failures, documentsWhenSent) {
+  return store.update(({ outbox, documents }) => {
+    // What cures the refusal, such as Pro, may have been pulled meanwhile. So the items go again.
+    if (documents !== documentsWhenSent) return null;
+    const failed = outbox
+      .filter((item) => failures.has(versionOf(item)))
+      .map((item) => ({ ...item, failure: failures.get(versionOf(item)) }));
+    return { queue: failed.map((item) => mendRefusedSlots(item, outbox, documents)) };
+  });
+}
+
+export const findBatch = (link) =>
+  link.signal?.aborted || !isStillMember(link)
+    ? null
+    : nextBatch(link.store.getState(), wasSentOn(link));
+
+/** Sends the outbox, in order, until nothing is left that can be sent. */
+export async function push(link) {
+  for (let batch = findBatch(link); batch; batch = findBatch(link)) {
+    const { documents } = link.store.getState();
+    const results = await send(link, batch);
+    const failures = new Map();
+    results.forEach(({ status, code, message }, at) => {
+      const version = versionOf(batch.items[at]);
+      if (status < 300) link.sent.add(version);
+      else if (!isTemporary(status)) failures.set(version, { code, message });
+    });
+    if (failures.size > 0) await markFailed(link.store, failures, documents);
+    if (results.some(({ status }) => isTemporary(status))) {
+      throw new UnreachableError({ trouble: "serverError" });
     }
-    return Promise.all(
-      records.map(({ id }) => api.removeMember(id).then(() => ({ status: 200 }), refusalOf)),
+  }
+}
+
+/** With no cursor yet, it asks only for what Today needs. `backfill.js` fetches the rest. */
+async function askForNews(link, { cursor }, wait) {
+  const { api, signal, store, session } = link;
+  try {
+    return await api.pull(cursor ? { since: cursor, wait, signal } : { recent: true, signal });
+  } catch (error) {
+    // A server ends a membership in answer to a cursor only if it has all that the cursor covers.
+    // So this is the one refusal on which the phone can clear its data and lose nothing.
+    const isOfThisData = isStillMember(link) && store.getState().position.cursor === cursor;
+    if (isEviction(error) && isOfThisData) await session.end(error.code);
+    throw error;
+  }
+}
+
+/** The change to the store that takes in the records of one answer. */
+async function planNews(state, answer, wasSent) {
+  const change = { ...settle(state.outbox, answer), shards: await state.archive.stage(answer) };
+
+  if (DOCUMENT_COLLECTIONS.some((collection) => answer[collection].length > 0)) {
+    const members = answer.members.map((member) => withLaterName(member, state));
+    change.documents = {};
+    for (const collection of DOCUMENT_COLLECTIONS) {
+      const byId = { ...state.documents[collection] };
+      for (const document of { ...answer, members }[collection]) byId[document.id] = document;
+      change.documents[collection] = byId;
+    }
+    const mayNowPass = state.outbox.filter(
+      (item) => isCurable(item) && !change.settle.includes(item),
     );
+    change.queue.push(...mayNowPass.map(withoutFailure));
   }
+  const { members } = change.documents ?? state.documents;
+  change.settle.push(...confirmedRemovals(state.outbox, members, wasSent));
+  return change;
+}
 
-  function markFailed(failures, documentsWhenSent) {
-    return store.update(({ outbox, documents }) => {
-      // The cure may have been pulled while the refusal was on its way, and will not come twice.
-      if (documents !== documentsWhenSent) return null;
-      const failed = outbox.filter((item) => failures.has(versionOf(item)));
-      return { queue: failed.map((item) => ({ ...item, failure: failures.get(versionOf(item)) })) };
-    });
-  }
+/** Takes in one answer. Resolves to whether the phone is now up to date. */
+export async function pull(link, wait = 0) {
+  const { store, sent, now } = link;
+  const { position } = store.getState();
+  const sentBefore = [...sent];
+  const askedAt = now();
+  const news = await askForNews(link, position, position.mustCompare ? 0 : wait);
+  const clocks = compareClocks({ askedAt, answeredAt: now(), serverTime: news.serverTime });
+  const mustCompare = position.mustCompare || news.reset;
+  const answer = mustCompare ? await fetchEverything(link, news) : news;
+  const { cursor, hasMore } = answer;
 
-  function takeBatch(link) {
-    const state = store.getState();
-    if (link.signal?.aborted || !isOwnedBy(state, link)) return null;
-    return nextBatch(state, (item) => sent.has(versionOf(item)));
-  }
+  const saved = await store.update(async (state) => {
+    // Another tab may have taken in these changes, or this phone may have left, meanwhile.
+    const isOvertaken =
+      !isStillMember(link) ||
+      state.position.cursor !== position.cursor ||
+      (state.position.mustCompare && !mustCompare);
+    if (isOvertaken) return null;
+    const { older = state.position.older } = answer;
+    const change = mustCompare
+      ? await planComparison(state, answer, link)
+      : await planNews(state, answer, wasSentOn(link));
+    const heard = hasMore ? {} : clocks;
+    return {
+      ...change,
+      position: { ...state.position, ...heard, cursor, older, mustCompare: false },
+    };
+  });
+  if (!saved || hasMore) return false;
 
-  /** Sends the outbox, in order, until nothing is left that can be sent. */
-  async function push(link) {
-    for (let batch = takeBatch(link); batch; batch = takeBatch(link)) {
-      const { documents } = store.getState();
-      const results = await send(link, batch);
-      const failures = new Map();
-      results.forEach(({ status, code, message }, at) => {
-        const version = versionOf(batch.items[at]);
-        if (status < 300) sent.add(version);
-        else if (!isTemporary(status)) failures.set(version, { code, message });
-      });
-      if (failures.size > 0) await markFailed(failures, documents);
-      if (results.some(({ status }) => isTemporary(status))) throw new UnreachableError();
-    }
-  }
-
-  /** Follows `first` to its last page, and joins the pages into one answer. */
-  async function pullRest({ api, signal }, first) {
-    let pages = [first];
-    while (pages[0].hasMore) {
-      onProgress(pages[0].progress);
-      const page = await api.pull({ since: pages[0].cursor, signal });
-      pages = page.reset ? [page] : [page, ...pages];
-    }
-    const [last] = pages;
-    pages.reverse();
-    const lists = LISTS.map((list) => [list, pages.flatMap((page) => page[list])]);
-    return { ...last, ...Object.fromEntries(lists) };
-  }
-
-  /** Takes in one answer. Resolves to whether the phone is now up to date. */
-  async function pull(link, wait = 0) {
-    const { position } = store.getState();
-    const sentBefore = [...sent];
-    const since = position.mustCompare ? null : position.cursor;
-    let answer = await link.api.pull({ since, wait, signal: link.signal });
-    const mustCompare = position.mustCompare || answer.reset;
-    if (mustCompare) answer = await pullRest(link, answer);
-
-    const saved = await store.update((state) => {
-      // Another tab may have taken in these changes, or this phone may have left, meanwhile.
-      const isOvertaken =
-        !isOwnedBy(state, link) ||
-        state.position.cursor !== position.cursor ||
-        (state.position.mustCompare && !mustCompare);
-      if (isOvertaken) return null;
-      return mustCompare
-        ? planComparison(state, answer, { now: now(), newId })
-        : planReceipt(state, answer, now());
-    });
-    if (!saved) return false;
-
-    if (answer.hasMore) onProgress(answer.progress);
-    // Whatever was accepted before this pull began is settled by now, or was lost and goes again.
-    else sentBefore.forEach((version) => sent.delete(version));
-    if (mustCompare) sent.clear();
-    return !answer.hasMore;
-  }
-
-  async function pushAndPull(link) {
-    await push(link);
-    while (isOwnedBy(store.getState(), link) && !(await pull(link)));
-  }
-
-  async function whole(link) {
-    await pushAndPull(link);
-    // The pull may have cured a refusal, or found what a restored server lacks.
-    if (takeBatch(link)) await pushAndPull(link);
-  }
-
-  return { push, pull, whole };
+  // Whatever was accepted before this pull began has now been shown, or was lost and goes again.
+  if (mustCompare) sent.clear();
+  else sentBefore.forEach((version) => sent.delete(version));
+  return true;
 }

@@ -37,9 +37,9 @@ export const usePet = (petId) => useHousehold().pets.find((pet) => pet.id === pe
 
 /** By the server's clock, which alone decides it. */
 export function useIsPro() {
-  const clockOffset = useStored(({ position }) => position.clockOffset);
+  useStored(({ position }) => position.clockOffset);
   useNow();
-  return isPro(useHousehold().household, useClient().now() + clockOffset);
+  return isPro(useHousehold().household, useClient().serverNow());
 }
 
 const readOfEach = (name) => () => households.clients.map(({ store }) => store.getState()[name]);

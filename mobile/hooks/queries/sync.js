@@ -1,10 +1,13 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
+import { useNow } from "@/hooks/useNow";
 import { activeClient } from "@/runtime/households";
+import { isHistoryWhole } from "@/sync/store/reading";
 import { useAction } from "./action";
 import { useClient, useStored } from "./household";
 
-/** `{ isCatchingUp, trouble, progress }` */
+/** `{ isCatchingUp, trouble }`. See `sync/engine.js`. */
 export function useSyncStatus() {
   const { engine } = useClient();
   return useSyncExternalStore(engine.subscribe, engine.getStatus);
@@ -14,9 +17,14 @@ export const syncNow = () => activeClient().engine.restart();
 
 export const useLastHeardAt = () => useStored(({ position }) => position.heardAt);
 
-/** How far the server's clock is ahead of this phone's, in whole minutes. */
-export const useClockGapMinutes = () =>
-  useStored(({ position }) => Math.round(position.clockOffset / 60_000));
+export const useIsHistoryWhole = () => useStored(isHistoryWhole);
+
+/** How far the server's clock is ahead of this phone's, in whole minutes. 0 unless it is wrong. */
+export function useClockGapMinutes() {
+  const { knownClockOffset } = useClient();
+  useNow();
+  return useStored(() => Math.round((knownClockOffset() ?? 0) / millisecondsInMinute));
+}
 
 export const useUnsentCount = () => useStored(({ outbox }) => outbox.length);
 

@@ -1,13 +1,12 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { monthOf, reviseEntry } from "@pet-feeding-log/rules/records/entries";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { serverTimeAt, wrongClockOffset } from "../clock.js";
 import { SaveError } from "../store/layout.js";
-import { itemIdOf, traceDependencies, withoutFailure } from "../store/outbox.js";
+import { itemIdOf, mendRefusedSlots, traceDependencies, withoutFailure } from "../store/outbox.js";
 
-/** The entry as this phone holds it now: maybe newer than a screen showed it, moved, or gone. */
-async function latestOf({ outbox, archive }, collection, shown) {
-  const item = outbox.find(({ id }) => id === itemIdOf(collection, shown));
-  if (item) return item.record;
+/** The confirmed entry as it is now, which may be in another month than a screen showed it in. */
+async function findConfirmed(archive, collection, shown) {
   const findIn = async (months) =>
     (await archive.readMonths(collection, [shown.petId], months)).find(({ id }) => id === shown.id);
   return (
@@ -16,49 +15,73 @@ async function latestOf({ outbox, archive }, collection, shown) {
   );
 }
 
-/** Writes to the phone first. Each function resolves once its change is on disk. */
+/** The `{ record, changes }` of an entry's next revision, or null if the entry is gone. */
+async function nextRevisionOf({ outbox, archive }, collection, shown, changes) {
+  const unsent = outbox.find(({ id }) => id === itemIdOf(collection, shown));
+  const held = unsent?.record ?? (await findConfirmed(archive, collection, shown));
+  if (!held || held.deletedAt) return null;
+  const record = reviseEntry(collection, held, {
+    ...held,
+    ...changes,
+    revision: held.revision + 1,
+  });
+  return { record, changes: { ...unsent?.changes, ...changes } };
+}
+
+/** Puts changes in the outbox. Each function resolves once its change is on disk. */
 export function createQueueing({ store, now, newId }) {
-  async function enqueue(collection, makeRecords) {
-    const { queue } = await store.update(async (state) => {
-      if (!state.account) throw new SaveError(new Error("This phone has left its household."));
-      const nextOrder = (state.outbox[state.outbox.length - 1]?.order ?? 0) + 1;
-      const items = (await makeRecords(state)).map((record, at) => {
-        const id = itemIdOf(collection, record);
-        return { id, order: nextOrder + at, collection, record, madeAt: now() };
+  /** `makeItems(state)` gives the `{ record, changes? }` of each. Resolves to the records. */
+  async function enqueue(collection, makeItems) {
+    let items;
+    await store.update(async (state) => {
+      const { account, outbox, documents, position } = state;
+      if (!account) throw new SaveError(new Error("This phone has left its household."));
+      const nextOrder = (outbox[outbox.length - 1]?.order ?? 0) + 1;
+      const madeAt = serverTimeAt(position, now());
+      items = (await makeItems(state)).map((made, at) => {
+        const id = itemIdOf(collection, made.record);
+        return { id, order: nextOrder + at, collection, madeAt, ...made };
       });
-      return { queue: items };
+      const mended = outbox
+        .filter((item) => item.failure)
+        .map((item) => mendRefusedSlots(item, [...outbox, ...items], documents))
+        .filter((item) => !item.failure);
+      return { queue: [...mended, ...items] };
     });
-    return queue.map((item) => item.record);
+    return items.map((item) => item.record);
   }
 
-  /** Resolves to the new entries. */
+  const newEntry = (collection, { account }, fields) => ({
+    record: {
+      ...fields,
+      id: newId(),
+      [COLLECTIONS[collection].author]: account.memberId,
+      revision: 0,
+      deletedAt: null,
+    },
+  });
+
+  /** Resolves to the new entries. On a phone whose clock is wrong, they record by how much. */
   const addEntries = (collection, drafts) =>
-    enqueue(collection, ({ account }) =>
-      drafts.map((draft) => ({
-        createdAt: toIso(now()),
-        ...draft,
-        id: newId(),
-        [COLLECTIONS[collection].author]: account.memberId,
-        revision: 0,
-        deletedAt: null,
-      })),
-    );
+    enqueue(collection, (state) => {
+      const clockOffsetMs = wrongClockOffset(state.position, now());
+      const isMarked = clockOffsetMs !== null && "clockOffsetMs" in COLLECTIONS[collection].fields;
+      const common = { createdAt: toIso(now()), ...(isMarked && { clockOffsetMs }) };
+      return drafts.map((draft) => newEntry(collection, state, { ...common, ...draft }));
+    });
 
   const reviseEntries = (collection, entries, changes) =>
     enqueue(collection, async (state) => {
-      const latest = await Promise.all(entries.map((entry) => latestOf(state, collection, entry)));
-      return latest
-        .filter((held) => held && !held.deletedAt)
-        .map((held) =>
-          reviseEntry(collection, held, { ...held, ...changes, revision: held.revision + 1 }),
-        );
+      const revisions = entries.map((entry) => nextRevisionOf(state, collection, entry, changes));
+      return (await Promise.all(revisions)).filter(Boolean);
     });
 
-  /** Each change is `{ id, ...only what changed }`. */
+  /** Each change is `{ id, ...only what changed }`. It takes effect now, by the server's clock. */
   const editDocuments = (collection, changes) =>
-    enqueue(collection, () =>
-      changes.map((change) => ({ ...change, changeId: newId(), effectiveFrom: toIso(now()) })),
-    );
+    enqueue(collection, ({ position }) => {
+      const effectiveFrom = toIso(serverTimeAt(position, now()));
+      return changes.map((change) => ({ record: { ...change, changeId: newId(), effectiveFrom } }));
+    });
 
   /** Drops a failed item, and whatever was waiting for it. One that is on its way again stays. */
   const discard = (itemId) =>
@@ -77,9 +100,9 @@ export function createQueueing({ store, now, newId }) {
     removeEntries: (collection, entries) =>
       reviseEntries(collection, entries, { deletedAt: toIso(now()) }),
 
-    /** A delete is final, so undoing one logs a copy under a new id. */
+    /** A delete is final, so undoing one logs the same entry again under a new id. */
     restoreEntry: (collection, { syncState, formerMonths, ...entry }) =>
-      addEntries(collection, [entry]),
+      enqueue(collection, (state) => [newEntry(collection, state, entry)]),
 
     removeDocument(collection, id) {
       const { outbox, documents } = store.getState();

@@ -1,4 +1,4 @@
-// How the phone's copy lies in its key-value storage. Every value is JSON.
+// How one household's data lies in the phone's key-value storage. Every value is JSON.
 //
 // The storage itself comes from the platform:
 //   keys()          every key
@@ -7,10 +7,12 @@
 //                   StaleStorageError when another tab has written since this one called keys().
 //   onOutsideWrite  optional: calls back when another tab has written
 
-export const FORMAT_VERSION = 1;
+/** Raising it takes a migration in `loading.js`, and a sample for the tests. */
+export const FORMAT_VERSION = 2;
 
 export const ROOT = "log/";
 
+/** The parts of the store's state that have a key each. */
 export const KEYS = {
   format: `${ROOT}format`,
   deviceId: `${ROOT}device`,
@@ -28,9 +30,22 @@ export const outboxKey = (item) => OUTBOX_PREFIX + item.id;
 /** One value for each pet and month keeps each read and write small, however long the history. */
 export const shardKey = (collection, petId, month) => `${ROOT}${collection}/${petId}/${month}`;
 
+/** `month` is undefined for a key that is not a shard's. */
 export function parseShardKey(key) {
   const [collection, petId, month] = key.slice(ROOT.length).split("/");
-  return month ? { collection, petId, month } : null;
+  return { collection, petId, month };
+}
+
+/** As `position.older`, it has `backfill.js` fetch every entry again. */
+export const FROM_THE_NEWEST = "newest";
+
+/** Null for a value that is missing or damaged. */
+export function parseStored(text) {
+  try {
+    return JSON.parse(text ?? "null");
+  } catch {
+    return null;
+  }
 }
 
 export class StaleStorageError extends Error {

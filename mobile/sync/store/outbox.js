@@ -1,17 +1,24 @@
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { supersedes } from "@pet-feeding-log/rules/records/entries";
+import { isSameValue } from "@pet-feeding-log/rules/records/declared";
+import { reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
+import { findSlot } from "@pet-feeding-log/rules/records/slots";
+import { withEarlierStamps, withUnconfirmedEdits } from "../restore/safeguards.js";
 
-// An outbox item is `{ id, order, collection, record, madeAt, failure? }`. It leaves the outbox
-// only when a pull shows it, never on the push's answer, so a server that forgets loses nothing.
-
-/** Not a collection: a member's removal, sent again to a server restored from before it. */
-export const REMOVALS = "removals";
+// The outbox holds the changes that this phone has made and the server has not confirmed. An item:
+//   id          `collection.ID`, with an edit's `changeId` or an entry's own id
+//   order       its place in the outbox
+//   collection  where its record belongs
+//   record      a whole entry, or an edit of a document
+//   madeAt      when it was made, by the server's clock as well as the phone knew it
+//   changes     for a revision of an entry, the fields that this phone changed
+//   failure     `{ code, message }`, once the server has refused it
+//
+// An item leaves only when a pull shows it, never on the push's answer. So a server that accepts a
+// change and then forgets it is sent it again.
 
 const MOST_RECORDS_A_PUSH = 250;
 /** Even at four bytes a character, this stays under the server's 1 MB. */
 const MOST_CHARACTERS_A_PUSH = 200_000;
-/** With more of them unconfirmed, the next edit of a document waits for a pull. */
-const MOST_EDITS_REPEATED = 10;
 
 /** Refusals that a change to the household's pets, medications or plan can cure. */
 const CURABLE = /^(pet_limit|pro_required|unknown_)/;
@@ -27,28 +34,61 @@ export const withoutFailure = ({ failure, ...item }) => item;
 
 export const isCurable = (item) => CURABLE.test(item.failure?.code ?? "");
 
-/** The items that a pull has shown the server to hold. */
-export function settledBy(outbox, answer) {
-  if (outbox.length === 0) return [];
+/**
+ * Two devices can each make the same revision of an entry, and the server keeps only the first. The
+ * second then makes its changes again, once, on top of that one.
+ */
+function redoIfOvertaken({ changes, ...item }, pulled) {
+  const isRival = changes && !pulled.deletedAt && pulled.revision === item.record.revision;
+  const isKept = ([field, value]) => isSameValue(pulled[field] ?? null, value ?? null);
+  if (!isRival || Object.entries(changes).every(isKept)) return [];
+  const revised = { ...pulled, ...changes, revision: pulled.revision + 1 };
+  return [withoutFailure({ ...item, record: reviseEntry(item.collection, pulled, revised) })];
+}
+
+/** The change to the outbox, `{ settle, queue }`, once a pull has shown what the server holds. */
+export function settle(outbox, answer) {
+  if (outbox.length === 0) return { settle: [], queue: [] };
   const changeIds = new Set(answer.changeIds);
   const pulled = new Map(
     ENTRY_COLLECTIONS.flatMap((name) => answer[name]).map((entry) => [entry.id, entry]),
   );
-  const isRemoved = (id) => answer.members.some((member) => member.id === id && member.removedAt);
-
-  return outbox.filter((item) => {
-    const { id, changeId } = item.record;
-    if (item.collection === REMOVALS) return isRemoved(id);
-    return isEntryItem(item) ? !supersedes(item.record, pulled.get(id)) : changeIds.has(changeId);
-  });
+  const pulledFor = (item) => pulled.get(item.record.id);
+  const shown = outbox.filter((item) =>
+    isEntryItem(item)
+      ? !supersedes(item.record, pulledFor(item))
+      : changeIds.has(item.record.changeId),
+  );
+  return { settle: shown, queue: shown.flatMap((item) => redoIfOvertaken(item, pulledFor(item))) };
 }
 
-const slotIdsOf = (record) => ((record.copy ?? record).slots ?? []).map((slot) => slot.id);
+/**
+ * Later edits of a new slot wait for the item that adds it. If the server refuses that item, they
+ * could never put it right. So they are folded into it, and it goes again.
+ */
+export function mendRefusedSlots(item, outbox, documents) {
+  const { collection, record, order } = item;
+  if (!item.failure || !record.slots) return item;
+  const heldSlots = documents[collection][record.id]?.slots ?? [];
+  const laterEdits = outbox
+    .filter((other) => other.order > order && other.record.id === record.id)
+    .flatMap((other) => other.record.slots ?? []);
+  const slots = record.slots.map((slot) =>
+    findSlot(heldSlots, slot.id)
+      ? slot
+      : Object.assign({}, slot, ...laterEdits.filter(({ id }) => id === slot.id)),
+  );
+  if (isSameValue(slots, record.slots)) return item;
+  return withoutFailure({ ...item, record: { ...record, slots } });
+}
 
-/** The documents and slots that an item edits, or brings into being. */
+const slotIdsOf = (record) =>
+  ((record.copy ?? record).slots ?? []).flatMap(({ id, aliases = [] }) => [id, ...aliases]);
+
+/** The documents and slots that an item edits or creates. */
 const subjectsOf = (item) => (isEntryItem(item) ? [] : [item.record.id, ...slotIdsOf(item.record)]);
 
-/** The document whose edits must apply in order. Deletes and copies merge in any order. */
+/** Names the document of an edit, whose edits must apply in order. Deletes and copies need none. */
 function sequenceOf({ collection, record }) {
   const isEdit = record.changeId && !record.copy && !record.deletedAt;
   return isEdit ? `${collection}.${record.id}` : null;
@@ -64,8 +104,8 @@ function parentsOf(item) {
  * `knownIds` are the documents and slots that the server will have once the ready ones are sent.
  */
 export function traceDependencies(outbox, documents) {
-  const knownIds = new Set(Object.values(documents).flatMap(Object.keys));
-  Object.values(documents.pets).forEach((pet) => slotIdsOf(pet).forEach((id) => knownIds.add(id)));
+  const held = Object.values(documents).flatMap(Object.values);
+  const knownIds = new Set(held.flatMap((document) => [document.id, ...slotIdsOf(document)]));
   const blockers = new Map();
   const ready = [];
   const waiting = new Map();
@@ -76,7 +116,7 @@ export function traceDependencies(outbox, documents) {
     const needs = [...parentsOf(item), ...subjects, sequence];
     const blocker = needs.map((id) => blockers.get(id)).find(Boolean);
     if (blocker) waiting.set(item.id, blocker);
-    // It will go again by itself, and would then undo a later edit that had got ahead of it.
+    // A curable edit goes again by itself, and would then undo a later edit that had overtaken it.
     else if (sequence && isCurable(item)) blockers.set(sequence, item);
     if (blocker || item.failure) {
       subjects.filter((id) => !knownIds.has(id)).forEach((id) => blockers.set(id, blocker ?? item));
@@ -89,19 +129,17 @@ export function traceDependencies(outbox, documents) {
 }
 
 function recordToSend(item, documents, knownIds) {
-  const { collection, record } = item;
-  // Told what this edit follows, even a restored server never lets a repeat of that undo it.
-  if (sequenceOf(item)) {
-    return { ...record, editStamps: documents[collection][record.id]?.editStamps };
-  }
-  if (collection !== "events" || !record.slotId || knownIds.has(record.slotId)) return record;
-  // A feeding must not wait on a refused meal slot. Sent with none, the server matches it.
-  const { slotId, mealDate, ...unmatched } = record;
+  const { record } = item;
+  if (sequenceOf(item)) return withEarlierStamps(item, documents);
+  if (!isEntryItem(item) || !record.slotId || knownIds.has(record.slotId)) return record;
+  // An entry must not wait for a slot that was refused. Sent with none, it is matched by its time.
+  const { slotId, mealDate, doseDate, ...unmatched } = record;
   return unmatched;
 }
 
 /** The next request's worth of the outbox, in order, or null when there is none to send. */
 export function nextBatch({ outbox, documents }, wasSent) {
+  if (outbox.every(wasSent)) return null;
   const { ready, knownIds } = traceDependencies(outbox, documents);
   const unsent = ready.filter((item) => !wasSent(item));
   if (unsent.length === 0) return null;
@@ -117,11 +155,6 @@ export function nextBatch({ outbox, documents }, wasSent) {
     fresh.push(item);
   }
 
-  // A restored server may have lost an edit that no pull has shown yet. Sent again only later, it
-  // would undo these, so it goes with them. A server that has it applies nothing twice.
-  const sequences = new Set(fresh.map(sequenceOf).filter(Boolean));
-  const unconfirmed = ready.filter((item) => wasSent(item) && sequences.has(sequenceOf(item)));
-  if (unconfirmed.length > MOST_EDITS_REPEATED) return null;
-  const items = [...unconfirmed, ...fresh].sort(byOrder);
-  return { collection, items, records: items.map(recordOf) };
+  const items = withUnconfirmedEdits(fresh, ready.filter(wasSent), sequenceOf)?.sort(byOrder);
+  return items ? { collection, items, records: items.map(recordOf) } : null;
 }

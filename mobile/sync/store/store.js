@@ -1,29 +1,32 @@
-import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { pick } from "@pet-feeding-log/rules/records/declared";
 import { createTurns } from "../turns.js";
 import { createArchive } from "./archive.js";
 import {
   FORMAT_VERSION,
+  FROM_THE_NEWEST,
   KEYS,
-  NewerFormatError,
-  OUTBOX_PREFIX,
   outboxKey,
   ROOT,
   SaveError,
   StaleStorageError,
 } from "./layout.js";
+import { loadValues } from "./loading.js";
 import { byOrder, isEntryItem } from "./outbox.js";
 import { buildView } from "./view.js";
 
-const EMPTY = {
-  format: null,
-  deviceId: null,
-  account: null,
-  documents: Object.fromEntries(DOCUMENT_COLLECTIONS.map((collection) => [collection, {}])),
-  position: { cursor: null, isWhole: false, mustCompare: false, heardAt: null, clockOffset: 0 },
-  showCount: 0,
-  farewell: null,
-};
-const VALUE_NAMES = Object.keys(KEYS);
+// The store's state:
+//   account    `{ householdId, memberId, serverUrl, formerMemberIds }`, or null outside a household
+//   documents  collection → id → the document as the server confirmed it
+//   archive    the entries that the server confirmed (`archive.js`)
+//   outbox     the changes that it has not confirmed, in order (`outbox.js`)
+//   view       the documents as the screens show them (`view.js`)
+//   position   `cursor` (null until the first pull), `older` (`backfill.js`), `mustCompare`
+//              (`restore/compare.js`), `heardAt` and `clockOffset` (`clock.js`)
+//   revision   a number that rises whenever a screen could look different
+//   format     the version of what is on disk, or null if nothing has ever been saved
+//   deviceId   makes a join that is tried twice add one member
+//   showCount  highest in the household that was shown last (`households.js`)
+//   farewell   what is kept of a household that let this phone go (`farewell.js`)
 
 /** What a change writes: key → JSON, or null to remove the key. */
 function writesOf({ queue = [], settle = [], shards = new Map(), ...values }) {
@@ -34,12 +37,48 @@ function writesOf({ queue = [], settle = [], shards = new Map(), ...values }) {
   ];
   return new Map([
     ...settle.map((item) => [outboxKey(item), null]),
-    ...saved.map(([key, value]) => [key, JSON.stringify(value)]),
+    ...saved.map(([key, value]) => [key, value === null ? null : JSON.stringify(value)]),
   ]);
 }
 
+/** The first change after an upgrade also saves the upgraded values. */
+function withUpgrade(state, change) {
+  if (state.format === FORMAT_VERSION) return change;
+  const upgraded = state.format && pick(state, Object.keys(KEYS));
+  return { ...upgraded, ...change, format: FORMAT_VERSION };
+}
+
+/** Empties the damaged months in the same write that notes that they must be fetched again. */
+function withRepairs({ archive, position }, change) {
+  if (archive.damagedKeys.size === 0) return change;
+  const emptied = [...archive.damagedKeys].map((key) => [key, []]);
+  return {
+    ...change,
+    shards: new Map([...emptied, ...(change.shards ?? [])]),
+    position: { ...(change.position ?? position), older: FROM_THE_NEWEST },
+  };
+}
+
+function stateAfter(state, { queue = [], settle = [], shards = new Map(), ...values }) {
+  const touched = [...queue, ...settle];
+  const touchedIds = new Set(touched.map((item) => item.id));
+  const next = { ...state, ...values };
+  if (touched.length > 0) {
+    next.outbox = [...state.outbox.filter(({ id }) => !touchedIds.has(id)), ...queue].sort(byOrder);
+  }
+  const changesView =
+    next.documents !== state.documents ||
+    next.account !== state.account ||
+    !touched.every(isEntryItem);
+  const changesLog =
+    touched.length > 0 || shards.size > 0 || next.position.older !== state.position.older;
+  if (changesView) next.view = buildView(next);
+  if (changesView || changesLog) next.revision += 1;
+  return next;
+}
+
 /**
- * The phone's copy of the household. Its state is replaced, never changed, and only after the
+ * One household's data on this phone. Its state is replaced, never changed, and only after the
  * change is on disk: whatever a screen has shown survives the app being killed at that instant.
  */
 export function createStore(storage) {
@@ -48,35 +87,26 @@ export function createStore(storage) {
   let state = null;
   let mustReload = true;
 
+  const readKeys = async () => (await storage.keys()).filter((key) => key.startsWith(ROOT));
+
   function publish(next, change) {
     state = next;
     listeners.forEach((listener) => listener(state, change));
   }
 
-  async function load() {
-    const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
-    const itemKeys = keys.filter((key) => key.startsWith(OUTBOX_PREFIX));
-    const [format, ...stored] =
-      keys.length > 0 ? await storage.read([...Object.values(KEYS), ...itemKeys]) : [];
-    if (Number(format) > FORMAT_VERSION) throw new NewerFormatError();
-
-    const parsed = [format, ...stored].map((value) => JSON.parse(value ?? "null"));
-    const values = VALUE_NAMES.map((name, at) => [name, parsed[at] ?? EMPTY[name]]);
-    const next = {
-      ...Object.fromEntries(values),
-      outbox: parsed.slice(VALUE_NAMES.length).filter(Boolean).sort(byOrder),
-      archive: createArchive(storage, keys),
-      /** Rises whenever a screen could look different. */
-      revision: (state?.revision ?? 0) + 1,
-    };
-    return { ...next, view: buildView(next) };
-  }
+  /** If this write fails, the next read finds the damage again. */
+  const repair = () =>
+    update(({ archive }) => (archive.damagedKeys.size > 0 ? {} : null)).catch(() => {});
 
   async function reload() {
     // Lowered first, so that another tab's write in the meantime raises it again.
     mustReload = false;
     try {
-      publish(await load());
+      const keys = await readKeys();
+      const values = await loadValues(storage, keys);
+      const archive = createArchive(storage, keys, repair);
+      const revision = (state?.revision ?? 0) + 1;
+      publish({ ...values, archive, revision, view: buildView(values) });
     } catch (error) {
       mustReload = true;
       throw error;
@@ -105,24 +135,25 @@ export function createStore(storage) {
     }
   }
 
-  function stateAfter({ queue = [], settle = [], shards = new Map(), ...values }) {
-    const touched = [...queue, ...settle];
-    const touchedIds = new Set(touched.map((item) => item.id));
-    const next = { ...state, ...values };
-    if (touched.length > 0) {
-      next.outbox = [...state.outbox.filter(({ id }) => !touchedIds.has(id)), ...queue];
-      next.outbox.sort(byOrder);
-    }
-    const changesView =
-      "documents" in values ||
-      "account" in values ||
-      next.position.isWhole !== state.position.isWhole ||
-      !touched.every(isEntryItem);
-    if (changesView) next.view = buildView(next);
-    if (changesView || touched.length > 0 || shards.size > 0) next.revision += 1;
-    return next;
+  /**
+   * Saves what `plan(state)` returns, and resolves to it. A plan may return null, or any of:
+   * `queue` and `settle` (outbox items to put and to take out), `shards` (from `archive.stage`),
+   * and new values for the parts of the state that `KEYS` lists.
+   */
+  function update(plan) {
+    return inTurn(async () => {
+      const planned = await plan(state);
+      if (!planned) return null;
+      const change = withUpgrade(state, withRepairs(state, planned));
+      const next = stateAfter(state, change);
+      await write(writesOf(change));
+      if (change.shards) state.archive.commit(change.shards);
+      publish(next, change);
+      return planned;
+    });
   }
 
+  /** Resolves to the state, once every change that was asked for before has been saved. */
   const open = () => inTurn(async () => state);
 
   storage.onOutsideWrite?.(() => {
@@ -133,6 +164,7 @@ export function createStore(storage) {
 
   return {
     open,
+    update,
     getState: () => state,
 
     /** Calls `listener(state, change)`. There is no `change` when all was read afresh. */
@@ -141,31 +173,11 @@ export function createStore(storage) {
       return () => listeners.delete(listener);
     },
 
-    /**
-     * Saves what `plan(state)` returns, and resolves to it. A plan may return null, or any of:
-     * `queue` and `settle` (outbox items to put and to take out), `shards` (from `archive.stage`),
-     * and new values for `documents`, `position`, `account` and `deviceId`.
-     */
-    update: (plan) =>
-      inTurn(async () => {
-        const planned = await plan(state);
-        if (!planned) return null;
-        const change = state.format ? planned : { ...planned, format: FORMAT_VERSION };
-        const next = stateAfter(change);
-        await write(writesOf(change));
-        if (change.shards) state.archive.commit(change.shards);
-        publish(next, change);
-        return planned;
-      }),
-
-    /** Removes everything but the farewell, which is `farewellOf(state)` if that is given. */
+    /** Removes the household's data. The farewell stays, or becomes `farewellOf(state)`. */
     clear: (farewellOf = ({ farewell }) => farewell) =>
       inTurn(async () => {
-        const farewell = farewellOf(state);
-        const keys = (await storage.keys()).filter((key) => key.startsWith(ROOT));
-        await write(
-          new Map([...keys.map((key) => [key, null]), ...(farewell ? writesOf({ farewell }) : [])]),
-        );
+        const kept = writesOf({ format: FORMAT_VERSION, farewell: farewellOf(state) });
+        await write(new Map([...(await readKeys()).map((key) => [key, null]), ...kept]));
         await reload();
       }),
   };

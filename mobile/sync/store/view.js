@@ -1,23 +1,16 @@
 import { bySeniority, distinctNames } from "@pet-feeding-log/rules/household";
 import { compareCodes } from "@pet-feeding-log/rules/order";
-import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
 import { mapValues } from "@pet-feeding-log/rules/records/declared";
 import { applyRecord } from "@pet-feeding-log/rules/records/documents";
-import { upgradeDocument } from "@pet-feeding-log/rules/records/upgrade";
 import { createCalendar } from "@pet-feeding-log/rules/time/calendar";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
-import { REMOVALS } from "./outbox.js";
+import { REMOVALS } from "../restore/removals.js";
 
 export const syncStateOf = (item) => (item.failure ? "failed" : "pending");
 
 function layOver(confirmed, outbox) {
-  const documents = Object.fromEntries(
-    DOCUMENT_COLLECTIONS.map((collection) => [
-      collection,
-      mapValues(confirmed[collection], (stored) => upgradeDocument(collection, stored)),
-    ]),
-  );
+  const documents = mapValues(confirmed, (byId) => ({ ...byId }));
   for (const item of outbox) {
     const { collection, record, madeAt } = item;
     if (collection === REMOVALS && !item.failure) {
@@ -41,10 +34,10 @@ const byCreation = (a, b) => compareCodes(a.createdAt, b.createdAt) || compareCo
 /**
  * The household as this phone shows it: what the server confirmed, with unsent edits laid over it.
  * A record with an unsent edit has a `syncState` of "pending" or "failed". Null until the first
- * sync is whole, so that half a log is never shown as the truth.
+ * pull has brought the documents and the last few days.
  */
 export function buildView({ account, position, documents: confirmed, outbox }) {
-  if (!account || !position.isWhole) return null;
+  if (!account || !position.cursor) return null;
   const documents = layOver(confirmed, outbox);
   const household = documents.households[account.householdId];
   const me = documents.members[account.memberId];

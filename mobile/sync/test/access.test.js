@@ -1,7 +1,7 @@
 import { createMemoryKeychain } from "./device.js";
 import { addPet, feed, join, sync } from "./doing.js";
 import { deliver, drop, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
-import { eventually, logOf, outboxOf, troubleOf, viewOf } from "./seeing.js";
+import { eventually, householdKeysOf, logOf, outboxOf, troubleOf, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
@@ -17,7 +17,7 @@ function endsOf(phone) {
 
 async function expectCleared(phone) {
   expect(phone.store.getState()).toMatchObject({ account: null, view: null, outbox: [] });
-  expect([await phone.device.storage.keys(), await phone.keychain.read()]).toEqual([[], null]);
+  expect([await householdKeysOf(phone), await phone.keychain.read()]).toEqual([[], null]);
 }
 
 /** Holds back the answer to the phone's next call until `release()`. */
@@ -109,7 +109,7 @@ describe("the phone keeps its data", () => {
     const keychain = { ...sam.keychain, read: () => Promise.reject(new Error("Locked")) };
     const again = await world.relaunch(sam, { keychain });
     await feed(again);
-    await expect(sync(again)).rejects.toThrow("Locked");
+    await expect(sync(again)).rejects.toMatchObject({ code: "unknown_token" });
     keychain.read = sam.keychain.read;
     await sync(again);
     expect([outboxOf(again), (await logOf(again)).length]).toEqual([[], 1]);

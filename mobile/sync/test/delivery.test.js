@@ -34,7 +34,7 @@ test("a feeding made offline is pending, then synced, and reaches the other phon
   sam.engine.start();
   alex.engine.start();
   const { id, memberId } = await feed(sam);
-  await eventually(() => expect(troubleOf(sam)).toBe("offline"));
+  await eventually(() => expect(troubleOf(sam)).toBe("unreachable"));
   expect(await logOf(sam)).toMatchObject([{ id, syncState: "pending" }]);
 
   sam.line.carry = deliver;
@@ -87,30 +87,38 @@ test("the phone knows when it last heard, and how far its clock is off", async (
 });
 
 describe("an answer that settles nothing leaves the feeding pending", () => {
-  const ours = JSON.stringify({ code: "any", message: "Any" });
+  const OURS = { "Api-Version": "2" };
+  const refusal = (code) => JSON.stringify({ code, message: "Any" });
   const page = "<html>Log in to use this Wi-Fi</html>";
 
   test.each([
-    ["408", 408, ours],
-    ["429", 429, ours],
-    ["500", 500, ours],
-    ["a proxy's 502", 502, page],
-    ["503", 503, ours],
-    ["a Wi-Fi login page", 200, page],
-    ["a Wi-Fi login page with 403", 403, page],
-    ["a proxy's 404", 404, page],
-    ["somebody else's JSON", 200, '{"ok":true}'],
-    ["an empty answer", 200, ""],
-  ])("%s", async (_name, status, body) => {
+    ["408", "serverError", 408, refusal("any"), OURS],
+    ["429", "serverError", 429, refusal("rate_limited"), OURS],
+    ["500", "serverError", 500, refusal("server_error"), OURS],
+    ["503", "serverError", 503, refusal("database_unavailable"), OURS],
+    ["a newer server's 426", "updateApp", 426, refusal("update_app"), { "Api-Version": "3" }],
+    ["a wrong path on our server", "notOurs", 404, refusal("not_found"), OURS],
+    ["a proxy's 502", "unreachable", 502, page, {}],
+    ["a Wi-Fi login page", "notOurs", 200, page, {}],
+    ["a Wi-Fi login page with 403", "notOurs", 403, page, {}],
+    ["a proxy's 404", "notOurs", 404, page, {}],
+    ["a gateway's own 400", "notOurs", 400, refusal("invalid"), {}],
+    ["a gateway's own 403", "notOurs", 403, refusal("member_removed"), {}],
+    ["a gateway's own 404", "notOurs", 404, refusal("NotFound"), {}],
+    ["a gateway's own 413", "notOurs", 413, refusal("too_large"), {}],
+    ["somebody else's JSON", "notOurs", 200, '{"ok":true}', {}],
+    ["a pull that lacks its lists", "notOurs", 200, '{"apiVersion":2,"serverTime":""}', OURS],
+    ["an empty answer", "notOurs", 200, "", {}],
+  ])("%s, as %s", async (_name, trouble, status, body, headers) => {
     const sam = await world.founder();
     await withImpostor(
-      (_request, response) => response.writeHead(status).end(body),
+      (_request, response) => response.writeHead(status, headers).end(body),
       async (url) => {
         sam.line.carry = (call) => call.send({ url });
         await feed(sam);
         await expect(sync(sam)).rejects.toThrow("could not be reached");
         sam.engine.start();
-        await eventually(() => expect(troubleOf(sam)).toBe("offline"));
+        await eventually(() => expect(troubleOf(sam)).toBe(trouble));
         expect(await logOf(sam)).toMatchObject([{ syncState: "pending" }]);
       },
     );
@@ -180,7 +188,7 @@ describe("backing off", () => {
     sam.line.carry = drop;
     await feed(sam);
     sam.engine.start();
-    await eventually(() => expect(troubleOf(sam)).toBe("offline"));
+    await eventually(() => expect(troubleOf(sam)).toBe("unreachable"));
     sam.line.carry = deliver;
     await interrupt(sam);
     await eventually(() => expect([outboxOf(sam), troubleOf(sam)]).toEqual([[], null]));

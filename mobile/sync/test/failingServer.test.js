@@ -23,7 +23,7 @@ describeOnEachDatabase("A phone keeps its feedings pending", ({ newStorage, rest
   async function expectPending(phone, events) {
     await expect(sync(phone)).rejects.toMatchObject({ name: "UnreachableError", status: 500 });
     phone.engine.start();
-    await eventually(() => expect(troubleOf(phone)).toBe("offline"));
+    await eventually(() => expect(troubleOf(phone)).toBe("serverError"));
     expect(await logOf(phone)).toHaveLength(events.length);
     expect([outboxOf(phone).length > 0, failuresOf(phone)]).toEqual([true, []]);
   }

@@ -17,8 +17,8 @@ test("there is a sample of the present format", async () => {
   expect(await storage.read([KEYS.format])).toEqual([String(FORMAT_VERSION)]);
 });
 
-test("data of format 1 opens whole", async () => {
-  const phone = await openPhone({ storage: diskOf(1).open() });
+test.each([1, 2])("data of format %i opens whole", async (format) => {
+  const phone = await openPhone({ storage: diskOf(format).open() });
   const { household, me, names, pets, medications, reminderRules } = viewOf(phone);
   expect([household.name, household.timeZone]).toEqual(["Sam's household", "UTC"]);
   expect([me.displayName, [...names.values()]]).toEqual(["Sam", ["Sam", "Alex"]]);

@@ -20,11 +20,11 @@ export function createLine(getUrl) {
   const line = {
     calls: [],
     carry: deliver,
-    createApi({ token }) {
+    createApi({ token, isOnline }) {
       const route = (name) => {
         const carry = (...args) => {
           const send = ({ url = getUrl(), args: sent = args } = {}) =>
-            url ? createApi({ serverUrl: url, token })[name](...sent) : drop();
+            url ? createApi({ serverUrl: url, token, isOnline })[name](...sent) : drop();
           const call = { name, args, send };
           line.calls.push(call);
           return line.carry(call);

@@ -7,12 +7,12 @@ import { ANDROID_ROW_BYTES } from "./disk.js";
 import { feed, sync } from "./doing.js";
 import { fillHousehold, LARGE_HOUSEHOLD } from "./history.js";
 import { deliver, drop } from "./line.js";
-import { logOf, outboxOf, petOf, viewOf } from "./seeing.js";
+import { eventually, logOf, outboxOf, petOf, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
-const world = setUpWorld();
 const MEGABYTE = 1024 * 1024;
 const now = Date.parse("2027-03-02T08:00:00Z");
+const world = setUpWorld({ now: () => now });
 const idsOf = (entries) => entries.map(({ id }) => id);
 
 async function phoneOf(size) {
@@ -20,17 +20,25 @@ async function phoneOf(size) {
   return { phone: await world.newPhone({ keychain: createMemoryKeychain(credentials) }), events };
 }
 
-test("a first sync shows nothing until it is whole, and resumes where it was cut off", async () => {
+test("a first sync shows Today from one small answer, and resumes older months where it was cut off", async () => {
   const { phone, events } = await phoneOf(LARGE_HOUSEHOLD);
-  const outcomes = [deliver];
+  const outcomes = [deliver, deliver];
   phone.line.carry = (call) => (outcomes.shift() ?? drop)(call);
+  await phone.engine.syncOnce({ withHistory: false });
+  const newest = idsOf(events.filter(({ fedAt }) => fedAt > toIso(now - 2 * millisecondsInDay)));
+  const { events: recent } = await readRecent(phone.store.getState(), now);
+  expect(idsOf(recent)).toEqual(expect.arrayContaining(newest));
+  expect([newest.length > 0, (await logOf(phone)).length < 30]).toEqual([true, true]);
+
+  outcomes.push(deliver);
   await expect(sync(phone)).rejects.toThrow("could not be reached");
-  expect(viewOf(phone)).toBeNull();
-  expect(phone.engine.getStatus().progress).toBeGreaterThan(0);
+  const { older } = phone.store.getState().position;
+  expect([(await logOf(phone)).length > 1000, older]).toEqual([true, expect.any(String)]);
 
   const again = await world.relaunch(phone);
-  await sync(again);
-  expect(again.line.calls[0].args[0].since).toBeTruthy();
+  again.engine.start();
+  await eventually(() => expect(again.store.getState().position.older).toBeNull());
+  expect(again.line.calls.find(({ name }) => name === "pullOlder").args[0]).toBe(older);
   expect(idsOf(await logOf(again)).sort()).toEqual(idsOf(events).sort());
 });
 

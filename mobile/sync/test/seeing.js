@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { KEYS } from "../store/layout.js";
 import { readEntries } from "../store/reading.js";
 
 const GIVE_UP_MS = 15_000;
@@ -14,6 +15,10 @@ export async function eventually(check) {
   }
   return check();
 }
+
+/** The stored keys, apart from the two that outlive a household. */
+export const householdKeysOf = async (phone) =>
+  (await phone.device.storage.keys()).filter((key) => ![KEYS.format, KEYS.farewell].includes(key));
 
 export const viewOf = (phone) => phone.store.getState().view;
 export const outboxOf = (phone) => phone.store.getState().outbox;

@@ -4,7 +4,7 @@ import { createMemoryKeychain } from "./device.js";
 import { createDisk } from "./disk.js";
 import { addPet, editPet, feed, sync } from "./doing.js";
 import { SERVER_URL as serverUrl } from "./line.js";
-import { eventually, logOf, outboxOf, petOf, viewOf } from "./seeing.js";
+import { eventually, householdKeysOf, logOf, outboxOf, petOf, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
@@ -135,7 +135,7 @@ describe("an app killed between any two keys", () => {
     await sam.membership.removeMember(viewOf(alex).me.id);
     for (const survivor of await killedAtEveryKey(alex, sync)) {
       await expect(sync(survivor)).rejects.toThrow();
-      expect(await survivor.device.storage.keys()).toEqual([]);
+      expect(await householdKeysOf(survivor)).toEqual([]);
       await survivor.membership.create({ serverUrl, displayName: "Alex", timeZone: "UTC" });
       await sync(survivor);
       expect([viewOf(survivor).pets, outboxOf(survivor)]).toEqual([[], []]);

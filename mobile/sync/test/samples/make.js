@@ -1,11 +1,20 @@
 // Writes the sample of the phone's present format. It never replaces one.
-import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import { startServer } from "../../../../backend/src/server.js";
 import { FORMAT_VERSION } from "../../store/layout.js";
 import { openPhone } from "../device.js";
 import { createDisk } from "../disk.js";
-import { addPet, buyPro, editPet, feed, join, sync } from "../doing.js";
+import {
+  addMedication,
+  addPet,
+  buyPro,
+  doseAt,
+  editPet,
+  feed,
+  join,
+  sync,
+  weigh,
+} from "../doing.js";
 import { createLine, SERVER_URL as serverUrl } from "../line.js";
 
 let time = Date.parse("2026-12-30T12:00Z");
@@ -24,14 +33,13 @@ const milo = await addPet(sam, "Milo");
 const [breakfast, dinner] = milo.slots;
 await addPet(sam, "Luna");
 await editPet(sam, { slots: [{ id: dinner.id, timeOfDay: "19:00" }] });
-const course = { name: "Apoquel", dose: "1 tablet", times: ["08:00"], startDate: "2026-12-30" };
-const [medication] = await sam.queueing.editDocuments("medications", [
-  { id: randomUUID(), petId: milo.id, ...course },
-]);
+const medication = await addMedication(sam, { startDate: "2026-12-30" });
 const rule = { id: breakfast.id, slotId: breakfast.id, leadMinutes: 15 };
 await sam.queueing.editDocuments("reminderRules", [rule]);
-const dose = { at: at("2026-12-31T08:00Z") };
-await sam.doses.log([{ medication, dose, at: at("2026-12-31T08:05Z") }]);
+const givenAt = at("2026-12-31T08:05Z");
+await sam.doses.log([{ medication, dose: doseAt(sam, medication, givenAt), at: givenAt }]);
+await sam.doses.withhold(doseAt(sam, medication, at("2027-01-01T08:00Z")), "Vomited");
+await weigh(sam, { at: at("2027-01-01T09:00Z") });
 
 await feed(sam, { at: at("2026-12-31T07:40Z") });
 const moved = await feed(sam, { at: at("2026-12-31T18:00Z") });

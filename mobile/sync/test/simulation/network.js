@@ -16,7 +16,8 @@ export function createNetwork({ random, onPush }) {
 
   /** A pull is answered as if its wait had just run out, and no signal reaches the real request. */
   async function send({ name, args: [first, second], send: sendForReal }) {
-    const args = name === "pull" ? [{ since: first.since }] : [first, second];
+    const unheld = { pull: [{ since: first?.since, recent: first?.recent }], pullOlder: [first] };
+    const args = unheld[name] ?? [first, second];
     const answer = await sendForReal({ args });
     if (name === "push") onPush(first, second, answer);
     return answer;
