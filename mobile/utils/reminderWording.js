@@ -1,5 +1,6 @@
 import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { formatTime, joinDetails, nameOf } from "@/utils/format";
+import { formatTime, joinDetails } from "@/utils/format";
+import { describeFeeder } from "@/utils/guardWording";
 import { t } from "@/utils/translate";
 
 // A sleeping phone may not have heard of another phone's feeding. So a reminder says to check the
@@ -16,7 +17,7 @@ export function describeReminder(
   const timeOf = (at) => formatTime(calendar.timeOf(at));
   const describeExtra = (event) =>
     t("reminders.extra", {
-      name: event.fedBy ?? nameOf(names, event.memberId),
+      name: describeFeeder(event, names),
       time: timeOf(trueTimeOf(event)),
     });
 

@@ -1,5 +1,5 @@
 import { buildTimeline } from "@pet-feeding-log/rules/widget/timeline";
-import { describeLastFeeding, mealLook } from "@/components/today/wording";
+import { describeLastFeeding, isDueNow, mealLook } from "@/components/today/wording";
 import { feedLinkOf } from "@/platform/server";
 import { formatDate, formatDay, formatMoment, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -21,10 +21,10 @@ function describeStatus({ meal, log }, { now, isDated, canFeed }) {
 }
 
 function describePet(shown, { now, isDated, namesHouseholds }) {
-  const { log, pet, meal, lastFeeding, isOpen } = shown;
+  const { log, pet, meal, lastFeeding } = shown;
   const today = log.calendar.dateOf(now);
   const day = meal && meal.date !== today && formatDay(meal.date, today);
-  const canFeed = isOpen && meal.status === "due";
+  const canFeed = isDueNow(meal, now);
   return {
     id: pet.id,
     name: joinDetails(pet.name, namesHouseholds && log.household.name),

@@ -7,6 +7,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useArrival } from "@/hooks/store/arrival";
 import { deviceTimeZone } from "@/platform/clock";
 import { defaultServerUrl } from "@/platform/server";
+import { retryAfterLocalNetworkQuestion } from "@/platform/localNetwork";
 import { activeClient, households } from "@/runtime/households";
 import { useAction, useSubmit } from "./action";
 import { queryClient, serverKey } from "./queryClient";
@@ -31,7 +32,9 @@ export const useCreateHousehold = () =>
   useSubmit(async ({ isAnother, ...details }) => {
     const create = ({ membership }) =>
       membership.create({ ...details, timeZone: deviceTimeZone() });
-    await (isAnother ? households.add(create) : create(activeClient()));
+    await retryAfterLocalNetworkQuestion(() =>
+      isAnother ? households.add(create) : create(activeClient()),
+    );
     arrive({ startsWithPet: true });
   });
 
@@ -89,7 +92,9 @@ export const useJoin = () =>
     if (ownId) return households.show(ownId);
 
     const signIn = (client) => signInWith(details, client);
-    await (isAnother ? addOrReconnect(signIn) : signIn(activeClient()));
+    await retryAfterLocalNetworkQuestion(() =>
+      isAnother ? addOrReconnect(signIn) : signIn(activeClient()),
+    );
     return arrive(isKey ? {} : { code });
   });
 

@@ -5,8 +5,8 @@ import { usePreferences } from "@/hooks/store/preferences";
 import { useNow } from "@/hooks/useNow";
 import { activeClient } from "@/runtime/households";
 import { useSubmit } from "./action";
-import { useRecent } from "./feedings";
 import { useClient, useHousehold, useIsPro } from "./household";
+import { useRecent } from "./petDays";
 
 /** The meals and doses that a notification would be pointing out now. */
 export function useCurrentCalls() {
