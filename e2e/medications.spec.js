@@ -29,19 +29,21 @@ test("a medication is added, edited and deleted for the whole household", async 
   await rowOf(page, "Medications").click();
   await button(page, "Add medication").click();
   await button(page, "Add a time").click();
-  await field(page, "Time 2").fill("08:00");
+  await field(page, "Time").fill("08:00");
+  await button(page, "Done").click();
+  await expect(page.getByRole("alert")).toHaveText("Another dose is already at this time");
+  await field(page, "Time").fill("20:00");
+  await button(page, "Done").click();
   await field(page, "End date").fill("2027-01-11");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText([
     "Medication name is required",
     "Dose is required",
-    "Another dose is already at this time",
     "The end date is before the start date",
   ]);
 
   await field(page, "Medication name").fill(" Thyroxine ");
   await field(page, "Dose").fill("½ tablet");
-  await field(page, "Time 2").fill("20:00");
   await field(page, "End date").fill("2027-01-20");
   await button(page, "Save").click();
   await expect(rowOf(page, "Thyroxine")).toContainText("Tue 12 Jan to Wed 20 Jan");
@@ -50,7 +52,8 @@ test("a medication is added, edited and deleted for the whole household", async 
 
   await rowOf(page, "Thyroxine").click();
   await button(page, "Edit medication").click();
-  await button(page, "Remove time 1").click();
+  await button(page, "08:00").click();
+  await button(page, "Remove this time").click();
   await button(page, "Remove the end date").click();
   await button(page, "Save").click();
   await expect(doseRow(other, "08:00")).toBeHidden();

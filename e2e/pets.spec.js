@@ -1,16 +1,9 @@
 import { fileURLToPath } from "node:url";
+import { editMeal, instructions, mealLine, openEditor } from "./support/petEditor.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, mealRow, shown, test } from "./support/test.js";
 
 const PHOTO = fileURLToPath(new URL("../mobile/assets/images/icon.png", import.meta.url));
-
-async function openEditor(member) {
-  const page = await member.open();
-  await page.getByRole("button", { name: /^Milo/ }).click();
-  await button(page, "Edit pet").click();
-  await expect(field(page, "Pet name")).toHaveValue("Milo");
-  return page;
-}
 
 test("a first pet takes a name and one tap, and has not missed the morning", async ({ world }) => {
   const sam = await world.household();
@@ -34,28 +27,37 @@ test("an error shows at its field, takes the focus and keeps what was typed", as
   await expect(field(page, "Portion amount")).toBeFocused();
 
   await field(page, "Portion amount").fill("1 1/2");
-  await field(page, "Meal 2: Time").fill("07:30");
-  await button(page, "Save").click();
+  await mealLine(page, "Dinner").click();
+  await field(page, "Time").fill("07:30");
+  await button(page, "Done").click();
   await expect(page.getByRole("alert")).toHaveText("Another meal is already at this time");
-  await expect(field(page, "Meal 2: Time")).toBeFocused();
-  await expect(field(page, "Meal 2: Time")).toBeInViewport();
+  await expect(field(page, "Time")).toBeFocused();
 
-  await field(page, "Meal 2: Time").fill("19:00");
+  await field(page, "Time").fill("19:00");
+  await button(page, "Done").click();
   await button(page, "Save").click();
-  await expect(shown(page, "Dog · 1½ cups")).toBeVisible();
+  await expect(instructions(page)).toContainText(/Dinner · 19:00\s*1½ cups/);
   await expect(shown(page, "No chicken")).toBeVisible();
 });
 
 test("a pet has 1 to 6 meals, each with its own window", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await openEditor(sam);
-  for (let count = 2; count < 6; count += 1) await button(page, "Add a meal").click();
+  for (let count = 2; count < 6; count += 1) {
+    await button(page, "Add a meal").click();
+    await button(page, "Done").click();
+  }
   await expect(button(page, "Add a meal")).toBeHidden();
-  for (const number of [6, 5, 4, 3, 2]) await button(page, `Remove meal ${number}`).click();
-  await expect(button(page, "Remove meal 1")).toBeHidden();
+  for (const label of ["Snack", "Supper", "Lunch", "Dinner", "Morning snack"]) {
+    await mealLine(page, label).click();
+    await button(page, "Remove this meal").click();
+  }
 
+  await mealLine(page, "Breakfast").click();
   await button(page, "Counts within 90 min").click();
-  await page.getByLabel("Meal 1: Window").fill("5");
+  await expect(button(page, "Remove this meal")).toBeHidden();
+  await field(page, "Window, in minutes either side").fill("5");
+  await button(page, "Done").click();
   await button(page, "Save").click();
   await expect(button(page, "Fed Milo")).toContainText("Logs an extra feeding");
   await expect(mealRow(page, "Dinner")).toHaveCount(0);
@@ -64,9 +66,9 @@ test("a pet has 1 to 6 meals, each with its own window", async ({ world }) => {
 test("removing a meal above another keeps the other's values", async ({ world }) => {
   const { sam } = await morning(world);
   const page = await openEditor(sam);
-  await field(page, "Meal 2: Label").fill("Tea");
-  await button(page, "Remove meal 1").click();
-  await expect(field(page, "Meal 1: Label")).toHaveValue("Tea");
+  await editMeal(page, "Dinner", { Label: "Tea" });
+  await mealLine(page, "Breakfast").click();
+  await button(page, "Remove this meal").click();
   await button(page, "Save").click();
   await expect(mealRow(page, "Tea").first()).toContainText("18:00");
   await expect(mealRow(page, "Breakfast")).toHaveCount(0);
@@ -95,15 +97,15 @@ test("two phones' edits merge by field and by slot", async ({ world }) => {
   const { sam, alex } = await morning(world);
   const [page, other] = [await openEditor(sam), await openEditor(alex)];
   await field(page, "Portion amount").fill("2");
-  await field(page, "Meal 1: Time").fill("08:00");
+  await editMeal(page, "Breakfast", { Time: "08:00" });
   await field(other, "Notes").fill("Slow feeder bowl");
-  await field(other, "Meal 2: Label").fill("Tea");
+  await editMeal(other, "Dinner", { Label: "Tea" });
   await button(page, "Save").click();
-  await expect(shown(page, "Dog · 2 cups")).toBeVisible();
+  await expect(instructions(page)).toContainText("2 cups");
   await button(other, "Save").click();
 
   for (const phone of [page, other]) {
-    await expect(shown(phone, "Dog · 2 cups")).toBeVisible();
+    await expect(instructions(phone)).toContainText("2 cups");
     await expect(shown(phone, "Slow feeder bowl")).toBeVisible();
     await expect(mealRow(phone, "Breakfast").first()).toContainText("08:00");
     await expect(mealRow(phone, "Tea").first()).toContainText("18:00");
@@ -115,8 +117,8 @@ test("a schedule that clashes with another phone's says so on the card, and can 
 }) => {
   const { sam, alex } = await morning(world);
   const [page, other] = [await openEditor(sam), await openEditor(alex)];
-  await field(page, "Meal 1: Time").fill("12:00");
-  await field(other, "Meal 2: Time").fill("12:00");
+  await editMeal(page, "Breakfast", { Time: "12:00" });
+  await editMeal(other, "Dinner", { Time: "12:00" });
   await button(page, "Save").click();
   await expect
     .poll(() => sam.act(({ store }) => store.getState().view.pets[0].slots[0].timeOfDay))

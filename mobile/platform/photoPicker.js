@@ -21,5 +21,6 @@ export async function pickPhoto(source) {
   if (canceled) return null;
   const context = ImageManipulator.manipulate(assets[0].uri).resize({ width: PHOTO_WIDTH });
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri;
+  // JPEG would turn the transparent parts of a picture black.
+  return (await image.saveAsync({ format: SaveFormat.PNG })).uri;
 }

@@ -21,7 +21,7 @@ export const readPhoto = async (petId) => filesOf(petId)[0]?.uri ?? null;
 /** Keeps a copy of the picture at `uri`, or with null removes the pet's photo. */
 export async function writePhoto(petId, uri) {
   const replaced = filesOf(petId);
-  if (uri) await new File(uri).copy(new File(folder(), `${petId}.${Date.now()}.jpg`));
+  if (uri) await new File(uri).copy(new File(folder(), `${petId}.${Date.now()}.png`));
   replaced.forEach((file) => file.delete());
 }
 

@@ -18,7 +18,10 @@ test("a new household saves a pet through the native time picker, and feeds it",
   await tap("Create household");
 
   await type("Pet name", "Milo");
-  await pick("Meal 1: Time", new Date(2027, 0, 15, 6, 45));
+  await tap(/^Breakfast/);
+  await pick("Time", new Date(2027, 0, 15, 6, 45));
+  await tap("Done");
+  await findButton("Breakfast · 06:45");
   await tap("Save");
   await screen.findByText("Breakfast · 06:45");
 

@@ -20,7 +20,10 @@ test("a household buys Pro, adds a medication with the native pickers, and marks
   await tap("Add medication");
   await type("Medication name", "Thyroxine");
   await type("Dose", "1 tablet");
-  await pick("Time 1", new Date(2027, 0, 15, 9, 15));
+  await tap("08:00");
+  await pick("Time", new Date(2027, 0, 15, 9, 15));
+  await tap("Done");
+  await screen.findByRole("button", { name: "09:15" });
   await pick("End date", new Date(2027, 0, 20));
   await tap("Save");
   await screen.findByText("Tue 12 Jan to Wed 20 Jan");

@@ -63,8 +63,8 @@ describe("a form scrolls", () => {
   const { scrollTo } = ScrollView.prototype;
 
   /** Nothing is laid out here, so this stands for the system telling the form of its size. */
-  function tellForm(event, nativeEvent) {
-    fireEvent(screen.getByLabelText("Notes"), event, { nativeEvent });
+  function tellForm(event, nativeEvent, label = "Notes") {
+    fireEvent(screen.getByLabelText(label), event, { nativeEvent });
   }
 
   beforeEach(async () => {
@@ -88,10 +88,11 @@ describe("a form scrolls", () => {
   });
 
   test("back up to a time that stops it from saving", async () => {
-    tellForm("layout", { layout: { height: 700 } });
-    await pick("Meal 2: Time", new Date(2027, 0, 15, 7, 30));
-    tellForm("scroll", { contentOffset: { y: 1500 } });
-    await tap("Save");
+    await tap(/^Dinner/);
+    await pick("Time", new Date(2027, 0, 15, 7, 30));
+    tellForm("layout", { layout: { height: 700 } }, "Label");
+    tellForm("scroll", { contentOffset: { y: 1500 } }, "Label");
+    await tap("Done");
     await screen.findByText("Another meal is already at this time");
     await waitFor(() => expect(scrollTo.mock.calls).toEqual([[{ y: FIELD.top - SPACE.s }]]));
   });

@@ -1,4 +1,5 @@
 import { WEEKDAYS } from "@pet-feeding-log/rules/input/fields";
+import { compareCodes } from "@pet-feeding-log/rules/order";
 import { timeOnWeekday } from "@pet-feeding-log/rules/records/slots";
 import { formatDate, formatList, formatTime } from "./format";
 import { t } from "./translate";
@@ -44,3 +45,6 @@ export function describeSpan({ from, until }, today) {
   const [first, last] = [from, until].map((date) => formatDate(date, today));
   return from === until ? first : t("pets.pattern.range", { first, last });
 }
+
+export const inTimeOrder = (slots) =>
+  [...slots].sort((a, b) => compareCodes(a.timeOfDay, b.timeOfDay));

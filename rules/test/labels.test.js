@@ -189,6 +189,7 @@ describe("a portion", () => {
     ["Serving size: 1/2 cup", 0.5, "cup"],
     ["SERVING SIZE 1½ CUPS", 1.5, "cup"],
     ["Give 60 grams per meal", 60, "g"],
+    ["Give2cups per meal", 2, "cup"],
     ["1 scoop per serving", 1, "scoop"],
     ["12 x 85 g", 85, "g"],
     ["Single serve\nNET WT 2.6 OZ (75 g)", 75, "g"],

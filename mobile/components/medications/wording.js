@@ -1,10 +1,12 @@
+import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
 import {
   describeSyncState,
   describeWrongClock,
   isDueNow,
   statusLook,
 } from "@/components/today/wording";
-import { formatDate, formatTime, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
+import { describeTiming } from "@/utils/describeSchedule";
+import { formatDate, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 // How medications and doses read, wherever they show. `context` is `{ names, calendar, now }`.
@@ -45,10 +47,10 @@ export const describeDoseEntries = ({ withholdings, givings }, context) => [
 
 /** Two lines: how much and when, then for how long. */
 export function describeMedication(medication, today) {
-  const { dose, times, startDate, endDate } = medication;
+  const { dose, startDate, endDate } = medication;
   const dates = { start: formatDate(startDate, today), end: endDate && formatDate(endDate, today) };
   return [
-    joinDetails(dose, [...times].sort().map(formatTime).join(", ")),
+    joinDetails(dose, ...activeSlots(medication).map(describeTiming)),
     joinDetails(
       t(endDate ? "medications.course.limited" : "medications.course.ongoing", dates),
       describeSyncState(medication),

@@ -13,7 +13,7 @@ export function PetAvatar({ species, photo, size = 52 }) {
   return (
     <View aria-hidden style={frame}>
       {photo ? (
-        <Image source={photo} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image source={photo} accessibilityLabel="" style={styles.photo} />
       ) : (
         <Glyph name={SPECIES_ICONS[species]} size={Math.round(size * 0.6)} color={colors.accent} />
       )}
@@ -28,4 +28,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: RADIUS.photo,
   },
+  // White shows through a transparent picture, which in the dark theme could be hard to make out.
+  photo: { width: "100%", height: "100%", backgroundColor: "white" },
 });

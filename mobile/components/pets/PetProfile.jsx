@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Text, Heading } from "@/components/common/Text";
 import { ems, SPACE } from "@/constants/theme";
-import { formatPetFood, formatPetPortion, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { PetAvatar } from "./PetAvatar";
 
@@ -11,9 +10,9 @@ export function PetProfile({ pet, photo, lastFed }) {
       <PetAvatar species={pet.species} photo={photo} size={64} />
       <View style={styles.text}>
         <Heading variant="header">{pet.name}</Heading>
-        <Text>{lastFed}</Text>
+        {lastFed && <Text>{lastFed}</Text>}
         <Text variant="caption" tone="secondary">
-          {joinDetails(t(`pets.species.${pet.species}`), formatPetFood(pet), formatPetPortion(pet))}
+          {t(`pets.species.${pet.species}`)}
         </Text>
       </View>
     </View>

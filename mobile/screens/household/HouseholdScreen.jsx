@@ -11,6 +11,7 @@ import {
   useRenameHousehold,
 } from "@/hooks/queries/membership";
 import { useAskToGiveUpLog } from "@/hooks/useAskToGiveUpLog";
+import { ArchivedPets } from "@/screens/pets/ArchivedPets";
 import { RenameSheet } from "@/screens/sheets/RenameSheet";
 import { formatZone } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -79,6 +80,7 @@ export default function HouseholdScreen({ navigation }) {
           />
         </Card>
       </Section>
+      <ArchivedPets />
       <WayOut />
       {isRenaming && (
         <RenameSheet

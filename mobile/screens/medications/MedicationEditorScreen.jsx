@@ -12,9 +12,9 @@ import { useDeleteMedication, useSaveMedication } from "@/hooks/queries/medicati
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { t } from "@/utils/translate";
+import { DosesEditor } from "./DosesEditor";
 import { medicationSchema, newMedicationValues, valuesOfMedication } from "./medicationForm";
 import { MedicationGate } from "./MedicationGate";
-import { TimesEditor } from "./TimesEditor";
 
 function CourseEditor({ form }) {
   const hasEnd = useStore(form.store, ({ values }) => values.endDate !== "");
@@ -87,7 +87,7 @@ function MedicationEditor({ pet, medication }) {
           )}
         </form.Field>
       </Stack>
-      <TimesEditor form={form} hint={original && t("medications.editor.timesHint")} />
+      <DosesEditor form={form} pet={pet} medication={medication} />
       <CourseEditor form={form} />
       {original && (
         <DeleteButton

@@ -1,8 +1,8 @@
-import { timeOfDay } from "@pet-feeding-log/rules/input/fields";
 import { findCourseProblem } from "@pet-feeding-log/rules/records/consistency";
 import { FIELDS } from "@pet-feeding-log/rules/records/declared";
 import Joi from "joi";
 import { newId } from "@/hooks/queries/household";
+import { newSlot, slotValuesOf } from "@/screens/schedules/ScheduleEditor";
 import { t } from "@/utils/translate";
 
 const FIRST_TIMES = ["08:00", "20:00", "14:00"];
@@ -20,23 +20,24 @@ export const medicationSchema = Joi.object({
   petId: Joi.any(),
   name: labelled("name"),
   dose: labelled("dose"),
-  times: Joi.array()
-    .items(timeOfDay.label(t("medications.editor.time")))
-    .unique()
-    .prefs({ stripUnknown: false })
-    .messages({ "array.unique": t("medications.editor.repeatedTime") }),
+  slots: Joi.any(),
   startDate: labelled("startDate").messages({ "string.empty": t("common.fields.required") }),
   endDate: labelled("endDate").empty("").default(null).custom(checkCourse),
 });
 
-/** A usual time that is not among these, or a blank to fill in. */
-export const suggestTime = (times) => FIRST_TIMES.find((time) => !times.includes(time)) ?? "";
+/** A dose to add to these: at a usual time that none of them has, or with a blank to fill in. */
+export function suggestDose(slots) {
+  const isFree = (time) => !slots.some((slot) => slot.timeOfDay === time);
+  return newSlot("medications", { timeOfDay: FIRST_TIMES.find(isFree) ?? "" });
+}
 
 export function newMedicationValues(petId, today) {
   const blank = { name: "", dose: "", endDate: "" };
-  return { ...blank, id: newId(), petId, times: [suggestTime([])], startDate: today };
+  return { ...blank, id: newId(), petId, slots: [suggestDose([])], startDate: today };
 }
 
-export function valuesOfMedication({ id, petId, name, dose, times, startDate, endDate }) {
-  return { id, petId, name, dose, times, startDate, endDate: endDate ?? "" };
+export function valuesOfMedication(medication) {
+  const { id, petId, name, dose, startDate, endDate } = medication;
+  const slots = slotValuesOf("medications", medication);
+  return { id, petId, name, dose, slots, startDate, endDate: endDate ?? "" };
 }

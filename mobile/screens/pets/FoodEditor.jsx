@@ -1,18 +1,12 @@
-import { PORTION_UNITS } from "@pet-feeding-log/rules/input/fields";
-import { Platform } from "react-native";
+import { useStore } from "@tanstack/react-form";
 import { Section, Stack } from "@/components/common/Page";
-import { ChoiceField } from "@/components/forms/ChoiceField";
+import { AmountField, UnitField } from "@/components/forms/AmountFields";
+import { FoodSuggestions } from "@/components/forms/FoodSuggestions";
 import { TextField } from "@/components/forms/TextField";
+import { useKnownFoods } from "@/hooks/queries/pets";
 import { ScanLabelButton } from "@/screens/scanning/ScanLabelButton";
+import { usualFoodOf } from "@/utils/knownFoods";
 import { t } from "@/utils/translate";
-
-const UNITS = PORTION_UNITS.map((value) => ({ value, label: t(`pets.unit.${value}`) }));
-
-/** A decimal keypad has no "/", which "1/2" needs. */
-const PORTION_KEYBOARD = Platform.select({
-  ios: "numbers-and-punctuation",
-  default: "default",
-});
 
 /** For a form with the pet's food and portion. */
 export function FoodFields({ form }) {
@@ -27,26 +21,37 @@ export function FoodFields({ form }) {
       ))}
       <form.Field name="portionAmount">
         {(field) => (
-          <TextField
+          <AmountField
             field={field}
             label={t("pets.editor.portionAmount")}
             hint={t("pets.editor.portionHint")}
-            keyboardType={PORTION_KEYBOARD}
           />
         )}
       </form.Field>
       <form.Field name="portionUnit">
-        {(field) => (
-          <ChoiceField field={field} label={t("pets.editor.portionUnit")} options={UNITS} />
-        )}
+        {(field) => <UnitField field={field} label={t("pets.editor.portionUnit")} />}
       </form.Field>
     </Stack>
   );
 }
 
-export const FoodEditor = ({ form }) => (
-  <Section title={t("pets.editor.food")}>
-    <ScanLabelButton form={form} />
-    <FoodFields form={form} />
-  </Section>
-);
+export function FoodEditor({ form }) {
+  const typed = useStore(form.store, ({ values }) => usualFoodOf(values).food);
+  const hasOwnServings = useStore(form.store, ({ values }) =>
+    values.slots.some((slot) => slot.servings.length > 0),
+  );
+
+  // The portion is left alone, because the food may have been another pet's.
+  function pick({ food, foodBrand = "", foodName = food }) {
+    form.setFieldValue("foodBrand", foodBrand);
+    form.setFieldValue("foodName", foodName);
+  }
+
+  return (
+    <Section title={t("pets.editor.food")} hint={hasOwnServings && t("pets.editor.foodHint")}>
+      <ScanLabelButton form={form} />
+      <FoodSuggestions foods={useKnownFoods()} typed={typed} onPick={pick} />
+      <FoodFields form={form} />
+    </Section>
+  );
+}

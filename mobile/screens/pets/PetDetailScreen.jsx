@@ -1,8 +1,8 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { IconButton } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Notice } from "@/components/common/Notice";
 import { Page, Section } from "@/components/common/Page";
+import { Row } from "@/components/common/Row";
 import { PetProfile } from "@/components/pets/PetProfile";
 import { describeLastFeeding } from "@/components/today/wording";
 import { usePet } from "@/hooks/queries/household";
@@ -17,7 +17,32 @@ import { MealCard, TomorrowsMeals } from "@/screens/today/MealCard";
 import { RefusalNotice } from "@/screens/today/RefusalNotice";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
+import { ArchivedNotice } from "./ArchivedPets";
+import { CareInstructions } from "./CareInstructions";
+import { DaysAway } from "./DaysAway";
 import { PetGone } from "./PetGone";
+
+/** Folded away, since tomorrow's meals are needed only to skip one ahead of time. */
+function Tomorrow({ day }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t("pets.detail.tomorrow");
+  if (isOpen)
+    return (
+      <Section title={title}>
+        <TomorrowsMeals day={day} />
+      </Section>
+    );
+  return (
+    <Card>
+      <Row
+        icon="skip-next-circle"
+        title={title}
+        detail={t("pets.detail.tomorrowDetail")}
+        onPress={() => setIsOpen(true)}
+      />
+    </Card>
+  );
+}
 
 export default function PetDetailScreen({ navigation, route }) {
   const { petId } = route.params;
@@ -37,33 +62,34 @@ export default function PetDetailScreen({ navigation, route }) {
   }, [navigation, petId, exists]);
 
   if (!pet) return <PetGone />;
-  if (!day) return null;
+  const isActive = !pet.archivedAt;
+  if (isActive && !day) return null;
 
   return (
     <Page>
-      <PetProfile pet={pet} photo={photo} lastFed={describeLastFeeding(day.lastFeeding, context)} />
+      <PetProfile
+        pet={pet}
+        photo={photo}
+        lastFed={isActive && describeLastFeeding(day.lastFeeding, context)}
+      />
       <SyncNotice />
       {refusals.map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
-      {Boolean(pet.notes) && (
-        <Notice
-          icon="note-text"
-          tone="primary"
-          title={t("pets.detail.notes")}
-          message={pet.notes}
-        />
+      {isActive ? (
+        <Section title={t("pets.detail.today")}>
+          <MealCard day={day} />
+        </Section>
+      ) : (
+        <ArchivedNotice pet={pet} />
       )}
-      <Section title={t("pets.detail.today")}>
-        <MealCard day={day} />
-      </Section>
+      <CareInstructions pet={pet} />
       <LastFeedings petId={petId} />
-      <Section title={t("pets.detail.tomorrow")}>
-        <TomorrowsMeals day={day} />
-      </Section>
+      {isActive && day.tomorrow.length > 0 && <Tomorrow day={day} />}
+      {isActive && <DaysAway pet={pet} />}
       <Card>
         <MedicationsLink petId={petId} />
-        <ReminderRulesLink petId={petId} />
+        {isActive && <ReminderRulesLink petId={petId} />}
       </Card>
     </Page>
   );

@@ -3,21 +3,23 @@ import { useNavigation } from "@react-navigation/native";
 import { useLayoutEffect, useState } from "react";
 import { Page, Stack } from "@/components/common/Page";
 import { ChoiceField } from "@/components/forms/ChoiceField";
-import { DeleteButton } from "@/components/forms/DeleteButton";
 import { SubmitButton, submitOnce } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
 import { SPECIES_ICONS } from "@/components/pets/PetAvatar";
 import { usePet } from "@/hooks/queries/household";
-import { useDeletePet, useSavePet } from "@/hooks/queries/pets";
+import { useSavePet } from "@/hooks/queries/pets";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { t } from "@/utils/translate";
 import { FoodEditor } from "./FoodEditor";
+import { MealsEditor } from "./MealsEditor";
 import { newPetValues, petSchema, valuesOfPet } from "./petForm";
 import { PetGone } from "./PetGone";
 import { PhotoEditor } from "./PhotoEditor";
-import { SlotsEditor } from "./SlotsEditor";
-import { useAddPet, useHasRoomForPet } from "./useAddPet";
+import { RemovePet } from "./RemovePet";
+import { useRoomForPet } from "./useAddPet";
+import { usePhotoPicking } from "./usePhotoPicking";
+import { VetEditor } from "./VetEditor";
 
 const SPECIES_OPTIONS = SPECIES.map((value) => ({
   value,
@@ -30,9 +32,8 @@ function PetEditor({ pet }) {
   // Edits are measured against the pet as it was shown, so they never undo another phone's.
   const [original] = useState(pet);
   const savePet = useSavePet();
-  const deletePet = useDeletePet();
-  const hasRoom = useHasRoomForPet();
-  const explainNoRoom = useAddPet();
+  const { hasRoom, explainNoRoom } = useRoomForPet();
+  const picking = usePhotoPicking();
 
   const form = useValidatedForm({
     schema: petSchema,
@@ -40,20 +41,19 @@ function PetEditor({ pet }) {
     async onSubmit(values) {
       // Another phone may have taken the last place while this form was open.
       if (!original && !hasRoom) return explainNoRoom();
-      await savePet({ original, values });
+      if (!(await picking.finished())) return;
+      await savePet({ original, values, newPhoto: form.getFieldValue("newPhoto") });
       leave();
     },
   });
   const leave = useLeaveGuard(form);
-
-  function remove() {
-    deletePet.mutate(pet.id);
-    leave(() => navigation.popTo("Tabs", { screen: "Today" }));
-  }
+  const leaveForToday = () => leave(() => navigation.popTo("Tabs", { screen: "Today" }));
 
   return (
     <Page footer={<SubmitButton form={form} />}>
-      <form.Field name="newPhoto">{(field) => <PhotoEditor field={field} />}</form.Field>
+      <form.Field name="newPhoto">
+        {(field) => <PhotoEditor field={field} picking={picking} />}
+      </form.Field>
       <Stack>
         <form.Field name="name">
           {(field) => (
@@ -71,10 +71,7 @@ function PetEditor({ pet }) {
           )}
         </form.Field>
       </Stack>
-      <SlotsEditor
-        form={form}
-        hint={t(pet ? "pets.editor.changesHint" : "pets.editor.mealsHint")}
-      />
+      <MealsEditor form={form} pet={original} />
       <FoodEditor form={form} />
       <form.Field name="notes">
         {(field) => (
@@ -86,16 +83,8 @@ function PetEditor({ pet }) {
           />
         )}
       </form.Field>
-      {pet && (
-        <DeleteButton
-          label={t("pets.editor.delete")}
-          question={{
-            title: t("pets.editor.deleteTitle", { pet: pet.name }),
-            message: t("pets.editor.deleteMessage"),
-          }}
-          onDelete={remove}
-        />
-      )}
+      <VetEditor form={form} />
+      {pet && <RemovePet pet={pet} onRemoved={leaveForToday} />}
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { useStore } from "@tanstack/react-form";
 import { useState } from "react";
 import { Linking, StyleSheet } from "react-native";
 import { Card } from "@/components/common/Card";
+import { Notice } from "@/components/common/Notice";
 import { Text } from "@/components/common/Text";
 import { Row } from "@/components/common/Row";
 import { Touchable } from "@/components/common/Touchable";
@@ -9,28 +10,38 @@ import { Sheet } from "@/components/overlays/Sheet";
 import { PetAvatar } from "@/components/pets/PetAvatar";
 import { SPACE } from "@/constants/theme";
 import { usePetPhoto } from "@/hooks/queries/pets";
-import { showToast } from "@/hooks/store/overlays";
-import { CameraDeniedError, pickPhoto } from "@/platform/photoPicker";
-import { describeError } from "@/utils/describeError";
+import { CameraDeniedError } from "@/platform/photoPicker";
 import { t } from "@/utils/translate";
 
 const OPEN_SETTINGS = { label: t("common.openSettings"), onPress: () => Linking.openSettings() };
 
-/** `field` holds undefined until the photo is changed, then its address, or null for none. */
-export function PhotoEditor({ field }) {
+function PhotoProblem({ error }) {
+  const isDenied = error instanceof CameraDeniedError;
+  return (
+    <Notice
+      icon="alert-circle"
+      tone="error"
+      message={t(isDenied ? "common.errors.CameraDeniedError" : "pets.photo.notAPicture")}
+      actions={isDenied ? [OPEN_SETTINGS] : []}
+    />
+  );
+}
+
+/**
+ * `field` holds undefined until the photo is changed, then its address, or null for none. `picking`
+ * is from `usePhotoPicking`.
+ */
+export function PhotoEditor({ field, picking }) {
   const [isChoosing, setIsChoosing] = useState(false);
   const species = useStore(field.form.store, (state) => state.values.species);
   const saved = usePetPhoto(field.form.state.values.id);
   const photo = field.state.value === undefined ? saved : field.state.value;
 
-  async function pick(source) {
+  const action = picking.isPending ? "preparing" : photo ? "change" : "add";
+
+  function pick(source) {
     setIsChoosing(false);
-    try {
-      const picked = await pickPhoto(source);
-      if (picked) field.handleChange(picked);
-    } catch (error) {
-      showToast(describeError(error), error instanceof CameraDeniedError ? [OPEN_SETTINGS] : []);
-    }
+    picking.pick(source, field.handleChange);
   }
 
   function remove() {
@@ -40,12 +51,17 @@ export function PhotoEditor({ field }) {
 
   return (
     <>
-      <Touchable style={styles.photo} onPress={() => setIsChoosing(true)}>
+      <Touchable
+        disabled={picking.isPending}
+        style={styles.photo}
+        onPress={() => setIsChoosing(true)}
+      >
         <PetAvatar species={species} photo={photo} size={80} />
         <Text variant="strong" tone="primary">
-          {t(photo ? "pets.photo.change" : "pets.photo.add")}
+          {t(`pets.photo.${action}`)}
         </Text>
       </Touchable>
+      {picking.error && <PhotoProblem error={picking.error} />}
       {isChoosing && (
         <Sheet
           title={t("pets.photo.title")}

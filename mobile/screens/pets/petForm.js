@@ -1,10 +1,10 @@
-import { formatPortion } from "@pet-feeding-log/rules/input/portion";
-import { LIMITS } from "@pet-feeding-log/rules/limits";
-import { activeSlots } from "@pet-feeding-log/rules/meals/schedule";
-import { findScheduleProblem } from "@pet-feeding-log/rules/records/consistency";
-import { FIELDS, SLOT_FIELDS } from "@pet-feeding-log/rules/records/declared";
+import { FIELDS, pick, SLOT_FIELDS } from "@pet-feeding-log/rules/records/declared";
 import Joi from "joi";
+import { servingsSchema, toTypedServing, toTypedServings } from "@/components/forms/servingsForm";
 import { newId } from "@/hooks/queries/household";
+import { newSlot, slotValuesOf } from "@/screens/schedules/ScheduleEditor";
+import { timingKeys, toTimingValues } from "@/screens/schedules/timingForm";
+import { usualFoodOf } from "@/utils/knownFoods";
 import { t } from "@/utils/translate";
 
 /** Offered in this order. There are as many as a pet can have, so one is always free. */
@@ -17,63 +17,54 @@ const FIRST_MEALS = [
   ["elevenses", "10:00"],
 ];
 
-/** Puts the schedule's own rule on the slot that breaks it, so that the message shows there. */
-function checkAgainstEarlierSlots(timeOfDay, { state, message }) {
-  const [, slots] = state.ancestors;
-  const index = state.path[state.path.length - 2];
-  const twin = slots.slice(0, index).find((slot) => slot.timeOfDay === timeOfDay);
-  return twin ? message(findScheduleProblem("pets", [twin, { timeOfDay }]).message) : timeOfDay;
-}
+export const FOOD_FIELDS = ["foodBrand", "foodName", "portionAmount", "portionUnit"];
+const TYPED_FIELDS = ["name", "species", ...FOOD_FIELDS, "notes", "vetName", "vetPhone"];
 
-const labelled = Object.entries(FIELDS.pets.schemas).map(([field, rule]) => [
-  field,
-  rule.label(t(`pets.editor.${field}`)),
-]);
+const labelled = (field) => [field, FIELDS.pets.schemas[field].label(t(`pets.editor.${field}`))];
 
 export const petSchema = Joi.object({
-  ...Object.fromEntries(labelled),
+  ...Object.fromEntries(TYPED_FIELDS.map(labelled)),
   id: Joi.any(),
-  newPhoto: Joi.any(),
-  slots: Joi.array().items(
-    Joi.object({
-      id: Joi.any(),
-      label: SLOT_FIELDS.pets.schemas.label.label(t("pets.editor.slot.label")),
-      timeOfDay: SLOT_FIELDS.pets.schemas.timeOfDay
-        .label(t("pets.editor.slot.time"))
-        .custom(checkAgainstEarlierSlots),
-      windowMinutes: SLOT_FIELDS.pets.schemas.windowMinutes.label(
-        t("pets.editor.slot.windowShort"),
-      ),
-    }),
-  ),
+  slots: Joi.any(),
+});
+
+/** For one meal, beside the pet's `others`. */
+export function mealSchema(others) {
+  const { label, windowMinutes, automatic } = SLOT_FIELDS.pets.schemas;
+  return Joi.object({
+    ...timingKeys("pets", others),
+    label: label.label(t("pets.meal.label")),
+    windowMinutes: windowMinutes.label(t("pets.meal.windowShort")),
+    servings: servingsSchema,
+    automatic,
+  });
+}
+
+export const valuesOfMeal = (slot) => ({
+  ...toTimingValues(slot),
+  label: slot.label,
+  windowMinutes: String(slot.windowMinutes),
+  servings: toTypedServings(slot.servings),
+  automatic: slot.automatic,
 });
 
 /** A meal to add to these, at a time that none of them has. */
-export function suggestSlot(slots) {
+export function suggestMeal(slots) {
   const free = FIRST_MEALS.filter(([, time]) => !slots.some((slot) => slot.timeOfDay === time));
   const labelOf = ([key]) => t(`pets.editor.firstMeals.${key}`);
   const meal = free.find((one) => !slots.some((slot) => slot.label === labelOf(one))) ?? free[0];
-  const windowMinutes = String(LIMITS.windowMinutes.default);
-  return { id: newId(), label: labelOf(meal), timeOfDay: meal[1], windowMinutes };
+  return newSlot("pets", { label: labelOf(meal), timeOfDay: meal[1] });
 }
+
+const typedFieldsOf = (pet) => ({
+  ...pick(pet, ["id", ...TYPED_FIELDS]),
+  portionAmount: toTypedServing(usualFoodOf(pet)).amount,
+});
 
 export function newPetValues() {
-  const breakfast = suggestSlot([]);
-  const blank = { name: "", foodBrand: "", foodName: "", portionAmount: "", notes: "" };
-  const slots = [breakfast, suggestSlot([breakfast])];
-  return { ...blank, id: newId(), species: "dog", portionUnit: "cup", slots };
+  const breakfast = suggestMeal([]);
+  const pet = { ...FIELDS.pets.defaults, id: newId(), name: "", species: "dog" };
+  return { ...typedFieldsOf(pet), slots: [breakfast, suggestMeal([breakfast])] };
 }
 
-export function valuesOfPet(pet) {
-  const { id, name, species, foodBrand, foodName, portionAmount, portionUnit, notes } = pet;
-  return {
-    ...{ id, name, species, foodBrand, foodName, portionUnit, notes },
-    portionAmount: portionAmount === null ? "" : formatPortion(portionAmount, portionUnit),
-    slots: activeSlots(pet).map((slot) => ({
-      id: slot.id,
-      label: slot.label,
-      timeOfDay: slot.timeOfDay,
-      windowMinutes: String(slot.windowMinutes),
-    })),
-  };
-}
+export const valuesOfPet = (pet) => ({ ...typedFieldsOf(pet), slots: slotValuesOf("pets", pet) });

@@ -7,11 +7,12 @@ import { Page, Section } from "@/components/common/Page";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { FoodFields } from "@/screens/pets/FoodEditor";
-import { petSchema } from "@/screens/pets/petForm";
+import { FOOD_FIELDS, petSchema } from "@/screens/pets/petForm";
 import { t } from "@/utils/translate";
 
-const FIELDS = ["foodBrand", "foodName", "portionAmount", "portionUnit"];
-const schema = Joi.object(Object.fromEntries(FIELDS.map((key) => [key, petSchema.extract(key)])));
+const schema = Joi.object(
+  Object.fromEntries(FOOD_FIELDS.map((key) => [key, petSchema.extract(key)])),
+);
 
 const typedPortion = (amount, unit) => ({
   portionAmount: formatPortion(amount, unit),

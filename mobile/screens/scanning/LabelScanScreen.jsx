@@ -26,6 +26,7 @@ function NoCamera({ access, onAsk }) {
 }
 
 export default function LabelScanScreen({ navigation, route }) {
+  const petId = route.params?.petId;
   const camera = useCameraAccess();
   const { request } = camera;
   const access = canReadText() ? camera.access : "absent";
@@ -36,11 +37,11 @@ export default function LabelScanScreen({ navigation, route }) {
   }, [access, request]);
 
   // After a reload of the page there is no editor below, and this opens one.
-  const toEditor = () => navigation.popTo("PetEditor", { petId: route.params?.petId });
+  const toEditor = () => navigation.popTo("PetEditor", { petId });
   const manualEntry = { label: t("scanning.label.manual"), onPress: toEditor };
 
   function confirm(values) {
-    useScannedFood.setState({ values });
+    useScannedFood.setState({ petId, values });
     toEditor();
   }
 

@@ -12,7 +12,7 @@ export function ScanLabelButton({ form }) {
   const navigation = useNavigation();
   const petId = useRoute().params?.petId;
   const { access } = useCameraAccess();
-  const values = useScannedFood((scanned) => scanned.values);
+  const values = useScannedFood((scanned) => scanned.petId === petId && scanned.values);
 
   useEffect(() => {
     if (!values) return;

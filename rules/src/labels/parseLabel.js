@@ -4,6 +4,8 @@ import { findNames } from "./names.js";
 import { findServing } from "./serving.js";
 
 const LOOSE_ENDS = /^[^\p{L}\d(]+|[^\p{L}\d)+]+$/gu;
+/** Where a text reader has dropped the space between a word and a figure, as in "Feed3cups". */
+const JOINED_FIGURE = /(?<=\p{L}{3})(?=\d)|(?<=\d)(?=\p{L}{3})/gu;
 const SMALL_WORDS = /^(?:and|for|in|of|the|with)$/;
 
 const capitalize = (word, index) =>
@@ -28,7 +30,7 @@ function tidy(printed) {
  */
 export function parseLabel(recognised) {
   const lines = recognised.map(({ text, height = 1, confidence = 1 }) => ({
-    text: text.replace(/\s+/g, " ").trim(),
+    text: text.replace(JOINED_FIGURE, " ").replace(/\s+/g, " ").trim(),
     height,
     confidence,
   }));
