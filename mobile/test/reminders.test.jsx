@@ -67,7 +67,10 @@ describe("with notifications allowed", () => {
   test("moving a slot leaves no reminder at its old time", async () => {
     await tap(/^Milo/);
     await tap("Edit pet");
-    await pick("Meal 1: Time", new Date(2027, 0, 15, 8, 15));
+    await tap(/^Breakfast/);
+    await pick("Time", new Date(2027, 0, 15, 8, 15));
+    await tap("Done");
+    await screen.findByRole("button", { name: "Breakfast · 08:15" });
     await tap("Save");
     await nextReminderIs("08:15");
     const minutes = new Set(notifications.times().map((time) => new Date(time).getUTCMinutes()));
