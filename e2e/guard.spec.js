@@ -1,13 +1,9 @@
 import { GUARD_CASES } from "../rules/test/guardCases.js";
-import { readEntries } from "../mobile/sync/store/reading.js";
-import { morning } from "./support/scenes.js";
+import { logOf, morning } from "./support/scenes.js";
 import { button, expect, field, mealRow, shown, test } from "./support/test.js";
 import { holdRequests, stopClock } from "./support/timing.js";
 
 const dialog = (page) => page.getByRole("dialog");
-
-/** What the server holds, as a member who is up to date sees it. */
-const logOf = (member) => member.act(({ store }) => readEntries(store.getState(), "events"));
 
 for (const { name, meals, fed, tap, logs } of GUARD_CASES) {
   test(`${name}: Sam fed ${fed}, Alex taps at ${tap}`, async ({ world }) => {
@@ -101,7 +97,7 @@ test("a pending feeding counts, and the guard also serves Pet Detail and Fed ear
   await button(page, "Fed Milo").click();
   await expect(mealRow(page, "Breakfast").first()).toContainText("Pending");
 
-  await button(page, "Fed earlier…").click();
+  await button(page, "More for Milo").click();
   await button(page, "1 hour ago").click();
   await expect(dialog(page)).toContainText("Already fed by Sam at 07:40");
 });
@@ -129,12 +125,14 @@ test("tomorrow's meal can be skipped, is not missed, and feeding it shows who an
   await button(page, "Skip this meal").click();
   await field(page, "Reason").fill("Fasting for surgery");
   await button(page, "Skip meal").click();
-  await expect(mealRow(page, "Breakfast").last()).toHaveText(/Fasting for surgery.?Skipped$/u);
+  await expect(mealRow(page, "Breakfast").last()).toHaveText(
+    /Skipped by Sam · Fasting for surgery$/,
+  );
 
   await world.setTime("2027-01-13 09:10");
   const other = await alex.open();
   await expect(mealRow(other, "Breakfast")).toContainText("Skipped by Sam");
   await expect(shown(other, "No feedings logged yet")).toBeVisible();
   await button(other, "Fed Milo").click();
-  await expect(dialog(other)).toContainText("Sam skipped this meal: “Fasting for surgery”");
+  await expect(dialog(other)).toContainText(/Sam skipped this meal.*“Fasting for surgery”/);
 });

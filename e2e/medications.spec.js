@@ -77,8 +77,6 @@ test("a dose is marked with one tap, undone, and asked about a second time", asy
 
   await markButton(other, "08:00").click();
   await expect(doseRow(page, "08:00")).toContainText("Given by Alex");
-  // Past the moment in which Sam's next tap would count as the second half of the first.
-  await page.clock.fastForward(1000);
   await doseRow(page, "08:00").click();
   await button(page, "Log as given again now").click();
   await expect(dialog(page)).toContainText("Already given by Alex at 08:02. Log again?");
@@ -131,13 +129,13 @@ test("two phones that mark one dose offline both show it given twice", async ({ 
   for (const page of pages) await page.context().setOffline(false);
   for (const page of pages) {
     await expect(doseRow(page, "08:00")).toContainText(
-      /Given by Sam at 08:00Given by Alex at 08:01.*Given twice/,
+      /Given by Sam at 08:00.*Given by Alex at 08:01.*Given twice/,
     );
     await expect(button(page, "Remove my entry")).toBeVisible();
   }
 
   await button(pages[1], "Remove my entry").click();
-  await expect(doseRow(pages[0], "08:00")).toHaveText(/Given by Sam at 08:00.?Given$/u);
+  await expect(doseRow(pages[0], "08:00")).toHaveText(/Given by Sam at 08:00 · 1 tablet$/);
 });
 
 test("a dose hours away is asked about, and one overdue says to check first", async ({ world }) => {
@@ -145,7 +143,7 @@ test("a dose hours away is asked about, and one overdue says to check first", as
   await world.setTime("12:00");
   const page = await sam.open();
   await expect(page.getByRole("button", { name: /^Mark given/ })).toHaveCount(0);
-  await expect(doseRow(page, "08:00")).toContainText("Not logged");
+  await expect(doseRow(page, "08:00")).toContainText("Missed");
   await expect(shown(page, "Check with the household: someone may have given it.")).toBeVisible();
 
   await doseRow(page, "20:00").click();
@@ -188,5 +186,5 @@ test("a 23:30 dose given after midnight is listed under the day before", async (
 
   await page.goto(`/medication/${milo.id}/${medication.id}`);
   await expect(rowOf(page, "Yesterday · 23:30")).toContainText("Given by Sam at 00:10");
-  await expect(rowOf(page, "Tue 12 Jan · 23:30")).toContainText("Not logged");
+  await expect(rowOf(page, "Tue 12 Jan · 23:30")).toContainText("Missed");
 });

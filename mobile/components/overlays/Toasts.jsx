@@ -2,7 +2,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { FadeIn } from "@/components/common/FadeIn";
 import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
-import { ems, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { ems, HAS_LARGE_TEXT, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { closeToast } from "@/hooks/store/overlays";
 import { SwipeAway } from "./SwipeAway";
@@ -71,6 +71,11 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.card,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: ems(3), paddingVertical: SPACE.xs },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: ems(HAS_LARGE_TEXT ? 8 : 3),
+    paddingVertical: SPACE.xs,
+  },
   action: { justifyContent: "center", paddingHorizontal: SPACE.s },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Glyph } from "@/components/common/Glyph";
 import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
@@ -47,6 +47,7 @@ export function CardHead({ day, photo, context, isChecking, onOpenPet, onFed }) 
   const { pet, openMeal } = day;
   const { text, tone, lastFed } = describeHeadline(day, context, isChecking);
   const [note] = pet.notes.split("\n");
+  const hasRoomForPhoto = useWindowDimensions().width >= ems(25);
   const answer = (
     <Text variant={onOpenPet ? "strong" : "section"} tone={tone}>
       {text}
@@ -58,7 +59,7 @@ export function CardHead({ day, photo, context, isChecking, onOpenPet, onFed }) 
       <View style={styles.top}>
         {onOpenPet ? (
           <Touchable style={styles.pet} onPress={onOpenPet}>
-            {!HAS_LARGE_TEXT && <PetAvatar species={pet.species} photo={photo} size={44} />}
+            {hasRoomForPhoto && <PetAvatar species={pet.species} photo={photo} size={40} />}
             <View style={styles.words}>
               <Text variant="name" numberOfLines={HAS_LARGE_TEXT ? 2 : 1}>
                 {pet.name}
@@ -96,7 +97,7 @@ const styles = StyleSheet.create({
   pet: {
     flexGrow: 1000,
     flexShrink: 1,
-    flexBasis: ems(9),
+    flexBasis: ems(8),
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.s + 2,
@@ -105,7 +106,7 @@ const styles = StyleSheet.create({
   fed: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: ems(7.5),
+    flexBasis: ems(8),
     alignItems: "center",
     justifyContent: "center",
     minHeight: HEIGHT,

@@ -17,10 +17,10 @@ export const CellGrid = ({ style, ...props }) => <View style={[styles.grid, styl
  */
 export function Cell({ look, title, lines = [], status, remark, actions = [], isWide, onPress }) {
   const { colors } = useTheme();
-  const width = (isWide || actions.length > 0 || Boolean(remark)) && styles.wide;
+  const takesWidth = isWide || actions.length > 0 || Boolean(remark);
   return (
-    <View style={[styles.cell, width, { borderColor: colors.hairline }]}>
-      <Touchable style={styles.body} onPress={onPress}>
+    <View style={[styles.cell, takesWidth && styles.wide, { borderColor: colors.hairline }]}>
+      <Touchable style={[styles.body, takesWidth && styles.roomy]} onPress={onPress}>
         <Glyph name={look.icon} color={colors[look.tone]} size={18} />
         <View style={styles.words}>
           <Text variant="smallTitle">{title}</Text>
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: ems(10),
+    flexBasis: ems(8),
     flexDirection: "row",
     alignItems: "center",
     gap: SPACE.s,
@@ -70,6 +70,13 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.xs,
     paddingVertical: 3,
   },
+  roomy: { paddingVertical: SPACE.s },
   words: { flex: 1 },
-  action: { minHeight: TOUCH_TARGET, maxWidth: "90%", marginRight: SPACE.s, paddingVertical: 0 },
+  action: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: "90%",
+    marginRight: SPACE.m,
+    marginVertical: SPACE.xs,
+    paddingVertical: 0,
+  },
 });

@@ -20,31 +20,35 @@ function describeAgo(event, { now, clockOffsetMs }) {
 
 const answer = (key, tone, values) => ({ key, tone, text: t(`today.answer.${key}`, values) });
 
+const dueAnswer = (what, isChecking) =>
+  isChecking ? answer("maybeDue", "secondary", { what }) : answer("due", "primary", { what });
+
+/** Statuses that say why the latest meal has no feeding, with their tones. */
+const UNFED_TONES = { missed: "attention", skipped: "secondary", automatic: "secondary" };
+
 /** The one thing that someone holding the bowl most needs to know, the most urgent first. */
 function findAnswer(day, context, isChecking) {
+  const { openMeal, lastFeeding, meals, rows, doubles, away } = day;
   const { calendar, now } = context;
-  const { openMeal, lastFeeding, meals, rows, away } = day;
+  if (isDueNow(openMeal, now)) return dueAnswer(openMeal.label, isChecking);
+
   const today = calendar.dateOf(now);
   const fedAt = lastFeeding ? trueTimeOf(lastFeeding) : -Infinity;
   const isFedToday = lastFeeding && calendar.dateOf(fedAt) === today;
-  const dueDose = rows.find(({ dose }) => isDueNow(dose, now));
+  const ago = lastFeeding && describeAgo(lastFeeding, context);
   const latest = meals.filter((meal) => meal.at <= now || isInWindow(meal, now)).pop();
-  const isUnfedSince = latest && fedAt < latest.opensAt;
+  const unfedTone = latest && fedAt < latest.opensAt && UNFED_TONES[latest.status];
+  const dueDose = rows.find(({ dose }) => isDueNow(dose, now));
 
-  const due = isDueNow(openMeal, now) ? openMeal.label : dueDose?.medication.name;
-  if (due && isChecking) return answer("maybeDue", "secondary", { what: due });
-  if (due) return answer("due", "primary", { what: due });
-  if (day.doubles.some(({ later }) => later.id === lastFeeding?.id))
+  // These two come before a dose, since either can be a reason to hold it back.
+  if (!unfedTone && isRefused(lastFeeding)) return answer("refused", "attention", { ago });
+  if (!unfedTone && doubles.some(({ later }) => later.id === lastFeeding?.id))
     return answer("doubled", "attention");
+  if (dueDose) return dueAnswer(dueDose.medication.name, isChecking);
   if (away && !isFedToday)
     return answer("away", "secondary", { date: formatDate(away.until, today) });
-  if (isUnfedSince && ["missed", "skipped", "automatic"].includes(latest.status)) {
-    const tone = latest.status === "missed" ? "attention" : "secondary";
-    return answer(latest.status, tone, { meal: latest.label });
-  }
+  if (unfedTone) return answer(latest.status, unfedTone, { meal: latest.label });
   if (!lastFeeding) return answer("nothing", "secondary");
-  const ago = describeAgo(lastFeeding, context);
-  if (isRefused(lastFeeding)) return answer("refused", "attention", { ago });
   return answer("fed", isFedToday ? "fed" : "secondary", { ago });
 }
 

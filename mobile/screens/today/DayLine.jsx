@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { describeHouseholdTime } from "@/components/today/wording";
-import { ems, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { ems, HAS_LARGE_TEXT, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { tapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
@@ -69,19 +69,17 @@ export function DayLine({ days = [] }) {
 const styles = StyleSheet.create({
   line: {
     flexDirection: "row",
-    flexWrap: "wrap",
+    flexWrap: HAS_LARGE_TEXT ? "wrap" : "nowrap",
     alignItems: "center",
-    alignContent: "center",
     gap: SPACE.s,
     minHeight: TOUCH_TARGET,
     marginBottom: -SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(9) },
   fedAll: {
-    flexShrink: 1,
     alignItems: "center",
     justifyContent: "center",
-    maxWidth: ems(13),
+    maxWidth: HAS_LARGE_TEXT ? "100%" : "60%",
     paddingHorizontal: SPACE.m,
     borderRadius: RADIUS.control,
   },
