@@ -17,13 +17,14 @@ test("acceptance 11: a removed member's phone returns to Onboarding after sync",
   await alexsPhone.goto("about:blank");
 
   const page = await sam.open("/household");
+  await row(page, "Alex").click();
   await button(page, "Remove Alex").click();
   await button(page, "Remove").click();
   await expect(button(page, "Delete household")).toBeVisible();
 
   await alexsPhone.goto("/");
   await expect(button(alexsPhone, "Create household")).toBeVisible();
-  await expect(shown(alexsPhone, "You were removed from the household")).toBeVisible();
+  await expect(shown(alexsPhone, "You were removed from Sam's household")).toBeVisible();
   await page.goto("/");
   await expect(shown(page, "Last fed 07:40 by Alex")).toBeVisible();
 });
@@ -35,6 +36,7 @@ test("namesakes are told apart, and a full household offers no invite", async ({
   await expect(shown(page, "A household can have 10 members")).toBeVisible();
   await expect(button(page, "Invite someone")).toHaveCount(0);
 
+  await row(page, "Sam \\(2").click();
   await button(page, "Remove Sam (2)").click();
   await button(page, "Remove").click();
   await expect(button(page, "Invite someone")).toBeVisible();

@@ -12,11 +12,11 @@ async function setScene(world) {
   return { sam, page: await sam.open() };
 }
 
-/** Uses Sam's key elsewhere, which signs Sam's browser out. */
+/** Uses Sam's key elsewhere, which signs Sam's browser out. Resolves to Sam's next key. */
 async function signOutElsewhere(world, { membership }) {
   const recoveryKey = await membership.getRecoveryKey();
   await membership.recover({ serverUrl: world.url, recoveryKey });
-  return recoveryKey;
+  return membership.replaceRecoveryKey();
 }
 
 async function reconnectWith(page, code) {
@@ -41,8 +41,10 @@ test("a recovery key restores a member on a new phone, and signs the old one out
 
   const newPhone = await joinWith(world, key.toLowerCase().replaceAll("-", " "), "");
   await expectSyncing(newPhone);
-  await newPhone.goto("/recovery-key");
-  expect(await readCode(newPhone)).toBe(key);
+  await expect(shown(newPhone, "Save a new recovery key")).toBeVisible();
+  await button(newPhone, "Show key").click();
+  expect(await readCode(newPhone)).not.toBe(key);
+  await expect(shown(await joinWith(world, key, ""), "recovery key is not valid")).toBeVisible();
   await expect(shown(page, "This phone is not syncing")).toBeVisible();
   await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { packFront, WITH_CAMERA } from "./camera.js";
-import { inviteOf, joinWith } from "./joining.js";
+import { inviteOf, joinWith, readCode } from "./joining.js";
 import { buyPro, doseRow, endPro, markButton, onMedication } from "./pro.js";
 import { button, field, mealRow, row, shown } from "./test.js";
 
@@ -137,7 +137,9 @@ export const TOURS = {
     const { sam } = await couple(world);
     const page = await sam.open("/household");
     await stop(page, "Household", button(page, "Invite someone"));
+    await row(page, /^Alex/).click();
     await peek(stop, button(page, "Remove Alex"), "Remove Alex?");
+    await button(page, "Close").click();
     await row(page, /^Household name/).click();
     await field(page, "Household name").fill("The Burrow");
     await stop(page, "Rename", dialog(page, "Rename the household"));
@@ -155,6 +157,30 @@ export const TOURS = {
     await stop(page, "Settings", radio(page, "Dark"));
     await page.goto("/pro");
     await stop(page, "Paywall", button(page, "Buy Pro"));
+  },
+
+  async "sitters, devices and buttons"(world, stop) {
+    const { sam, alex } = await couple(world);
+    await alex.invite("Robin");
+    const page = await sam.open("/invite");
+    await row(page, /^Access/).click();
+    await stop(page, "Last day", field(page, "Last day"));
+    await button(page, "Save").click();
+    await stop(page, "Invite for a sitter", row(page, /Until the end of/));
+    await joinWith(world, await readCode(page), "Kim");
+    await page.goto("/household");
+    await peek(stop, row(page, /^Kim/), "Kim");
+    await peek(stop, row(page, /^Alex/), "Alex");
+    await row(page, /^Your devices/).click();
+    await stop(page, "Your devices", button(page, "Use on another device"));
+    await button(page, "Use on another device").click();
+    await stop(page, "Device link", button(page, "Copy code"));
+    await page.goto("/connect-a-button");
+    await field(page, "Button name").fill("Kitchen button");
+    await button(page, "Connect").click();
+    await stop(page, "A new button", button(page, "Done"));
+    await button(page, "Done").click();
+    await stop(page, "Buttons", row(page, /^Kitchen button/));
   },
 
   async Pro(world, stop) {

@@ -83,6 +83,16 @@ export const INSIDE = {
     title: "household.recovery.title",
     path: "recovery-key",
   },
+  Devices: {
+    screen: loadedLater(() => import("@/screens/household/DevicesScreen")),
+    title: "household.devices.title",
+    path: "your-devices",
+  },
+  Buttons: {
+    screen: loadedLater(() => import("@/screens/household/ButtonsScreen")),
+    title: "household.buttons.title",
+    path: "connect-a-button",
+  },
   TimeZone: {
     screen: loadedLater(() => import("@/screens/household/TimeZoneScreen")),
     title: "household.zone.title",

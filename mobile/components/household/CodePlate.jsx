@@ -4,26 +4,26 @@ import { Text } from "@/components/common/Text";
 import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 
-/** An invite code or a recovery key, set out to be read aloud or copied by hand. */
-export function CodePlate({ code, variant = "title" }) {
+/** Text that must be copied exactly. */
+export function Plate({ style, ...props }) {
   const { colors } = useTheme();
   return (
-    <Text
-      selectable
-      centered
-      variant={variant}
-      style={[styles.plate, { backgroundColor: colors.muted }]}
-    >
-      {formatCode(code)}
-    </Text>
+    <Text selectable style={[styles.plate, { backgroundColor: colors.muted }, style]} {...props} />
   );
 }
+
+/** A code or a recovery key, set out to be read aloud or copied by hand. */
+export const CodePlate = ({ code, variant = "title" }) => (
+  <Plate centered variant={variant} style={styles.spaced}>
+    {formatCode(code)}
+  </Plate>
+);
 
 const styles = StyleSheet.create({
   plate: {
     padding: SPACE.m,
     borderRadius: RADIUS.card,
     fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
-    letterSpacing: 1,
   },
+  spaced: { letterSpacing: 1 },
 });

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { activeClient } from "@/runtime/households";
 import { launch } from "@/runtime/launch";
+import { staySignedIn } from "@/runtime/signInCookies";
 import { recentQuery } from "./petDays";
 
 /**
@@ -12,6 +13,7 @@ export const useLaunch = (navigation) =>
     queryKey: ["launch"],
     async queryFn({ client: queries }) {
       await launch(navigation);
+      await staySignedIn();
       const client = activeClient();
       if (client.store.getState().view) await queries.prefetchQuery(recentQuery(client));
       return true;

@@ -1,3 +1,4 @@
+import { isGuest } from "@pet-feeding-log/rules/household";
 import { householdName } from "@pet-feeding-log/rules/input/fields";
 import { useState } from "react";
 import { Button } from "@/components/common/Button";
@@ -51,7 +52,7 @@ function WayOut() {
 }
 
 export default function HouseholdScreen({ navigation }) {
-  const { household } = useHousehold();
+  const { household, me } = useHousehold();
   const rename = useRenameHousehold();
   const [isRenaming, setIsRenaming] = useState(false);
 
@@ -72,12 +73,30 @@ export default function HouseholdScreen({ navigation }) {
             detail={formatZone(household.timeZone)}
             onPress={() => navigation.navigate("TimeZone")}
           />
+        </Card>
+      </Section>
+      <Section title={t("household.access")}>
+        <Card>
+          <Row
+            icon="cellphone"
+            title={t("household.devices.title")}
+            detail={t("household.devices.detail")}
+            onPress={() => navigation.navigate("Devices")}
+          />
           <Row
             icon="key"
             title={t("household.recovery.title")}
             detail={t("household.recovery.detail")}
             onPress={() => navigation.navigate("RecoveryKey")}
           />
+          {!isGuest(me) && (
+            <Row
+              icon="gesture-tap-button"
+              title={t("household.buttons.title")}
+              detail={t("household.buttons.detail")}
+              onPress={() => navigation.navigate("Buttons")}
+            />
+          )}
         </Card>
       </Section>
       <ArchivedPets />

@@ -1,65 +1,52 @@
-import { formatCode, inviteLink } from "@pet-feeding-log/rules/input/codes";
+import { useState } from "react";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
-import { Notice } from "@/components/common/Notice";
-import { Page, Stack } from "@/components/common/Page";
+import { Card } from "@/components/common/Card";
+import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
+import { Row } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
 import { AwaitingServer } from "@/components/household/AwaitingServer";
-import { CodePlate } from "@/components/household/CodePlate";
-import { InviteQr } from "@/components/household/InviteQr";
-import { useAction } from "@/hooks/queries/action";
 import { useHousehold } from "@/hooks/queries/household";
-import { useMealContext } from "@/hooks/queries/mealContext";
 import { useInvite } from "@/hooks/queries/membership";
-import { shareLink } from "@/platform/shareLink";
-import { formatMoment } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { copyText } from "./copyText";
+import { CodeToShare, OnlyHereNotice } from "./CodeToShare";
+import { LastDaySheet } from "./LastDaySheet";
+import { useDayName } from "./useDayName";
 
-const LOOPBACK = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\])(:|$)/;
-
-function OpenInvite({ invite: { code, expiresAt, serverUrl }, renewal }) {
+function OpenInvite({ invite, renewal, changeLastDay }) {
   const { household } = useHousehold();
-  const { calendar, now } = useMealContext();
-  const url = inviteLink(serverUrl, code);
-  const time = formatMoment(Date.parse(expiresAt), calendar, now);
-
-  const share = useAction(async () => {
-    const message = t("household.invite.shareMessage", { household: household.name });
-    if (!(await shareLink({ message, url }))) await copyText(url, t("household.linkCopied"));
-  });
+  const dayName = useDayName();
+  const [isChoosingDay, setIsChoosingDay] = useState(false);
+  const { accessUntil, serverUrl } = invite;
+  const access = accessUntil
+    ? t("household.lastDay.until", { date: dayName.ofDate(accessUntil) })
+    : t("household.lastDay.offer");
 
   return (
     <Page>
       <Text tone="secondary" centered>
         {t("household.invite.instructions")}
       </Text>
-      <InviteQr link={url} />
-      <Stack>
-        <CodePlate code={code} />
-        <Text variant="caption" tone="secondary" centered>
-          {t("household.invite.validUntil", { time })}
-        </Text>
-      </Stack>
-      <Stack>
-        <Button
-          label={t("household.invite.share")}
-          icon="share-variant"
-          onPress={() => share.mutate()}
+      <Card>
+        <Row
+          icon="calendar-range"
+          title={t("household.lastDay.access")}
+          detail={access}
+          onPress={() => setIsChoosingDay(true)}
         />
-        <Button
-          label={t("household.invite.copyCode")}
-          icon="content-copy"
-          kind="tinted"
-          onPress={() => copyText(formatCode(code))}
-        />
-        <Button kind="plain" {...renewal} />
-      </Stack>
-      {LOOPBACK.test(serverUrl) && (
-        <Notice
-          icon="information"
-          title={t("household.invite.onlyHere")}
-          message={t("household.invite.onlyHereMessage")}
+      </Card>
+      <CodeToShare
+        issued={invite}
+        words="household.invite"
+        shareMessage={t("household.invite.shareMessage", { household: household.name })}
+      />
+      <Button kind="plain" {...renewal} />
+      <OnlyHereNotice serverUrl={serverUrl} />
+      {isChoosingDay && (
+        <LastDaySheet
+          accessUntil={accessUntil}
+          onSave={changeLastDay}
+          onClose={() => setIsChoosingDay(false)}
         />
       )}
     </Page>
@@ -67,10 +54,10 @@ function OpenInvite({ invite: { code, expiresAt, serverUrl }, renewal }) {
 }
 
 export default function InviteScreen() {
-  const { invite, error, isFetching, renew } = useInvite();
+  const { invite, error, isFetching, renew, changeLastDay } = useInvite();
   const renewal = { label: t("household.invite.renew"), busy: isFetching, onPress: () => renew() };
 
-  if (invite) return <OpenInvite invite={invite} renewal={renewal} />;
+  if (invite) return <OpenInvite {...{ invite, renewal, changeLastDay }} />;
   if (isFetching) return <AwaitingServer />;
   if (error) {
     return <AwaitingServer title={t("household.invite.failed")} error={error} onRetry={renew} />;

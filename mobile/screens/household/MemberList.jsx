@@ -1,80 +1,69 @@
+import { isGuest } from "@pet-feeding-log/rules/household";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
-import { Text } from "@/components/common/Text";
 import { Section } from "@/components/common/Page";
 import { Pill } from "@/components/common/Pill";
 import { Row } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
 import { useHousehold } from "@/hooks/queries/household";
-import { useMealContext } from "@/hooks/queries/mealContext";
-import { useRemoveMember } from "@/hooks/queries/membership";
-import { ask } from "@/hooks/store/overlays";
-import { formatDate } from "@/utils/format";
 import { t } from "@/utils/translate";
+import { MemberSheet } from "./MemberSheet";
+import { useDayName } from "./useDayName";
 
-function RemoveButton({ memberId, name }) {
-  const removal = useRemoveMember();
+function InviteButton() {
+  const navigation = useNavigation();
+  const { me, members } = useHousehold();
+  const limit = LIMITS.membersPerHousehold;
 
-  async function confirm() {
-    const isConfirmed = await ask({
-      title: t("household.members.removeTitle", { name }),
-      message: t("household.members.removeMessage"),
-      confirmLabel: t("household.members.remove"),
-      icon: "account-remove",
-    });
-    if (isConfirmed) removal.mutate(memberId);
+  if (isGuest(me)) return <Text tone="secondary">{t("household.members.asGuest")}</Text>;
+  if (members.length >= limit) {
+    return <Text tone="secondary">{t("household.members.full", { limit })}</Text>;
   }
-
   return (
     <Button
-      label={t("household.members.remove")}
-      aria-label={t("household.members.removeLabel", { name })}
-      kind="plain"
-      tone="error"
-      busy={removal.isPending}
-      onPress={confirm}
+      label={t("household.invite.action")}
+      icon="account-plus"
+      onPress={() => navigation.navigate("Invite")}
     />
   );
 }
 
 export function MemberList() {
-  const navigation = useNavigation();
   const { me, members, names } = useHousehold();
-  const { calendar, now } = useMealContext();
-  const limit = LIMITS.membersPerHousehold;
-  const dateOf = (iso) => formatDate(calendar.dateOf(Date.parse(iso)), calendar.dateOf(now));
+  const dayName = useDayName();
+  const [openId, setOpenId] = useState(null);
+  const opened = members.find(({ id }) => id === openId);
+
+  const describe = ({ joinedAt, accessUntil }) =>
+    accessUntil
+      ? t("household.lastDay.until", { date: dayName.ofDate(accessUntil) })
+      : t("household.members.joined", { date: dayName.ofInstant(joinedAt) });
+
+  function endOf({ id }) {
+    if (id === me.id) return { trailing: <Pill label={t("household.members.you")} /> };
+    return isGuest(me) ? {} : { onPress: () => setOpenId(id) };
+  }
 
   return (
     <>
       <Section title={t("household.members.heading")}>
         <Card>
-          {members.map(({ id, joinedAt }) => (
+          {members.map((member) => (
             <Row
-              key={id}
+              key={member.id}
               icon="account"
-              title={names.get(id)}
-              detail={t("household.members.joined", { date: dateOf(joinedAt) })}
-              trailing={
-                id === me.id ? (
-                  <Pill label={t("household.members.you")} />
-                ) : (
-                  <RemoveButton memberId={id} name={names.get(id)} />
-                )
-              }
+              title={names.get(member.id)}
+              detail={describe(member)}
+              {...endOf(member)}
             />
           ))}
         </Card>
       </Section>
-      {members.length < limit ? (
-        <Button
-          label={t("household.invite.action")}
-          icon="account-plus"
-          onPress={() => navigation.navigate("Invite")}
-        />
-      ) : (
-        <Text tone="secondary">{t("household.members.full", { limit })}</Text>
-      )}
+      <InviteButton />
+      {opened && <MemberSheet member={opened} onClose={() => setOpenId(null)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { isGuest } from "@pet-feeding-log/rules/household";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
@@ -5,37 +6,48 @@ import { useHousehold } from "@/hooks/queries/household";
 import { usePreferences } from "@/hooks/store/preferences";
 import { t } from "@/utils/translate";
 
-export const endRecoveryPrompt = (memberId) =>
-  usePreferences.setState({ recoveryPromptedFor: memberId });
-
-/** The foot of Today in a household of one, who has nobody to share with or be invited back by. */
-export function SoloPrompts() {
+/** For a member with no key who either has nobody to invite them back, or has just lost theirs. */
+function RecoveryPrompt() {
   const navigation = useNavigation();
   const { me, members } = useHousehold();
-  const wasPrompted = usePreferences(({ recoveryPromptedFor }) => recoveryPromptedFor === me.id);
-  if (members.length > 1) return null;
+  const keyHasEnded = me.recoveryKeyId === null;
+  const isAlone = members.every((member) => member.id === me.id || isGuest(member));
+  // An ended key is asked about afresh, though the first prompt was dismissed.
+  const occasion = keyHasEnded ? `${me.id}:ended` : me.id;
+  const dismissed = [usePreferences(({ recoveryPromptedFor }) => recoveryPromptedFor)].flat();
+  if (me.recoveryKeyId || !(isAlone || keyHasEnded) || dismissed.includes(occasion)) return null;
 
   const show = () => navigation.navigate("RecoveryKey");
-  const dismiss = () => endRecoveryPrompt(me.id);
+  const dismiss = () => usePreferences.setState({ recoveryPromptedFor: [...dismissed, occasion] });
+  const words = keyHasEnded ? "household.recovery.ended" : "household.recovery.prompt";
+  return (
+    <Notice
+      icon="key"
+      title={t(`${words}Title`)}
+      message={t(`${words}Message`)}
+      actions={[
+        { label: t("household.recovery.promptShow"), onPress: show },
+        { label: t("household.recovery.promptDismiss"), onPress: dismiss },
+      ]}
+    />
+  );
+}
+
+/** The foot of Today, for whoever has nobody to share with, or no way back after losing a phone. */
+export function SoloPrompts() {
+  const navigation = useNavigation();
+  const { members } = useHousehold();
   return (
     <>
-      <Button
-        label={t("household.invite.action")}
-        icon="account-plus"
-        kind="plain"
-        onPress={() => navigation.navigate("Invite")}
-      />
-      {!wasPrompted && (
-        <Notice
-          icon="key"
-          title={t("household.recovery.promptTitle")}
-          message={t("household.recovery.promptMessage")}
-          actions={[
-            { label: t("household.recovery.promptShow"), onPress: show },
-            { label: t("household.recovery.promptDismiss"), onPress: dismiss },
-          ]}
+      {members.length === 1 && (
+        <Button
+          label={t("household.invite.action")}
+          icon="account-plus"
+          kind="plain"
+          onPress={() => navigation.navigate("Invite")}
         />
       )}
+      <RecoveryPrompt />
     </>
   );
 }

@@ -33,6 +33,9 @@ export function createMembership({ store, session, engine, queueing, createApi, 
     /** Takes a session that the server has already granted. */
     adopt,
 
+    /** The sessions that a browser's cookies stand for. */
+    exchangeCookies: async (serverUrl) => (await createApi({ serverUrl }).resume()).sessions,
+
     create: ({ serverUrl, displayName, timeZone }) =>
       enter("createHousehold", { serverUrl, displayName, timeZone }),
 

@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { Button } from "@/components/common/Button";
+import { Card } from "@/components/common/Card";
+import { Page } from "@/components/common/Page";
+import { Pill } from "@/components/common/Pill";
+import { Row } from "@/components/common/Row";
+import { Text } from "@/components/common/Text";
+import { AwaitingServer } from "@/components/household/AwaitingServer";
+import { useDeviceLink, useDevices, useSignOutDevice } from "@/hooks/queries/devices";
+import { ask } from "@/hooks/store/overlays";
+import { t } from "@/utils/translate";
+import { CodeToShare, OnlyHereNotice } from "./CodeToShare";
+import { useDayName } from "./useDayName";
+
+function DeviceRow({ device: { id, name, addedAt, isThisDevice } }) {
+  const dayName = useDayName();
+  const signOut = useSignOutDevice();
+  const title = name ?? t("household.devices.unnamed");
+
+  async function confirm() {
+    const isConfirmed = await ask({
+      title: t("household.devices.signOutTitle", { name: title }),
+      message: t("household.devices.signOutMessage"),
+      confirmLabel: t("household.devices.signOut"),
+      icon: "logout",
+    });
+    if (isConfirmed) signOut.mutate(id);
+  }
+
+  return (
+    <Row
+      icon="cellphone"
+      title={title}
+      detail={t("household.devices.added", { date: dayName.ofInstant(addedAt) })}
+      {...(isThisDevice
+        ? { trailing: <Pill label={t("household.devices.thisOne")} /> }
+        : { onPress: confirm, disabled: signOut.isPending })}
+    />
+  );
+}
+
+export default function DevicesScreen() {
+  const { link, creation } = useDeviceLink();
+  const [knownIds, setKnownIds] = useState([]);
+  const { data: devices, error, refetch } = useDevices({ isWatching: Boolean(link) });
+
+  if (!devices) {
+    return <AwaitingServer title={t("household.devices.failed")} error={error} onRetry={refetch} />;
+  }
+
+  function createLink() {
+    setKnownIds(devices.map(({ id }) => id));
+    creation.mutate();
+  }
+
+  // A link works once, so it goes as soon as a new device has come.
+  const isWaiting = link && devices.every(({ id }) => knownIds.includes(id));
+  return (
+    <Page>
+      <Card>
+        {devices.map((device) => (
+          <DeviceRow key={device.id} device={device} />
+        ))}
+      </Card>
+      <Text tone="secondary">
+        {t(isWaiting ? "household.devices.instructions" : "household.devices.purpose")}
+      </Text>
+      {isWaiting ? (
+        <>
+          <CodeToShare
+            issued={link}
+            words="household.devices"
+            shareMessage={t("household.devices.shareMessage")}
+          />
+          <OnlyHereNotice serverUrl={link.serverUrl} />
+        </>
+      ) : (
+        <Button
+          label={t("household.devices.add")}
+          icon="plus"
+          busy={creation.isPending}
+          onPress={createLink}
+        />
+      )}
+    </Page>
+  );
+}
