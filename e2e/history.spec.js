@@ -64,6 +64,7 @@ test("an empty result names the filter, and one day is a range", async ({ world 
   await radio(page, "Pick dates…").click();
   await page.getByTestId("react-native-paper-dates-day-2027-0-11").click();
   await button(page, "Apply").click();
+  await button(page, "Done").click();
   await expect(shown(page, "The date filter, 11 Jan, leaves nothing")).toBeVisible();
 });
 
@@ -110,6 +111,6 @@ test("the summary gives its figures in words, and a tap goes to the day", async 
   await expect(row(page, /Milo · Breakfast/)).toBeVisible();
   await radio(page, "Summary").click();
   await expect(shown(page, "1 of 8 meals fed")).toBeVisible();
-  await button(page, "Monday 11 January. Breakfast: Fed on time. Dinner: Not logged").click();
+  await button(page, "Monday 11 January. Breakfast: Fed on time. Dinner: Missed").click();
   await expect(row(page.getByRole("dialog"), /Breakfast 07:40/)).toBeVisible();
 });

@@ -1,10 +1,21 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { openApp, openTab, tap, type } from "./support/app";
 import { setUpWorld } from "./support/world";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+
+// Like the real one, it leaves a file with a name of its own in the cache.
+jest.mock("expo-print", () => ({
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const { File, Paths } = require("expo-file-system");
+    const file = new File(Paths.cache, "printed.pdf");
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  }),
+}));
 
 const world = setUpWorld();
 
@@ -28,7 +39,7 @@ test("acceptance 9: five events, one with a note from the toast, reach the share
   await tap("Export CSV");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
-  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect(mimeType).toBe("text/csv");
   expect(
     Buffer.from(await new File(uri).bytes())
@@ -40,4 +51,25 @@ test("acceptance 9: five events, one with a note from the toast, reach the share
     "2027-01-12,07:40,Milo,Breakfast,Sam,Pâté",
     "",
   ]);
+});
+
+test("the summary's report reaches the share sheet as a PDF named for the pet", async () => {
+  const sam = await world.household();
+  const milo = await sam.addPet("Milo", {
+    foodName: "Bits & Co",
+    portionAmount: 80,
+    portionUnit: "g",
+  });
+  await sam.feed(milo, "2027-01-11 18:05");
+  await sam.act(async ({ session }) => (await session.connect()).purchase());
+  await openApp(sam);
+  await openTab("History");
+  await tap("Summary");
+  await tap("Report for the vet");
+  await waitFor(() => expect(shareAsync.mock.lastCall?.[1].mimeType).toBe("application/pdf"));
+
+  const [uri] = shareAsync.mock.lastCall;
+  expect(uri).toMatch(/\/Milo-report-2027-01-11-to-2027-01-12\.pdf$/);
+  expect(await new File(uri).text()).toContain("<b>Bits &amp; Co</b> 80 g a day");
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 595, height: 842 });
 });

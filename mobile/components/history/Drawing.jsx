@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useVectors } from "@/hooks/useVectors";
+import { toPaths } from "./charts";
 
 /**
  * Draws `shapes`, each `{ tone, shape, box }`, as one path for each tone. It is decoration: the
@@ -9,14 +10,12 @@ import { useVectors } from "@/hooks/useVectors";
 export function Drawing({ width, height, shapes }) {
   const { colors } = useTheme();
   const vectors = useVectors();
-  const paths = {};
-  for (const { tone, shape, box } of shapes) paths[tone] = (paths[tone] ?? "") + shape(box);
 
   return (
     <View aria-hidden style={[styles.drawing, { width, height }]}>
       {vectors && (
         <vectors.Svg width={width} height={height}>
-          {Object.entries(paths).map(([tone, path]) => (
+          {Object.entries(toPaths(shapes)).map(([tone, path]) => (
             <vectors.Path key={tone} d={path} fill={colors[tone]} fillRule="evenodd" />
           ))}
         </vectors.Svg>

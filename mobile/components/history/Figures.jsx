@@ -24,18 +24,16 @@ export function Figures({ totals }) {
             style={styles.figure}
           >
             <Drawing {...KEY_BOX} shapes={[{ ...MARKS[figure.mark], box: KEY_BOX }]} />
-            <Text tone={figure.count > 0 ? "text" : "secondary"} style={styles.label}>
-              <Text variant="strong" tone={figure.count > 0 ? "text" : "secondary"}>
-                {figure.count}
-              </Text>{" "}
+            <Text style={styles.label}>
+              <Text variant="strong">{figure.count}</Text>{" "}
               {t(`history.summary.marks.${figure.mark}`, { count: figure.count }).toLowerCase()}
             </Text>
           </View>
         ))}
       </View>
-      {totals.outcomes.notLogged > 0 && (
+      {totals.outcomes.missed > 0 && (
         <Text variant="caption" tone="secondary">
-          {t("history.summary.notLoggedMeans")}
+          {t("history.summary.missedMeans")}
         </Text>
       )}
     </View>

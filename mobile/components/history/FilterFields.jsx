@@ -1,7 +1,9 @@
 import { PRESET_PERIODS, rangeOf } from "@pet-feeding-log/rules/history/ranges";
 import { useState } from "react";
-import { Choice } from "@/components/common/Chips";
+import { Chip, ChipRow, Choice } from "@/components/common/Chips";
 import { loadedLater } from "@/components/common/loadedLater";
+import { Stack } from "@/components/common/Page";
+import { Text } from "@/components/common/Text";
 import { SPECIES_ICONS } from "@/components/pets/PetAvatar";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
@@ -10,13 +12,19 @@ const RangePicker = loadedLater(() => import("./RangePicker"));
 
 const BY_HAND = "byHand";
 
+const toPetOption = ({ id, name, species, archivedAt }) => ({
+  value: id,
+  label: archivedAt ? t("history.filter.archived", { pet: name }) : name,
+  icon: SPECIES_ICONS[species],
+});
+
 /** The choice of pet and dates. `onChange` gets `{ petId }` or `{ period }`. */
 export function FilterFields({ pets, petId, period, today, needsPet = false, onChange }) {
   const [isPicking, setIsPicking] = useState(false);
   const isPreset = PRESET_PERIODS.includes(period);
   const petOptions = [
     ...(needsPet ? [] : [{ value: undefined, label: t("history.filter.allPets") }]),
-    ...pets.map((pet) => ({ value: pet.id, label: pet.name, icon: SPECIES_ICONS[pet.species] })),
+    ...pets.map(toPetOption),
   ];
   const periodOptions = [
     ...PRESET_PERIODS.map((value) => ({ value, label: formatPeriod(value, today) })),
@@ -55,5 +63,30 @@ export function FilterFields({ pets, petId, period, today, needsPet = false, onC
         />
       )}
     </>
+  );
+}
+
+/** Which of the `offered` kinds the log shows among the feedings. `onChange` gets `{ show }`. */
+export function KindChoice({ offered, kinds, onChange }) {
+  const label = t("history.filter.show");
+  const toggled = (kind) =>
+    kinds.includes(kind) ? kinds.filter((one) => one !== kind) : [...kinds, kind];
+  return (
+    <Stack>
+      <Text variant="label" tone="secondary">
+        {label}
+      </Text>
+      <ChipRow role="group" aria-label={label}>
+        {offered.map((kind) => (
+          <Chip
+            key={kind}
+            role="checkbox"
+            label={t(`history.filter.kinds.${kind}`)}
+            selected={kinds.includes(kind)}
+            onPress={() => onChange({ show: toggled(kind).join(",") || "none" })}
+          />
+        ))}
+      </ChipRow>
+    </Stack>
   );
 }

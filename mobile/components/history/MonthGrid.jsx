@@ -5,7 +5,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
 import { Drawing } from "./Drawing";
-import { dayOfMonth, shapesOf } from "./grid";
+import { dayOfMonth, shapesOf, toMonths } from "./grid";
 import { CardLine } from "./StripedCard";
 import { describeFigure, describeMealsFed, figuresOf, formatAs } from "./wording";
 
@@ -13,19 +13,10 @@ const COLUMNS = 31;
 const RULER = [1, 8, 15, 22, 29];
 const GAP = 2;
 
-function toMonths(days) {
-  const months = [];
-  for (const day of days) {
-    if (months.length === 0 || dayOfMonth(day) === 1) months.push([]);
-    months[months.length - 1].push(day);
-  }
-  return months;
-}
-
 function Month({ days, rows, cell, onPressDay }) {
   const name = formatAs("month", days[0].date);
   const totals = tally(days);
-  const figures = figuresOf(totals).filter(({ count }) => count > 0);
+  const figures = figuresOf(totals);
   const firstColumn = dayOfMonth(days[0]) - 1;
   const mark = { width: cell.width - GAP, height: cell.height - GAP };
 

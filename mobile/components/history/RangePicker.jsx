@@ -1,5 +1,6 @@
 import { periodBetween } from "@pet-feeding-log/rules/history/ranges";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { addDays } from "@pet-feeding-log/rules/time/dates";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar } from "react-native-paper-dates";
@@ -7,22 +8,32 @@ import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SPACE } from "@/constants/theme";
 import { deviceLocale } from "@/platform/locale";
+import { firstWeekday } from "@/platform/region";
 import { fromLocalDate, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
 
+/** The calendar opens on the month of this many days ago, so that most of what shows is past. */
+const DAYS_IN_VIEW = 21;
+
+const SUNDAY = 7;
+
 /** A calendar for one day or a run of days. `onPick` gets them as a period. */
-export default function RangePicker({ range: { from, to }, today, onPick, onClose }) {
-  const [picked, setPicked] = useState({
-    startDate: from && toLocalDate(from, "00:00"),
-    endDate: to && toLocalDate(to),
-  });
+export default function RangePicker({ range, today, onPick, onClose }) {
+  /** The days tapped so far: none, one, or both ends in either order. */
+  const [tapped, setTapped] = useState([range.from, range.to].filter(Boolean));
+  const [from, to] = [...tapped].sort();
+  const period = from && periodBetween(from, to);
   const validRange = useMemo(
     () => ({ startDate: new Date(LIMITS.years.min, 0), endDate: toLocalDate(today, "23:59") }),
     [today],
   );
-  const ends = [picked.startDate, picked.endDate].filter(Boolean).map(fromLocalDate);
-  const period = ends.length > 0 && periodBetween(...ends);
+
+  // The library would start a new range at a tap before the first, so only the tapped day is taken.
+  function tap({ startDate, endDate }) {
+    const day = fromLocalDate(endDate ?? startDate);
+    setTapped((days) => (days.length === 1 ? [...days, day] : [day]));
+  }
 
   // The library's own modal has unlabelled fields and no name, so only its calendar is used.
   return (
@@ -36,10 +47,14 @@ export default function RangePicker({ range: { from, to }, today, onPick, onClos
         <Calendar
           mode="range"
           locale={deviceLocale()}
-          startWeekOnMonday
+          startWeekOnMonday={firstWeekday() !== SUNDAY}
           validRange={validRange}
-          onChange={setPicked}
-          {...picked}
+          startYear={LIMITS.years.min}
+          endYear={Number(today.slice(0, 4))}
+          date={toLocalDate(addDays(today, -DAYS_IN_VIEW))}
+          startDate={from && toLocalDate(from, "00:00")}
+          endDate={to && toLocalDate(to)}
+          onChange={tap}
         />
       </View>
       <Button label={t("history.filter.apply")} disabled={!period} onPress={() => onPick(period)} />

@@ -4,37 +4,30 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { SPACE } from "@/constants/theme";
+import { firstWeekday } from "@/platform/region";
 import { formatLongDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { Drawing } from "./Drawing";
-import { dayOfMonth, shapesOf } from "./grid";
+import { columnInWeek, dayOfMonth, shapesOf, toWeeks } from "./grid";
 import { describeFigure, describeOutcome, formatAs } from "./wording";
 
 const ROW_HEIGHT = 22;
 const MARK = { width: 18, height: 18 };
 const LABEL_SHARE = 0.24;
 
-/** Counted back from the last day, so that the latest week is whole and weekdays line up. */
-function toWeeks(days) {
-  const weeks = [];
-  for (let end = days.length; end > 0; end -= daysInWeek) {
-    weeks.unshift(days.slice(Math.max(0, end - daysInWeek), end));
-  }
-  return weeks;
-}
-
-function describeDay({ date, meals, extras }) {
+function describeDay({ date, meals, extras, isAway }) {
   const outcomes = meals.map((meal) =>
     t("history.labelled", { label: meal.label, value: describeOutcome(meal) }),
   );
   const extra = extras.length > 0 ? [describeFigure({ mark: "extra", count: extras.length })] : [];
-  return [formatLongDate(date), ...outcomes, ...extra].join(". ");
+  const away = isAway ? [t("history.summary.away")] : [];
+  return [formatLongDate(date), ...away, ...outcomes, ...extra].join(". ");
 }
 
 function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
   // Rows that are not named are known by their place, so only named ones can be left out.
   const rows = everyRow.filter(({ markOn }) => labelWidth === 0 || days.some(markOn));
-  const firstColumn = daysInWeek - days.length;
+  const firstColumn = columnInWeek(days[0], firstWeekday());
   const height = rows.length * cell.height;
   const months = [...new Set(days.map(({ date }) => formatAs("shortMonth", date)))].join("–");
   return (
@@ -88,17 +81,17 @@ function Week({ days, rows: everyRow, cell, labelWidth, onPressDay }) {
 export function WeekGrid({ days, rows, width, hasLabels, onPressDay }) {
   const labelWidth = hasLabels ? width * LABEL_SHARE : 0;
   const cell = { width: (width - labelWidth) / daysInWeek, height: ROW_HEIGHT };
-  const lastDate = days[days.length - 1].date;
+  const weekStart = addDays(days[0].date, -columnInWeek(days[0], firstWeekday()));
   return (
     <View style={styles.weeks}>
       <View aria-hidden style={[styles.line, styles.weekdays, { paddingLeft: labelWidth }]}>
-        {datesBetween(addDays(lastDate, 1 - daysInWeek), lastDate).map((date) => (
+        {datesBetween(weekStart, addDays(weekStart, daysInWeek - 1)).map((date) => (
           <Text key={date} variant="caption" tone="secondary" centered style={styles.weekday}>
             {formatAs("weekday", date)}
           </Text>
         ))}
       </View>
-      {toWeeks(days).map((week) => (
+      {toWeeks(days, firstWeekday()).map((week) => (
         <Week key={week[0].date} days={week} {...{ rows, cell, labelWidth, onPressDay }} />
       ))}
     </View>

@@ -1,3 +1,5 @@
+import { weekdayOf } from "@pet-feeding-log/rules/time/dates";
+import { daysInWeek } from "date-fns/constants";
 import { t } from "@/utils/translate";
 import { MARKS } from "./marks";
 
@@ -8,7 +10,7 @@ export function rowsOf({ slots, totals }) {
     label,
     markOn(day) {
       const meal = day.meals.find((one) => one.slotId === slotId);
-      return meal && (meal.outcome ?? "open");
+      return meal ? (meal.outcome ?? "open") : day.isAway && "away";
     },
   }));
   const extraRow = {
@@ -32,3 +34,22 @@ export function shapesOf({ days, rows, firstColumn, cell, mark }) {
 }
 
 export const dayOfMonth = ({ date }) => Number(date.slice(8));
+
+/** Days in runs, with a new run at each day that `startsRun`. */
+function split(days, startsRun) {
+  const runs = [];
+  for (const day of days) {
+    if (runs.length === 0 || startsRun(day)) runs.push([]);
+    runs.at(-1).push(day);
+  }
+  return runs;
+}
+
+export const toMonths = (days) => split(days, (day) => dayOfMonth(day) === 1);
+
+/** A day's column, from 0, in weeks that start on `firstWeekday`. */
+export const columnInWeek = ({ date }, firstWeekday) =>
+  (weekdayOf(date) - firstWeekday + daysInWeek) % daysInWeek;
+
+export const toWeeks = (days, firstWeekday) =>
+  split(days, (day) => columnInWeek(day, firstWeekday) === 0);

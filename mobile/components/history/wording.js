@@ -1,6 +1,6 @@
 import { PRESET_PERIODS, rangeOf } from "@pet-feeding-log/rules/history/ranges";
 import { format } from "date-fns/format";
-import { formatDate, toLocalDate } from "@/utils/format";
+import { formatDate, nameOf, toLocalDate } from "@/utils/format";
 import { t } from "@/utils/translate";
 
 /** `pattern` is a key of `history.date`. */
@@ -12,6 +12,8 @@ export function formatSpan({ from, to }, today) {
   const show = (date) => formatAs(isThisYear ? "day" : "dayOfYear", date);
   return from === to ? show(from) : t("history.date.span", { from: show(from), to: show(to) });
 }
+
+export const formatShortDate = (date, today) => formatSpan({ from: date, to: date }, today);
 
 export const formatPeriod = (period, today) =>
   PRESET_PERIODS.includes(period)
@@ -28,11 +30,11 @@ export function nameMeal(meal, date) {
 export const describeMealsFed = ({ given, scheduled }) =>
   t(`history.summary.${scheduled > 0 ? "mealsFed" : "noMeals"}`, { given, count: scheduled });
 
-/** A tally as `{ mark, count }`. Feeding early is rare, so it shows only when it has happened. */
-export const figuresOf = ({ outcomes, extras }) =>
-  Object.entries({ ...outcomes, extra: extras })
+/** What a tally has any of, as `{ mark, count }`. */
+export const figuresOf = ({ outcomes, extras, daysAway }) =>
+  Object.entries({ ...outcomes, extra: extras, away: daysAway })
     .map(([mark, count]) => ({ mark, count }))
-    .filter(({ mark, count }) => mark !== "early" || count > 0);
+    .filter(({ count }) => count > 0);
 
 export const describeFigure = ({ mark, count }) =>
   t("history.labelled", { label: t(`history.summary.marks.${mark}`, { count }), value: count });
@@ -40,3 +42,10 @@ export const describeFigure = ({ mark, count }) =>
 /** How a summary's meal went, in a word or two. */
 export const describeOutcome = ({ outcome, status }) =>
   t(outcome ? `history.summary.marks.${outcome}` : `today.status.${status}`);
+
+/** "4.25 kg", as it was entered. */
+export const formatWeight = ({ amount, unit }) =>
+  t("history.weight.amount", { amount, unit: t(`history.weight.units.${unit}`) });
+
+export const describeWeigher = ({ memberId }, names) =>
+  t("history.row.weighedBy", { name: nameOf(names, memberId) });

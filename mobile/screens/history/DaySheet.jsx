@@ -1,39 +1,27 @@
-import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
+import { dateMeantBy, listRows } from "@pet-feeding-log/rules/history/rows";
+import { addDays } from "@pet-feeding-log/rules/time/dates";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/common/Button";
-import { Text } from "@/components/common/Text";
 import { Stack } from "@/components/common/Page";
-import { MARKS } from "@/components/history/marks";
-import { StripedCard } from "@/components/history/StripedCard";
-import { describeOutcome } from "@/components/history/wording";
+import { Text } from "@/components/common/Text";
 import { Sheet } from "@/components/overlays/Sheet";
-import { eventsOf } from "@/components/today/wording";
-import { formatDay, formatTime, joinDetails } from "@/utils/format";
+import { formatDay } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { Entry } from "./Entry";
+import { HistoryRow } from "./HistoryRow";
 
-const UnloggedMeal = ({ pet, meal }) => (
-  <StripedCard
-    tone={MARKS[meal.outcome ?? "open"].tone}
-    title={joinDetails(pet.name, meal.label)}
-    time={formatTime(meal.timeOfDay)}
-  >
-    <Text variant="caption" tone="secondary">
-      {describeOutcome(meal)}
-    </Text>
-  </StripedCard>
-);
+/** The rows that the summary counts on a date, with the meals and doses that nobody logged. */
+function rowsOn(date, scene) {
+  const range = { from: addDays(date, -1), to: addDays(date, 1) };
+  const unloggedWhere = ({ status }) => scene.isWhole || status !== "missed";
+  return listRows({ ...scene, range, unloggedWhere }).filter((row) => dateMeantBy(row) === date);
+}
 
-/** One of a summary's `days`, with the meals that nobody logged too. A null date closes it. */
-export function DaySheet({ pet, days, date, today, onChangeDate }) {
+/** One day of a summary. Changing to a null date closes it. */
+export function DaySheet({ summary: { days, scene }, date, today, onChangeDate }) {
   const index = days.findIndex((day) => day.date === date);
   if (index < 0) return null;
 
-  const { entries, meals } = days[index];
-  const lines = [
-    ...entries.map((entry) => ({ at: fedAtOf(entry.event), entry })),
-    ...meals.filter((meal) => eventsOf(meal).length === 0).map((meal) => ({ at: meal.at, meal })),
-  ].sort((a, b) => a.at - b.at);
+  const rows = rowsOn(date, scene);
   const stepTo = (day) => ({
     kind: "plain",
     disabled: !day,
@@ -44,14 +32,10 @@ export function DaySheet({ pet, days, date, today, onChangeDate }) {
   return (
     <Sheet title={formatDay(date, today)} onClose={() => onChangeDate(null)}>
       <Stack>
-        {lines.map(({ entry, meal }) =>
-          entry ? (
-            <Entry key={entry.event.id} entry={entry} under={date} />
-          ) : (
-            <UnloggedMeal key={meal.slotId} pet={pet} meal={meal} />
-          ),
-        )}
-        {lines.length === 0 && <Text tone="secondary">{t("history.summary.emptyDay")}</Text>}
+        {rows.map((row) => (
+          <HistoryRow key={row.key} row={row} under={date} />
+        ))}
+        {rows.length === 0 && <Text tone="secondary">{t("history.summary.emptyDay")}</Text>}
       </Stack>
       <View style={styles.steps}>
         <Button label={t("history.summary.previousDay")} {...stepTo(days[index - 1])} />

@@ -1,42 +1,46 @@
 import { mealOfEvent } from "@pet-feeding-log/rules/meals/matching";
-import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
-import { Card } from "@/components/common/Card";
-import { Text } from "@/components/common/Text";
-import { Row } from "@/components/common/Row";
-import { nameMeal } from "@/components/history/wording";
-import { Sheet } from "@/components/overlays/Sheet";
-import { describeEvent } from "@/components/today/wording";
+import { fedAtOf, isSkip } from "@pet-feeding-log/rules/meals/status";
+import { describeWhoFed, nameEvent } from "@/components/history/describeRow";
+import { ReadOnlySheet } from "@/components/history/ReadOnlySheet";
+import { canChange, describeWrongClock } from "@/components/today/wording";
+import { useLatestOf } from "@/hooks/queries/history";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
-import { formatDay, nameOf } from "@/utils/format";
+import { Gone } from "@/screens/sheets/Gone";
+import { describeServings } from "@/utils/describeFood";
+import { formatDay, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { EntryEditor } from "./EntryEditor";
 
-/** One event: a form for its author, and read-only for everyone else. */
-export default function EntrySheet({ event, onClose }) {
+/** One event, as it is stored now. Its author gets a form, and so does anyone for a button's. */
+export default function EntrySheet({ event: shown, onClose }) {
   const context = useMealContext();
-  const pet = usePet(event.petId);
-  if (!pet) return null;
+  const pet = usePet(shown.petId);
+  const event = useLatestOf("events", shown);
+  if (!pet || event === null) return <Gone message={t("history.entry.gone")} />;
+  if (!event) return null;
 
   const { calendar, names, now, myId } = context;
   const date = calendar.dateOf(fedAtOf(event));
-  const meal = nameMeal(mealOfEvent(pet, event, calendar), date);
+  const meal = nameEvent(event, mealOfEvent(pet, event, calendar), date);
+  const whoFed = describeWhoFed(event, names);
   const heading = {
     title: t("today.meal.title", { meal, pet: pet.name }),
-    subtitle: formatDay(date, calendar.dateOf(now)),
+    subtitle: joinDetails(formatDay(date, calendar.dateOf(now)), event.buttonId && whoFed),
   };
-  if (event.memberId === myId) return <EntryEditor {...{ pet, event, heading, onClose }} />;
+  if (canChange(event, myId)) {
+    return <EntryEditor {...{ pet, event, heading, onClose }} />;
+  }
 
+  const time = !isSkip(event) && formatTimeOf(event.fedAt, calendar);
+  const lines = {
+    account: whoFed,
+    "clock-outline": joinDetails(time, describeWrongClock(event, context)),
+    bowl: describeServings(event.served),
+    "bowl-mix": event.appetite && t(`history.appetite.${event.appetite}`),
+    "note-text": event.note,
+  };
   return (
-    <Sheet {...heading} onClose={onClose}>
-      <Card>
-        <Row icon="account" title={describeEvent({ ...event, note: "" }, context)} />
-        {event.appetite && <Row icon="bowl-mix" title={t(`history.appetite.${event.appetite}`)} />}
-        {Boolean(event.note) && <Row icon="note-text" title={event.note} />}
-      </Card>
-      <Text tone="secondary">
-        {t("history.entry.readOnly", { name: nameOf(names, event.memberId) })}
-      </Text>
-    </Sheet>
+    <ReadOnlySheet {...{ ...heading, lines, onClose }} author={nameOf(names, event.memberId)} />
   );
 }

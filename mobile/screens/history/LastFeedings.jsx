@@ -5,17 +5,17 @@ import { Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { useLastFeedings } from "@/hooks/queries/history";
 import { t } from "@/utils/translate";
-import { Entry } from "./Entry";
+import { HistoryRow } from "./HistoryRow";
 
 /** Pet Detail's part of History. */
 export function LastFeedings({ petId }) {
   const navigation = useNavigation();
-  const entries = useLastFeedings(petId) ?? [];
+  const rows = useLastFeedings(petId) ?? [];
   return (
     <Stack role="group" aria-label={t("history.recent.title")}>
-      {entries.length > 0 && <Heading>{t("history.recent.title")}</Heading>}
-      {entries.map((entry) => (
-        <Entry key={entry.event.id} entry={entry} />
+      {rows.length > 0 && <Heading>{t("history.recent.title")}</Heading>}
+      {rows.map((row) => (
+        <HistoryRow key={row.key} row={row} />
       ))}
       <Card>
         <Row

@@ -2,26 +2,41 @@ import { useNavigation } from "@react-navigation/native";
 import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { formatPeriod } from "@/components/history/wording";
-import { useCauseOfEmptiness } from "@/hooks/queries/history";
+import { useHasEvents } from "@/hooks/queries/history";
 import { t } from "@/utils/translate";
 
-/** Says which filter left nothing to show, and offers to lift it. */
-export function NothingFound({ filter: { pet, petId, period, today }, onChange }) {
-  const navigation = useNavigation();
-  const cause = useCauseOfEmptiness(petId);
-  if (!cause) return null;
+const ICONS = { log: "history", search: "magnify", searchWithin: "magnify" };
 
-  const say = (part) =>
-    t(`history.empty.${cause}.${part}`, { pet: pet?.name, dates: formatPeriod(period, today) });
+/** The part of a filter to lift, as a key of `history.empty`. Lifting it always changes something. */
+function causeOf({ petId, period, search }, { forPet, forAnyPet }) {
+  if (search) return petId || period !== "all" ? "searchWithin" : "search";
+  if (!forAnyPet) return "log";
+  if (!forPet) return "pet";
+  return period === "all" ? "kinds" : "dates";
+}
+
+/** Says which filter left nothing to show, and offers to lift it. */
+export function NothingFound({ filter, onChange, onEndSearch }) {
+  const { pet, petId, period, search, today } = filter;
+  const navigation = useNavigation();
+  const hasEvents = useHasEvents(petId);
+  if (!hasEvents) return null;
+
+  const cause = causeOf(filter, hasEvents);
+  const values = { pet: pet?.name, dates: formatPeriod(period, today), search };
+  const say = (part) => t(`history.empty.${cause}.${part}`, values);
   const remedies = {
-    dates: () => onChange({ period: "all" }),
-    pet: () => onChange({ petId: undefined, view: "log" }),
+    search: onEndSearch,
+    searchWithin: () => onChange({ petId: undefined, period: "all" }),
     log: () => navigation.navigate("Today"),
+    pet: () => onChange({ petId: undefined, view: "log" }),
+    kinds: () => onChange({ show: undefined, view: "log" }),
+    dates: () => onChange({ period: "all" }),
   };
   return (
     <Page>
       <Placeholder
-        icon={cause === "log" ? "history" : "filter-variant"}
+        icon={ICONS[cause] ?? "filter-variant"}
         title={say("title")}
         message={say("message")}
         action={{ label: say("action"), onPress: remedies[cause] }}

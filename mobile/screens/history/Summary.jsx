@@ -2,78 +2,104 @@ import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Text, Heading } from "@/components/common/Text";
 import { Page, Section } from "@/components/common/Page";
-import { AppetiteChart } from "@/components/history/AppetiteChart";
+import { Heading, Text } from "@/components/common/Text";
 import { Figures } from "@/components/history/Figures";
+import { chartsOf, describeLead, listChanges, listWeights } from "@/components/history/findings";
+import { Lanes } from "@/components/history/Lanes";
+import { LatestFew } from "@/components/history/LatestFew";
 import { MealGrid } from "@/components/history/MealGrid";
-import { formatSpan } from "@/components/history/wording";
+import { CardLine } from "@/components/history/StripedCard";
+import { formatShortDate, formatSpan } from "@/components/history/wording";
 import { PetAvatar } from "@/components/pets/PetAvatar";
 import { COLUMN, SPACE } from "@/constants/theme";
 import { useSummary } from "@/hooks/queries/history";
 import { usePetPhoto } from "@/hooks/queries/pets";
-import { formatPetFood, formatPetPortion } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { DaySheet } from "./DaySheet";
-import { Notes } from "./Notes";
+import { HistoryRow } from "./HistoryRow";
+import { ReportButton } from "./ReportButton";
 
-function Subject({ pet, span }) {
+function Subject({ summary, today }) {
+  const { pet, span } = summary;
   const photo = usePetPhoto(pet.id);
-  const diet = Object.entries({ food: formatPetFood(pet), portion: formatPetPortion(pet) }).filter(
-    ([, value]) => value,
-  );
+  const lead = describeLead(summary, today);
   return (
     <View style={styles.subject}>
-      <PetAvatar species={pet.species} photo={photo} />
-      <View style={styles.subjectText}>
-        <Heading>{pet.name}</Heading>
-        <Text variant="caption" tone="secondary">
-          {formatSpan(span)}
-        </Text>
-        {diet.map(([name, value]) => (
-          <Text key={name} variant="caption">
-            {t("history.labelled", { label: t(`history.summary.${name}`), value })}
+      <View style={styles.pet}>
+        <PetAvatar species={pet.species} photo={photo} />
+        <View style={styles.petText}>
+          <Heading>{pet.name}</Heading>
+          <Text variant="caption" tone="secondary">
+            {formatSpan(span)}
           </Text>
-        ))}
+        </View>
       </View>
+      {Boolean(lead) && <Text>{lead}</Text>}
     </View>
   );
 }
 
+/** A titled list that takes no room when it is empty. */
+const ListSection = ({ title, items, render }) =>
+  items.length > 0 && (
+    <Section title={title}>
+      <LatestFew items={items} render={render} />
+    </Section>
+  );
+
+const renderRow = (row) => <HistoryRow key={row.key} row={row} />;
+
 /** How one pet has been eating, for the vet. */
-export function Summary({ filter: { pet, range, today }, whenEmpty }) {
-  const summary = useSummary(pet, range);
+export function Summary({ filter, whenEmpty }) {
+  const { petId, range, today } = filter;
+  const summary = useSummary(petId, range);
   const [openDate, setOpenDate] = useState(null);
   const isFocused = useIsFocused();
   const width = Math.min(useWindowDimensions().width, COLUMN.maxWidth) - 2 * SPACE.l;
   if (!summary) return null;
-  const { days, totals, appetites, notes } = summary;
+  const { span, days, totals, notes } = summary;
   if (days.length === 0) return whenEmpty;
-  const span = { from: days[0].date, to: days[days.length - 1].date };
+
+  const renderDated = ({ date, text }, index) => (
+    <CardLine key={index}>
+      <Text style={styles.shrinks}>{text}</Text>
+      <Text tone="secondary">{formatShortDate(date, today)}</Text>
+    </CardLine>
+  );
 
   return (
     <Page>
       <Card>
-        <Subject pet={pet} span={span} />
+        <Subject summary={summary} today={today} />
         <Figures totals={totals} />
       </Card>
+      <ListSection
+        title={t("history.changes.title")}
+        items={listChanges(summary)}
+        render={renderDated}
+      />
+      {chartsOf(summary, today).map(({ key, title, hint, lanes }) => (
+        <Section key={key} title={title} hint={hint}>
+          <Lanes {...{ lanes, span, today, width }} />
+          {key === "weight" && <LatestFew items={listWeights(summary)} render={renderDated} />}
+        </Section>
+      ))}
       <Section title={t("history.summary.days")}>
         <MealGrid summary={summary} width={width} onPressDay={setOpenDate} />
       </Section>
-      <Section title={t("history.appetite.label")}>
-        <AppetiteChart {...{ appetites, span, today, width }} />
-      </Section>
-      <Section title={t("history.summary.notes")}>
-        <Notes notes={notes} />
-      </Section>
+      <ListSection title={t("history.summary.notes")} items={notes} render={renderRow} />
+      <ReportButton summary={summary} filter={filter} />
       {openDate && isFocused && (
-        <DaySheet {...{ pet, days, today }} date={openDate} onChangeDate={setOpenDate} />
+        <DaySheet {...{ summary, today }} date={openDate} onChangeDate={setOpenDate} />
       )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  subject: { flexDirection: "row", alignItems: "center", gap: SPACE.m, padding: SPACE.l },
-  subjectText: { flex: 1, gap: 1 },
+  subject: { gap: SPACE.m, padding: SPACE.l },
+  pet: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
+  petText: { flex: 1, gap: 1 },
+  shrinks: { flexShrink: 1 },
 });

@@ -11,6 +11,7 @@ import { usePetDay } from "@/hooks/queries/petDays";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
 import { LastFeedings } from "@/screens/history/LastFeedings";
+import { WeightRow } from "@/screens/history/WeightRow";
 import { MedicationsLink } from "@/screens/medications/MedicationsLink";
 import { ReminderRulesLink } from "@/screens/reminders/ReminderRulesLink";
 import { MealCard, TomorrowsMeals } from "@/screens/today/MealCard";
@@ -88,6 +89,7 @@ export default function PetDetailScreen({ navigation, route }) {
       {isActive && day.tomorrow.length > 0 && <Tomorrow day={day} />}
       {isActive && <DaysAway pet={pet} />}
       <Card>
+        <WeightRow petId={petId} />
         <MedicationsLink petId={petId} />
         {isActive && <ReminderRulesLink petId={petId} />}
       </Card>

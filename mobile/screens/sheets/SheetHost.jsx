@@ -1,6 +1,7 @@
 import { useHousehold } from "@/hooks/queries/household";
 import { closeSheet, useOverlays } from "@/hooks/store/overlays";
 import EntrySheet from "@/screens/history/EntrySheet";
+import WeightSheet from "@/screens/history/WeightSheet";
 import { t } from "@/utils/translate";
 import DoseSheet from "./DoseSheet";
 import FedEarlierSheet from "./FedEarlierSheet";
@@ -18,6 +19,7 @@ const SHEETS = {
   skip: SkipSheet,
   dose: DoseSheet,
   withhold: WithholdSheet,
+  weight: WeightSheet,
 };
 
 const lacks = (records, id) => id !== undefined && !records.some((record) => record.id === id);

@@ -24,3 +24,9 @@ export function rangeOf(period, today) {
 }
 
 export const isInRange = (date, { from = date, to = date }) => from <= date && date <= to;
+
+/** The part of a range that lies within `bounds`. It ends before it starts if there is none. */
+export const narrowRange = (range, bounds) => ({
+  from: range.from > bounds.from ? range.from : bounds.from,
+  to: range.to < bounds.to ? range.to : bounds.to,
+});

@@ -1,48 +1,64 @@
 import { APPETITES } from "../input/fields.js";
-import { isFeeding, judgeDay, timingOf } from "../meals/status.js";
+import { fedAtOf, isFeeding, isTreat, judgeDays, timingOf } from "../meals/status.js";
+import { judgeDoses } from "../medications/status.js";
 import { compareCodes } from "../order.js";
 import { datesBetween } from "../time/dates.js";
-import { isInRange } from "./ranges.js";
+import { findChanges } from "./changes.js";
+import { countUnmeasured, totalFoods } from "./food.js";
+import { isInRange, narrowRange } from "./ranges.js";
+import { listRows } from "./rows.js";
 
-/** How a meal can have gone. One that is still due, or that nobody could have logged, has none. */
-const OUTCOMES = ["fed", "late", "early", "fedTwice", "skipped", "notLogged"];
+const FED = ["fed", "late", "early", "fedTwice"];
+const NOT_FED = ["refused", "skipped", "missed"];
 
-function outcomeOf(meal) {
-  if (meal.status === "fed") return timingOf(meal.feedings[0], meal) ?? "fed";
-  if (meal.status === "missed") return "notLogged";
-  return OUTCOMES.includes(meal.status) ? meal.status : null;
+/** How a meal went. "automatic" is a feeder's meal that nothing logged, and is counted apart. */
+const OUTCOMES = [...FED, ...NOT_FED, "automatic"];
+
+/** Null for a meal that is still due, or that nobody could have logged. */
+function outcomeOf(meal, { now, isWhole }) {
+  const { status, feedings } = meal;
+  if (feedings.length > 0 && feedings.every((one) => one.appetite === "refused")) return "refused";
+  if (status === "fed") return timingOf(feedings[0], meal) ?? "fed";
+  if (status === "automatic" && meal.at > now) return null;
+  if (status === "missed" && !isWhole) return null;
+  return OUTCOMES.includes(status) ? status : null;
 }
 
-/** The figures of some days: meals by outcome, `given` out of `scheduled`, and `extras`. */
+/** The figures of some days: meals by outcome, `given` out of `scheduled`, `extras`, `daysAway`. */
 export function tally(days) {
   const outcomes = Object.fromEntries(OUTCOMES.map((outcome) => [outcome, 0]));
-  const judged = days.flatMap((day) => day.meals).filter((meal) => meal.outcome);
-  judged.forEach(({ outcome }) => (outcomes[outcome] += 1));
+  for (const { outcome } of days.flatMap((day) => day.meals)) {
+    if (outcome) outcomes[outcome] += 1;
+  }
+  const countOf = (names) => names.reduce((count, name) => count + outcomes[name], 0);
   return {
     outcomes,
-    scheduled: judged.length,
-    given: judged.length - outcomes.skipped - outcomes.notLogged,
-    extras: days.reduce((sum, day) => sum + day.extras.length, 0),
+    given: countOf(FED),
+    scheduled: countOf([...FED, ...NOT_FED]),
+    extras: days.flatMap((day) => day.extras).length,
+    daysAway: days.filter((day) => day.isAway).length,
   };
 }
 
-/** A meal fed after midnight counts on the day that it was for. */
-function groupByDayMeant(entries) {
+/** Date → events. A meal fed after midnight counts on the day that it was for. */
+function groupByDayMeant(events, calendar) {
   const groups = new Map();
-  for (const entry of entries) {
-    const date = entry.event.mealDate ?? entry.date;
+  for (const event of events) {
+    const date = event.mealDate ?? calendar.dateOf(fedAtOf(event));
     if (!groups.has(date)) groups.set(date, []);
-    groups.get(date).push(entry);
+    groups.get(date).push(event);
   }
   return groups;
 }
 
-/** The range, without the days before the pet's log began or after today. */
-function datesCovered({ pet, loggedDates, range, now, calendar }) {
-  const logged = loggedDates.filter((date) => isInRange(date, range));
-  const [began] = [calendar.dateOf(Date.parse(pet.createdAt)), ...logged].sort();
+/** The range, without the days before the pet's log began, or after today or its archiving. */
+function spanCovered({ pet, range, now, calendar }, loggedDates) {
+  const dateOf = (iso) => calendar.dateOf(Date.parse(iso));
   const today = calendar.dateOf(now);
-  return datesBetween(range.from > began ? range.from : began, range.to < today ? range.to : today);
+  const logged = loggedDates.filter((date) => isInRange(date, range) && date <= today);
+  const ends = [dateOf(pet.createdAt), pet.archivedAt ? dateOf(pet.archivedAt) : today];
+  const dates = [...ends, ...logged].sort();
+  return narrowRange(range, { from: dates[0], to: dates.at(-1) });
 }
 
 /** Every slot with a meal on these days, named and ordered as it last was. */
@@ -53,37 +69,70 @@ function slotsOf(days) {
     .map(({ slotId, label }) => ({ slotId, label }));
 }
 
-/**
- * How one pet ate over a range, each day judged by the schedule that it had. `entries` are that
- * pet's, oldest first, from a few days before the range to a few days after.
- */
-export function summarize({ pet, entries, range, now, calendar }) {
-  const byDate = groupByDayMeant(entries);
-  const loggedDates = [...byDate.keys()];
+/** The date of each dose by how it went, and how many givings there were of each amount. */
+function summarizeCourse(medication, dates, { pet, log, isWhole, now, calendar }) {
+  const { doses: givings, withheldDoses } = log;
+  const doses = judgeDoses({ medication, pet, dates, givings, withheldDoses, now, calendar });
+  const datesOf = (...statuses) =>
+    doses.filter(({ status }) => statuses.includes(status)).map(({ date }) => date);
+  const counts = new Map();
+  for (const { dose } of doses.flatMap((one) => one.givings)) {
+    if (dose) counts.set(dose, (counts.get(dose) ?? 0) + 1);
+  }
+  return {
+    medication,
+    given: datesOf("given", "givenTwice"),
+    givenTwice: datesOf("givenTwice"),
+    withheld: datesOf("withheld"),
+    missed: isWhole ? datesOf("missed") : [],
+    amounts: [...counts].map(([dose, count]) => ({ dose, count })),
+  };
+}
 
-  const days = datesCovered({ pet, loggedDates, range, now, calendar }).map((date) => {
-    const own = byDate.get(date) ?? [];
-    const events = own.map((entry) => entry.event);
-    const meals = judgeDay({ pet, date, events, now, calendar });
+/**
+ * How one `pet` fared over a `range`, each day judged by the schedule that it had. `medications`
+ * and the `log` (see `rows.js`) are that pet's. Unless the log `isWhole`, an entry may be yet to
+ * arrive, so nothing counts as missed. With no day to cover, `days` is empty.
+ */
+export function summarize(scene) {
+  const { pet, medications, log, range, now, calendar } = scene;
+  const rowsWhere = (where) => listRows({ ...scene, pets: [pet], where });
+  const weights = rowsWhere((_entry, collection) => collection === "weights");
+  const eventsByDate = groupByDayMeant(log.events, calendar);
+  const span = spanCovered(scene, [...eventsByDate.keys(), ...weights.map(({ date }) => date)]);
+  const dates = datesBetween(span.from, span.to);
+
+  const days = judgeDays({ pet, dates, events: log.events, now, calendar }).map((day) => {
+    const events = eventsByDate.get(day.date) ?? [];
+    const feedings = events.filter(isFeeding);
     return {
-      date,
-      entries: own,
-      meals: meals.map((meal) => ({ ...meal, outcome: outcomeOf(meal) })),
-      extras: events.filter((event) => isFeeding(event) && !event.slotId),
+      ...day,
+      meals: day.meals.map((meal) => ({ ...meal, outcome: outcomeOf(meal, scene) })),
+      feedings,
+      extras: feedings.filter((event) => !event.slotId),
+      treats: events.filter(isTreat),
     };
   });
-
+  const dateOfEach = (eventsOf) => days.flatMap((day) => eventsOf(day).map(() => day.date));
   const datesWith = (appetite) =>
-    days.flatMap((day) =>
-      day.entries.filter(({ event }) => event.appetite === appetite).map(() => day.date),
-    );
+    dateOfEach((day) => day.feedings.filter((event) => event.appetite === appetite));
 
   return {
+    span,
     days,
     slots: slotsOf(days),
     totals: tally(days),
+    foods: totalFoods(days, calendar.dateOf(now)),
+    unmeasured: countUnmeasured(days),
     /** Appetite → the date of each feeding that it was noted for. */
     appetites: Object.fromEntries(APPETITES.map((appetite) => [appetite, datesWith(appetite)])),
-    notes: days.flatMap((day) => day.entries).filter(({ event }) => event.note),
+    treats: dateOfEach((day) => day.treats),
+    changes: findChanges({ pet, medications, range, calendar }),
+    courses: medications
+      .map((medication) => summarizeCourse(medication, dates, scene))
+      .filter(({ given, withheld, missed }) => given.length + withheld.length + missed.length > 0),
+    /** Rows, as are the notes. */
+    weights,
+    notes: rowsWhere((entry) => Boolean(entry.note)),
   };
 }

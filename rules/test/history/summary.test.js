@@ -1,4 +1,4 @@
-import { toEntries, withDayHeaders } from "../../src/history/entries.js";
+import { withDayHeaders } from "../../src/history/rows.js";
 import { summarize } from "../../src/history/summary.js";
 import { createCalendar } from "../../src/time/calendar.js";
 
@@ -69,20 +69,39 @@ const events = Array.from({ length: 31 }, (_, index) => index + 1)
   .sort((a, b) => a.fedAt.localeCompare(b.fedAt));
 
 const summaryOf = (from, to, now = "2027-04-10T12:00Z") => {
-  const [entries, range] = [toEntries(events, calendar), { from: dateOf(from), to: dateOf(to) }];
-  return summarize({ pet, entries, range, now: Date.parse(now), calendar });
+  const log = { events, doses: [], withheldDoses: [], weights: [] };
+  const range = { from: dateOf(from), to: dateOf(to) };
+  return summarize({
+    pet,
+    medications: [],
+    log,
+    isWhole: true,
+    range,
+    now: Date.parse(now),
+    calendar,
+  });
 };
 
 test("a month with a clock change, a schedule edit, a skip and a double adds up", () => {
   const { totals, appetites, notes } = summaryOf(1, 31);
   expect(totals).toEqual({
     scheduled: 62,
-    given: 59,
+    given: 58,
     extras: 1,
-    outcomes: { fed: 57, late: 1, early: 0, fedTwice: 1, skipped: 1, notLogged: 2 },
+    daysAway: 0,
+    outcomes: {
+      fed: 56,
+      late: 1,
+      early: 0,
+      fedTwice: 1,
+      refused: 1,
+      skipped: 1,
+      missed: 2,
+      automatic: 0,
+    },
   });
   expect(appetites).toEqual({ all: [], some: ["2027-03-16"], refused: ["2027-03-05"] });
-  expect(notes.map((entry) => entry.event.note)).toEqual(["Sleepy", "Vet"]);
+  expect(notes.map((row) => row.entry.note)).toEqual(["Sleepy", "Vet"]);
 });
 
 test("two meals a day across the clock change read as three days of two", () => {
@@ -99,6 +118,6 @@ test("a meal that is still due, and the days to come, are not counted", () => {
 });
 
 test("a date that comes round twice has two headers with different keys", () => {
-  const entries = [13, 14, 13].map((day, id) => ({ event: { id }, date: dateOf(day) }));
-  expect(new Set(withDayHeaders(entries).map((item) => item.key)).size).toBe(6);
+  const rows = [13, 14, 13].map((day, key) => ({ key, date: dateOf(day) }));
+  expect(new Set(withDayHeaders(rows).map((item) => item.key)).size).toBe(6);
 });

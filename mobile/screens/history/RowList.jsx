@@ -1,4 +1,4 @@
-import { withDayHeaders } from "@pet-feeding-log/rules/history/entries";
+import { withDayHeaders } from "@pet-feeding-log/rules/history/rows";
 import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,7 +8,7 @@ import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useHistory } from "@/hooks/queries/history";
 import { formatDay } from "@/utils/format";
-import { Entry } from "./Entry";
+import { HistoryRow } from "./HistoryRow";
 
 /** The list holds its first visible item still. At the very top that is this, so new rows show. */
 const TOP = { type: "top", key: "top" };
@@ -25,29 +25,29 @@ function DayHeader({ date, today, isCopy }) {
   );
 }
 
-export function EntryList({ filter: { petId, range, today }, whenEmpty }) {
-  const { entries, loadMore } = useHistory({ petId, ...range });
-  const items = useMemo(() => [TOP, ...withDayHeaders(entries ?? [])], [entries]);
+export function RowList({ filter: { petId, range, kinds, search, today }, whenEmpty }) {
+  const { rows, loadMore } = useHistory({ petId, ...range, kinds, search });
+  const items = useMemo(() => [TOP, ...withDayHeaders(rows ?? [])], [rows]);
   const dayIndices = useMemo(
     () => items.flatMap(({ type }, index) => (type === "day" ? [index] : [])),
     [items],
   );
 
   const renderItem = useCallback(
-    ({ item: { type, date, entry }, target }) => {
+    ({ item: { type, date, row }, target }) => {
       if (type === "top") return <View style={styles.top} />;
       if (type === "day") return <DayHeader {...{ date, today }} isCopy={target !== "Cell"} />;
       return (
-        <View style={styles.entry}>
-          <Entry entry={entry} under={entry.date} />
+        <View style={styles.row}>
+          <HistoryRow row={row} under={row.date} />
         </View>
       );
     },
     [today],
   );
 
-  if (!entries) return null;
-  if (entries.length === 0) return whenEmpty;
+  if (!rows) return null;
+  if (rows.length === 0) return whenEmpty;
   return (
     <FlashList
       data={items}
@@ -55,6 +55,7 @@ export function EntryList({ filter: { petId, range, today }, whenEmpty }) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       stickyHeaderIndices={dayIndices}
+      keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       contentContainerStyle={styles.list}
@@ -66,5 +67,5 @@ const styles = StyleSheet.create({
   list: { paddingBottom: SCROLL_CLEARANCE },
   top: { height: 2 },
   day: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },
-  entry: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  row: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
 });
