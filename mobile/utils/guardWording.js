@@ -1,6 +1,6 @@
 import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
 import { describeServings } from "./describeFood";
-import { formatDate, formatMoment, formatTime, nameOf } from "./format";
+import { formatDate, formatMoment, nameOf } from "./format";
 import { t } from "./translate";
 
 // The guard's reasons in words. `view` gives the household's `names` and `calendar`.
@@ -15,11 +15,11 @@ const quote = (text) => text && t("today.guard.quote", { text });
 function explain({ event, giving, withheld, meal, dueAt, nextDueDate }, { names, calendar }) {
   const now = Date.now();
   const entry = event ?? giving ?? withheld;
+  const timed = event ?? giving;
+  const at = timed ? trueTimeOf(timed) : (meal?.at ?? dueAt);
   const facts = {
     name: entry && describeFeeder(entry, names),
-    time: meal
-      ? formatTime(meal.timeOfDay)
-      : formatMoment(dueAt ?? trueTimeOf(entry), calendar, now),
+    time: at && formatMoment(at, calendar, now),
     meal: meal?.label,
   };
   const details = [

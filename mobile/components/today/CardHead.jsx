@@ -10,7 +10,8 @@ import { t } from "@/utils/translate";
 import { describeHeadline, describeTarget } from "./headline";
 import { describeSyncState, isDueNow } from "./wording";
 
-const HEIGHT = 60;
+/** Room for a name and an answer of two lines, so that a longer answer moves nothing. */
+const HEIGHT = 63;
 
 /** Filled only while a meal waits. Otherwise it is an outline with a plus, so it reads as no status. */
 function FedButton({ pet, target, isWaiting, onPress }) {
@@ -92,8 +93,8 @@ export function CardHead({ day, photo, context, isChecking, onOpenPet, onFed }) 
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s + 2 },
-  top: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginBottom: SPACE.xs },
+  head: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
+  top: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginBottom: 2 },
   pet: {
     flexGrow: 1000,
     flexShrink: 1,

@@ -53,13 +53,13 @@ export async function passGuard(wanted, check, questionAbout, tappedAt = Date.no
 /** Offers to remove a new entry as soon as news shows that the guard would have asked about it. */
 export function watchForLateNews(client, { collection, entry, title, recheck }) {
   const until = Date.now() + LATE_NEWS_MS;
-  let seenRevision = null;
+  let seenCursor = client.store.getState().position.cursor;
   let hasAsked = false;
 
-  async function look({ revision, view }) {
+  async function look({ position, view }) {
     if (Date.now() > until) return stop();
-    if (!view || revision === seenRevision) return;
-    seenRevision = revision;
+    if (!view || position.cursor === seenCursor) return;
+    seenCursor = position.cursor;
     const reason = await recheck();
     if (!reason || reason.type === "gone" || hasAsked) return;
     hasAsked = true;

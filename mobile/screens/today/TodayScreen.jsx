@@ -9,6 +9,7 @@ import { usePetDays } from "@/hooks/queries/petDays";
 import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { Farewells } from "@/screens/households/Farewells";
+import { ArchivedPets } from "@/screens/pets/ArchivedPets";
 import { useAddPet } from "@/screens/pets/useAddPet";
 import { LapseNotice } from "@/screens/pro/LapseNotice";
 import { ReminderBanner, ReminderPrompt } from "@/screens/reminders/ReminderNotices";
@@ -76,6 +77,7 @@ export default function TodayScreen() {
           action={{ label: t("today.empty.action"), onPress: addPet }}
         />
       )}
+      {days.length === 0 && <ArchivedPets />}
     </Page>
   );
 }
