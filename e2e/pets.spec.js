@@ -59,7 +59,10 @@ test("a pet has 1 to 6 meals, each with its own window", async ({ world }) => {
   await field(page, "Window, in minutes either side").fill("5");
   await button(page, "Done").click();
   await button(page, "Save").click();
-  await expect(button(page, "Fed Milo")).toContainText("Logs an extra feeding");
+  await expect(button(page, "Edit pet")).toBeVisible();
+  await world.setTime("07:45");
+  await page.reload();
+  await expect(button(page, "Fed Milo")).toContainText("Logs an extra");
   await expect(mealRow(page, "Dinner")).toHaveCount(0);
 });
 

@@ -27,3 +27,21 @@ export async function editMeal(page, label, values) {
   await fill(page, values);
   await button(page, "Done").click();
 }
+
+/** In a meal's sheet, adds one more serving. */
+export async function addServing(page, { food, amount, unit }) {
+  await row(page, /^(Its own food or amount|Add another food)$/).click();
+  const serving = page.getByRole("group", { name: /^Serving \d/ }).last();
+  await fill(serving, { Food: food, Amount: amount });
+  if ((await radio(serving, unit).count()) === 0) await button(serving, "More units").click();
+  await radio(serving, unit).click();
+}
+
+/** In a meal's or a dose's sheet, gives it another time at weekends. */
+export async function addWeekendTime(page, time) {
+  await button(page, "Another time on some days").click();
+  await field(page.getByRole("group", { name: "Other time 1" }), "Time").fill(time);
+}
+
+export const comingWeek = (page) =>
+  page.getByRole("list", { name: "The coming week" }).getByRole("listitem");

@@ -1,5 +1,7 @@
 import { packFront, WITH_CAMERA } from "./camera.js";
 import { inviteOf, joinWith, readCode } from "./joining.js";
+import { radio } from "./petEditor.js";
+import { PET_TOURS } from "./petTours.js";
 import { buyPro, doseRow, endPro, markButton, onMedication } from "./pro.js";
 import { button, field, mealRow, row, shown } from "./test.js";
 
@@ -7,7 +9,6 @@ import { button, field, mealRow, row, shown } from "./test.js";
 // `stop(page, name, sign)`, which it awaits wherever there is something new to see. `sign` is a
 // locator that shows once that place is drawn. The third argument is the fake `camera`.
 
-const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const dialog = (page, name) => page.getByRole("dialog", { name });
 
 /** Presses `control`, stops at the sheet or dialog that it opens, and closes that again. */
@@ -36,6 +37,8 @@ async function couple(world) {
 }
 
 export const TOURS = {
+  ...PET_TOURS,
+
   async "starting out"(world, stop) {
     const page = await world.newPhone();
     await page.goto("/");

@@ -13,6 +13,7 @@ export function Chip({
   isOneLine,
   selected = false,
   role = "button",
+  style,
   ...props
 }) {
   const { colors } = useTheme();
@@ -30,7 +31,7 @@ export function Chip({
       role={role}
       aria-label={label}
       aria-checked={role === "button" ? undefined : selected}
-      style={[styles.chip, { backgroundColor: selected ? colors.primary : colors.muted }]}
+      style={[styles.chip, { backgroundColor: selected ? colors.primary : colors.muted }, style]}
       onKeyDown={role === "button" ? undefined : pressOnSpace}
       {...props}
     >

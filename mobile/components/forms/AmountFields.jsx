@@ -1,6 +1,7 @@
 import { PORTION_UNITS } from "@pet-feeding-log/rules/input/fields";
 import { useState } from "react";
 import { Platform } from "react-native";
+import { IconButton } from "@/components/common/Button";
 import { Chip, ChipRow } from "@/components/common/Chips";
 import { t } from "@/utils/translate";
 import { TextField } from "./TextField";
@@ -30,9 +31,9 @@ export function UnitField({ field, label }) {
         />
       ))}
       {!showsAll && (
-        <Chip
-          label={t("pets.servings.more")}
-          aria-label={t("pets.servings.moreUnits")}
+        <IconButton
+          label={t("pets.servings.moreUnits")}
+          icon="dots-horizontal"
           onPress={() => setShowsAll(true)}
         />
       )}

@@ -1,5 +1,7 @@
 import { WEEKDAYS } from "@pet-feeding-log/rules/input/fields";
-import { Chip, ChipRow } from "@/components/common/Chips";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "@/components/common/Chips";
+import { SPACE } from "@/constants/theme";
 import { formatWeekday } from "@/utils/describeSchedule";
 import { t } from "@/utils/translate";
 import { errorOf, FieldFrame, useFocusOnError } from "./FieldFrame";
@@ -12,7 +14,7 @@ export function WeekdaysField({ field, label, offered = WEEKDAYS }) {
 
   return (
     <FieldFrame ref={useFocusOnError(field)} label={label} error={errorOf(field)}>
-      <ChipRow role="group" aria-label={label}>
+      <View role="group" aria-label={label} style={styles.week}>
         {offered.map((weekday) => (
           <Chip
             key={weekday}
@@ -20,10 +22,17 @@ export function WeekdaysField({ field, label, offered = WEEKDAYS }) {
             label={formatWeekday(weekday)}
             aria-label={t("pets.weekdays.long")[weekday - 1]}
             selected={chosen.includes(weekday)}
+            style={styles.day}
             onPress={() => toggle(weekday)}
           />
         ))}
-      </ChipRow>
+      </View>
     </FieldFrame>
   );
 }
+
+// Tighter than other chips, so that a week is one line on most phones.
+const styles = StyleSheet.create({
+  week: { flexDirection: "row", flexWrap: "wrap", gap: 3 },
+  day: { paddingHorizontal: SPACE.xs },
+});

@@ -10,7 +10,7 @@ export function PetProfile({ pet, photo, lastFed }) {
       <PetAvatar species={pet.species} photo={photo} size={64} />
       <View style={styles.text}>
         <Heading variant="header">{pet.name}</Heading>
-        {lastFed && <Text>{lastFed}</Text>}
+        <Text>{lastFed}</Text>
         <Text variant="caption" tone="secondary">
           {t(`pets.species.${pet.species}`)}
         </Text>

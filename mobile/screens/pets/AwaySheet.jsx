@@ -40,6 +40,12 @@ export function AwaySheet({ pet, span, today, onClose }) {
     },
   });
 
+  // Otherwise the last day's picker would open before a stay that is weeks ahead.
+  function keepLastDayAfter({ value: from }) {
+    if (from > form.getFieldValue("until")) form.setFieldValue("until", from);
+  }
+  const listeners = { from: { onChange: keepLastDayAfter } };
+
   function remove() {
     removeAway({ petId: pet.id, replaced: span });
     onClose();
@@ -54,7 +60,7 @@ export function AwaySheet({ pet, span, today, onClose }) {
       <Stack>
         <FieldPair>
           {["from", "until"].map((name) => (
-            <form.Field key={name} name={name}>
+            <form.Field key={name} name={name} listeners={listeners[name]}>
               {(field) => (
                 <PickerField
                   field={field}

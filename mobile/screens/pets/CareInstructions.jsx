@@ -34,7 +34,7 @@ function WhatToGive({ pet }) {
         {activeSlots(pet).map((slot) => (
           <Instruction
             key={slot.id}
-            icon={slot.automatic ? "robot" : "bowl"}
+            icon={slot.automatic ? "robot" : "bowl-mix"}
             title={describeMealTime(slot)}
             lines={servingsOf(pet, slot).map(describeServing)}
           />

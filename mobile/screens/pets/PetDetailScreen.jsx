@@ -19,29 +19,39 @@ import { RefusalNotice } from "@/screens/today/RefusalNotice";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
 import { ArchivedNotice } from "./ArchivedPets";
+import { AwayRow, listedStaysOf } from "./AwayRow";
 import { CareInstructions } from "./CareInstructions";
-import { DaysAway } from "./DaysAway";
 import { PetGone } from "./PetGone";
 
-/** Folded away, since tomorrow's meals are needed only to skip one ahead of time. */
-function Tomorrow({ day }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const title = t("pets.detail.tomorrow");
-  if (isOpen)
-    return (
-      <Section title={title}>
-        <TomorrowsMeals day={day} />
-      </Section>
-    );
+/** What is wanted now and then. Tomorrow's meals are needed only to skip one ahead of time. */
+function MoreAboutPet({ pet, day, today }) {
+  const [showsTomorrow, setShowsTomorrow] = useState(false);
+  const isActive = !pet.archivedAt;
   return (
-    <Card>
-      <Row
-        icon="skip-next-circle"
-        title={title}
-        detail={t("pets.detail.tomorrowDetail")}
-        onPress={() => setIsOpen(true)}
-      />
-    </Card>
+    <>
+      {showsTomorrow && (
+        <Section title={t("pets.detail.tomorrow")}>
+          <TomorrowsMeals day={day} />
+        </Section>
+      )}
+      <Card>
+        {!showsTomorrow && day.tomorrow.length > 0 && (
+          <Row
+            icon="skip-next-circle"
+            title={t("pets.detail.tomorrow")}
+            detail={t("pets.detail.tomorrowDetail")}
+            onPress={() => setShowsTomorrow(true)}
+          />
+        )}
+        {listedStaysOf(pet, today).map((span) => (
+          <AwayRow key={span.from + span.until} pet={pet} span={span} today={today} />
+        ))}
+        {isActive && <AwayRow pet={pet} today={today} />}
+        <WeightRow petId={pet.id} />
+        <MedicationsLink petId={pet.id} />
+        {isActive && <ReminderRulesLink petId={pet.id} />}
+      </Card>
+    </>
   );
 }
 
@@ -63,36 +73,25 @@ export default function PetDetailScreen({ navigation, route }) {
   }, [navigation, petId, exists]);
 
   if (!pet) return <PetGone />;
-  const isActive = !pet.archivedAt;
-  if (isActive && !day) return null;
+  if (!day) return null;
 
   return (
     <Page>
-      <PetProfile
-        pet={pet}
-        photo={photo}
-        lastFed={isActive && describeLastFeeding(day.lastFeeding, context)}
-      />
+      <PetProfile pet={pet} photo={photo} lastFed={describeLastFeeding(day.lastFeeding, context)} />
       <SyncNotice />
       {refusals.map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} />
       ))}
-      {isActive ? (
+      {pet.archivedAt ? (
+        <ArchivedNotice pet={pet} />
+      ) : (
         <Section title={t("pets.detail.today")}>
           <MealCard day={day} />
         </Section>
-      ) : (
-        <ArchivedNotice pet={pet} />
       )}
       <CareInstructions pet={pet} />
       <LastFeedings petId={petId} />
-      {isActive && day.tomorrow.length > 0 && <Tomorrow day={day} />}
-      {isActive && <DaysAway pet={pet} />}
-      <Card>
-        <WeightRow petId={petId} />
-        <MedicationsLink petId={petId} />
-        {isActive && <ReminderRulesLink petId={petId} />}
-      </Card>
+      <MoreAboutPet pet={pet} day={day} today={context.calendar.dateOf(context.now)} />
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { useStore } from "@tanstack/react-form";
+import { StyleSheet } from "react-native";
 import { Stack } from "@/components/common/Page";
 import { AddLink } from "@/components/forms/AddLink";
 import { ChoiceField } from "@/components/forms/ChoiceField";
@@ -6,6 +7,7 @@ import { ListItemFrame } from "@/components/forms/ListItemFrame";
 import { PickerField } from "@/components/forms/PickerField";
 import { TextField } from "@/components/forms/TextField";
 import { WeekdaysField } from "@/components/forms/WeekdaysField";
+import { SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
 import { suggestOtherTime, weekdaysOf } from "./timingForm";
 
@@ -58,7 +60,7 @@ function OtherTimes({ form, values }) {
 export function RepeatFields({ form }) {
   const values = useStore(form.store, (state) => state.values);
   return (
-    <Stack>
+    <Stack style={styles.fields}>
       <form.Field name="repeat">
         {(field) => <ChoiceField field={field} label={t("pets.timing.repeat")} options={REPEATS} />}
       </form.Field>
@@ -84,3 +86,7 @@ export function RepeatFields({ form }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACE.m },
+});
