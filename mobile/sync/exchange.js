@@ -10,7 +10,14 @@ import { compareClocks } from "./clock.js";
 import { fetchEverything, planComparison } from "./restore/compare.js";
 import { confirmedRemovals, REMOVALS } from "./restore/removals.js";
 import { withLaterName } from "./restore/safeguards.js";
-import { isCurable, mendRefusedSlots, nextBatch, settle, withoutFailure } from "./store/outbox.js";
+import {
+  deletesWhatWasNeverStored,
+  isCurable,
+  mendRefusedSlots,
+  nextBatch,
+  settle,
+  withoutFailure,
+} from "./store/outbox.js";
 
 // One push and one pull. The engine decides when they run, and gives each a `link`:
 //   api, memberId   the server, and the member that this round acts as
@@ -27,7 +34,7 @@ const wasSentOn = (link) => (item) => link.sent.has(versionOf(item));
 export const isStillMember = ({ store, memberId }) =>
   store.getState().account?.memberId === memberId;
 
-/** Resolves to a `{ status, code?, message? }` for each record. */
+/** Resolves to a `{ status, code?, message?, field? }` for each record. */
 function send({ api, signal }, { collection, records }) {
   function refusalOf(error) {
     if (!(error instanceof RefusedError) || isAccessRefusal(error)) throw error;
@@ -49,7 +56,11 @@ function markFailed(store, failures, documentsWhenSent) {
     const failed = outbox
       .filter((item) => failures.has(versionOf(item)))
       .map((item) => ({ ...item, failure: failures.get(versionOf(item)) }));
-    return { queue: failed.map((item) => mendRefusedSlots(item, outbox, documents)) };
+    const kept = failed.filter((item) => !deletesWhatWasNeverStored(item));
+    return {
+      settle: failed.filter(deletesWhatWasNeverStored),
+      queue: kept.map((item) => mendRefusedSlots(item, outbox, documents)),
+    };
   });
 }
 
@@ -64,10 +75,10 @@ export async function push(link) {
     const { documents } = link.store.getState();
     const results = await send(link, batch);
     const failures = new Map();
-    results.forEach(({ status, code, message }, at) => {
+    results.forEach(({ status, code, message, field }, at) => {
       const version = versionOf(batch.items[at]);
       if (status < 300) link.sent.add(version);
-      else if (!isTemporary(status)) failures.set(version, { code, message });
+      else if (!isTemporary(status)) failures.set(version, { code, message, field });
     });
     if (failures.size > 0) await markFailed(link.store, failures, documents);
     if (results.some(({ status }) => isTemporary(status))) {

@@ -1,3 +1,4 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { isSameValue } from "@pet-feeding-log/rules/records/declared";
 import { reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
@@ -11,7 +12,7 @@ import { withEarlierStamps, withUnconfirmedEdits } from "../restore/safeguards.j
 //   record      a whole entry, or an edit of a document
 //   madeAt      when it was made, by the server's clock as well as the phone knew it
 //   changes     for a revision of an entry, the fields that this phone changed
-//   failure     `{ code, message }`, once the server has refused it
+//   failure     `{ code, message, field? }`, once the server has refused it
 //
 // An item leaves only when a pull shows it, never on the push's answer. So a server that accepts a
 // change and then forgets it is sent it again.
@@ -33,6 +34,12 @@ export const byOrder = (a, b) => a.order - b.order;
 export const withoutFailure = ({ failure, ...item }) => item;
 
 export const isCurable = (item) => CURABLE.test(item.failure?.code ?? "");
+
+/** An entry whose only time the server refuses, as from a clock in 1970, needs no deleting there. */
+export const deletesWhatWasNeverStored = ({ collection, record, failure }) =>
+  Boolean(record.deletedAt && failure.field) &&
+  failure.field === COLLECTIONS[collection].time &&
+  !record.formerMonths;
 
 /**
  * Two devices can each make the same revision of an entry, and the server keeps only the first. The
@@ -131,9 +138,12 @@ export function traceDependencies(outbox, documents) {
 function recordToSend(item, documents, knownIds) {
   const { record } = item;
   if (sequenceOf(item)) return withEarlierStamps(item, documents);
-  if (!isEntryItem(item) || !record.slotId || knownIds.has(record.slotId)) return record;
+  if (!isEntryItem(item)) return record;
+  // The server takes only so many former months from a phone, and adds those that it knows itself.
+  const entry = { ...record, formerMonths: record.formerMonths?.slice(-LIMITS.formerMonths) };
+  if (!entry.slotId || knownIds.has(entry.slotId)) return entry;
   // An entry must not wait for a slot that was refused. Sent with none, it is matched by its time.
-  const { slotId, mealDate, doseDate, ...unmatched } = record;
+  const { slotId, mealDate, doseDate, ...unmatched } = entry;
   return unmatched;
 }
 

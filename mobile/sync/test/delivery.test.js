@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
 import { jest } from "@jest/globals";
 import { CATCH_UP_LIMIT_MS } from "../actions/feedings.js";
 import { backOff } from "../backoff.js";
 import { feed, sync } from "./doing.js";
+import { withImpostor } from "./impostor.js";
 import { deliver, drop, loseAnswer, only } from "./line.js";
 import { eventually, logOf, outboxOf, petOf, troubleOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
@@ -14,17 +14,6 @@ const never = () => new Promise(() => {});
 
 const isHolding = (phone) =>
   eventually(() => expect(phone.line.calls.at(-1).args[0]).toMatchObject({ wait: 25 }));
-
-/** Something other than our server, in the way of every request. */
-async function withImpostor(handle, work) {
-  const impostor = createServer(handle).listen(0, "127.0.0.1");
-  await once(impostor, "listening");
-  try {
-    await work(`http://127.0.0.1:${impostor.address().port}`, impostor);
-  } finally {
-    impostor.close().closeAllConnections();
-  }
-}
 
 afterEach(() => jest.useRealTimers());
 

@@ -24,14 +24,14 @@ export function createMemoryKeychain(credentials = null) {
 }
 
 /** The app's own client on stand-ins for the device, opened and not yet started. */
-export async function openPhone(overrides = {}) {
+export async function openPhone(overrides = {}, app = { createClient }) {
   const device = {
     storage: createMemoryStorage(),
     keychain: createMemoryKeychain(),
     newId: randomUUID,
     ...overrides,
   };
-  const client = createClient(device);
+  const client = app.createClient(device);
   await client.session.open();
   return { ...client, device };
 }

@@ -14,24 +14,24 @@ export const only = (name, treat) => (call) => (call.name === name ? treat(call)
 
 /**
  * One phone's way to the server. Every call of the app's API passes through `line.carry`, as
- * `{ name, args, send({ url?, args? }) }`, and `send` makes the real request.
+ * `{ name, args, serverUrl, send({ url?, args? }) }`, and `send` makes the real request.
  */
-export function createLine(getUrl) {
+export function createLine(getUrl, app = { createApi }) {
   const line = {
     calls: [],
     carry: deliver,
-    createApi({ token, isOnline }) {
+    createApi({ serverUrl, token, isOnline }) {
       const route = (name) => {
         const carry = (...args) => {
           const send = ({ url = getUrl(), args: sent = args } = {}) =>
-            url ? createApi({ serverUrl: url, token, isOnline })[name](...sent) : drop();
-          const call = { name, args, send };
+            url ? app.createApi({ serverUrl: url, token, isOnline })[name](...sent) : drop();
+          const call = { name, args, serverUrl, send };
           line.calls.push(call);
           return line.carry(call);
         };
         return [name, carry];
       };
-      return Object.fromEntries(Object.keys(createApi({})).map(route));
+      return Object.fromEntries(Object.keys(app.createApi({})).map(route));
     },
   };
   return line;

@@ -23,6 +23,7 @@ export const householdKeysOf = async (phone) =>
 export const viewOf = (phone) => phone.store.getState().view;
 export const outboxOf = (phone) => phone.store.getState().outbox;
 export const logOf = (phone, range) => readEntries(phone.store.getState(), "events", range);
+export const entriesOf = (phone, collection) => readEntries(phone.store.getState(), collection);
 export const petOf = (phone, name = "Milo") => viewOf(phone).pets.find((pet) => pet.name === name);
 export const failuresOf = (phone) => outboxOf(phone).flatMap((item) => item.failure?.code ?? []);
 export const troubleOf = (phone) => phone.engine.getStatus().trouble;

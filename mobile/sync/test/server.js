@@ -1,18 +1,18 @@
 import { startServer } from "../../../backend/src/server.js";
 
-/** The real server, which can be restarted, backed up, restored and lost. */
-export async function startTestServer(newStorage, options) {
+/** The real server, which can be restarted, upgraded, backed up, restored and lost. */
+export async function startTestServer(newStorage, options, startFirst = startServer) {
   let live = await newStorage();
   let backup = null;
-  const start = () => startServer({ port: 0, billing: "local", ...live.options, ...options });
-  let running = await start();
+  const start = (launch) => launch({ port: 0, billing: "local", ...live.options, ...options });
+  let running = await start(startFirst);
 
   async function whileStopped(work) {
     const stopping = running;
     running = null;
     await stopping.close();
     await work?.();
-    running = await start();
+    running = await start(startServer);
   }
 
   const replaceWith = (original) =>
@@ -24,6 +24,7 @@ export async function startTestServer(newStorage, options) {
   return {
     /** Null while it is stopped. */
     getUrl: () => running?.url ?? null,
+    /** Brings up the present release, whichever one `startFirst` started. */
     restart: () => whileStopped(),
     backUp: () =>
       whileStopped(async () => {

@@ -1,9 +1,11 @@
 import { describeOnPostgres, describeOnSqlite } from "../../../backend/test/support/databases.js";
+import { loadReleasedApp } from "./released.js";
 import { simulate } from "./simulation/simulate.js";
 import { setUpWorld } from "./world.js";
 
 // SEEDS=2000 runs more of them, and SEEDS=1 FIRST_SEED=417 runs one again.
 const firstSeed = Number(process.env.FIRST_SEED ?? 1);
+const releasedApp = await loadReleasedApp();
 
 function runSeeds(usualCount, { newStorage }) {
   const length = process.env.SEEDS ?? usualCount;
@@ -12,7 +14,7 @@ function runSeeds(usualCount, { newStorage }) {
 
   test.each(Array.from({ length }, (_, index) => firstSeed + index))("seed %i", (seed) => {
     clock.now = Date.parse("2027-01-31T20:00:00Z");
-    return simulate(seed, world, clock);
+    return simulate(seed, { world, clock, releasedApp });
   });
 }
 

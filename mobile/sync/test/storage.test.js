@@ -1,6 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { readRecent } from "../store/reading.js";
-import { createMemoryKeychain } from "./device.js";
 import { createDisk } from "./disk.js";
 import { addPet, editPet, feed, sync } from "./doing.js";
 import { SERVER_URL as serverUrl } from "./line.js";
@@ -8,28 +7,7 @@ import { eventually, householdKeysOf, logOf, outboxOf, petOf, viewOf } from "./s
 import { setUpWorld } from "./world.js";
 
 const world = setUpWorld();
-
-/** A second phone with all that this one has on disk and in its keychain. */
-async function copyOf(phone) {
-  const keychain = createMemoryKeychain(await phone.keychain.read());
-  return world.newPhone({ disk: createDisk(new Map(phone.disk.cells)), keychain });
-}
-
-/** Runs `work` on copies of a phone, killed after 0, 1, 2… keys. Gives each one, relaunched. */
-async function killedAtEveryKey(phone, work) {
-  const survivors = [];
-  for (let keys = 0, isDone = false; !isDone; keys += 1) {
-    const copy = await copyOf(phone);
-    copy.disk.keysLeft = keys;
-    isDone = await work(copy).then(
-      () => true,
-      (error) => error.name !== "SaveError",
-    );
-    survivors.push(await world.relaunch(copy));
-  }
-  expect(survivors.length).toBeGreaterThan(3);
-  return survivors;
-}
+const { copyOf, killedAtEveryKey } = world;
 
 describe("a tap", () => {
   test("writes one key, and survives the app being killed as soon as it shows", async () => {

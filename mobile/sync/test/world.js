@@ -1,9 +1,10 @@
+import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { sqliteStorages } from "../../../backend/test/support/databases.js";
 import { createMemoryKeychain, openPhone } from "./device.js";
 import { createDisk } from "./disk.js";
 import { addPet, join, sync } from "./doing.js";
 import { createLine, SERVER_URL } from "./line.js";
-import { logOf, outboxOf, viewOf } from "./seeing.js";
+import { entriesOf, outboxOf, viewOf } from "./seeing.js";
 import { startTestServer } from "./server.js";
 
 /** Gives the ways to make phones that reach `getUrl()`. They stop when their test ends. */
@@ -11,16 +12,17 @@ export function setUpPhones(getUrl) {
   const phones = [];
   afterEach(() => phones.splice(0).forEach((phone) => phone.engine.stop()));
 
-  /** Passing another phone's `disk` and `keychain` opens a second tab. */
+  /** Passing another phone's `disk` and `keychain` opens a second tab. `app` is another release. */
   async function newPhone({
     disk = createDisk(),
     keychain = createMemoryKeychain(),
+    app,
     ...rest
   } = {}) {
-    const line = createLine(getUrl);
+    const line = createLine(getUrl, app);
     const { createApi } = line;
     const device = { storage: disk.open(), keychain, createApi, retryDelay: () => 10, ...rest };
-    const phone = { ...(await openPhone(device)), disk, keychain, line };
+    const phone = { ...(await openPhone(device, app)), app, disk, keychain, line };
     phones.push(phone);
     return phone;
   }
@@ -31,6 +33,28 @@ export function setUpPhones(getUrl) {
     phone.device.storage.close();
     phone.disk.keysLeft = Infinity;
     return newPhone({ disk: phone.disk, keychain: phone.keychain, ...overrides });
+  }
+
+  /** A second phone with all that this one has on disk and in its keychain. */
+  async function copyOf(phone) {
+    const keychain = createMemoryKeychain(await phone.keychain.read());
+    return newPhone({ disk: createDisk(new Map(phone.disk.cells)), keychain });
+  }
+
+  /** Runs `work` on copies of a phone, killed after 0, 1, 2… keys. Gives each one, relaunched. */
+  async function killedAtEveryKey(phone, work) {
+    const survivors = [];
+    for (let keys = 0, isDone = false; !isDone; keys += 1) {
+      const copy = await copyOf(phone);
+      copy.disk.keysLeft = keys;
+      isDone = await work(copy).then(
+        () => true,
+        (error) => error.name !== "SaveError",
+      );
+      survivors.push(await relaunch(copy));
+    }
+    expect(survivors.length).toBeGreaterThan(3);
+    return survivors;
   }
 
   /** Sam, with a household and Milo. */
@@ -61,21 +85,31 @@ export function setUpPhones(getUrl) {
 
   async function expectEqualToServer(...compared) {
     const contentsOf = async (phone) => {
-      const { household, pets, members } = viewOf(phone);
-      return { household, pets, members, log: await logOf(phone), outbox: outboxOf(phone) };
+      const { household, pets, medications, members } = viewOf(phone);
+      const log = await Promise.all(ENTRY_COLLECTIONS.map((name) => entriesOf(phone, name)));
+      return { household, pets, medications, members, log, outbox: outboxOf(phone) };
     };
     const expected = await contentsOf(await askServer(compared[0]));
     for (const phone of compared) expect(await contentsOf(phone)).toEqual(expected);
   }
 
-  return { newPhone, relaunch, founder, couple, askServer, expectEqualToServer };
+  return {
+    newPhone,
+    relaunch,
+    copyOf,
+    killedAtEveryKey,
+    founder,
+    couple,
+    askServer,
+    expectEqualToServer,
+  };
 }
 
 /** Gives each test a real server of its own, on SQLite by default, and phones that reach it. */
-export function setUpWorld({ newStorage = sqliteStorages(), now } = {}) {
+export function setUpWorld({ newStorage = sqliteStorages(), now, startFirst } = {}) {
   const world = setUpPhones(() => world.server.getUrl());
   beforeEach(async () => {
-    world.server = await startTestServer(newStorage, { now });
+    world.server = await startTestServer(newStorage, { now }, startFirst);
   });
   afterEach(() => world.server.close());
   return world;

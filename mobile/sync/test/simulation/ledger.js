@@ -1,12 +1,19 @@
+import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
+import { pick } from "@pet-feeding-log/rules/records/declared";
 import { readEntries } from "../../store/reading.js";
 import { createEditLedger } from "./editLedger.js";
 
 const byId = (a, b) => a.id.localeCompare(b.id);
-const contentOf = ({ id, memberId, petId, fedAt, note }) => ({ id, memberId, petId, fedAt, note });
+const authorOf = (entry) => entry.memberId ?? entry.givenBy;
+const CONTENT = ["id", "memberId", "givenBy", "petId", "kind", "note", "fedBy", "dose", "amount"];
+const TIMES = ENTRY_COLLECTIONS.map((collection) => COLLECTIONS[collection].time);
+const contentOf = (entry) => pick(entry, [...CONTENT, ...TIMES]);
+const ofEveryCollection = async (read) => (await Promise.all(ENTRY_COLLECTIONS.map(read))).flat();
+const wholeLogOf = (state) => ofEveryCollection((collection) => readEntries(state, collection));
 const rankOf = (entry) => (entry.deletedAt ? Infinity : entry.revision);
 
 async function holdingsOf({ account, archive, documents }) {
-  const entries = await archive.readAll("events");
+  const entries = await ofEveryCollection(archive.readAll);
   return { memberId: account.memberId, entries, members: Object.values(documents.members) };
 }
 
@@ -27,7 +34,7 @@ export function createLedger() {
 
   function expectOwedEntries(log, isPresent) {
     const owed = [...made.values()]
-      .map((entry) => (isPresent(entry.memberId) ? entry : stored.get(entry.id)))
+      .map((entry) => (isPresent(authorOf(entry)) ? entry : stored.get(entry.id)))
       .filter((entry) => entry && !entry.deletedAt && !edits.isPetDeleted(entry.petId));
     expect(log.map(contentOf).sort(byId)).toEqual(owed.map(contentOf).sort(byId));
   }
@@ -44,17 +51,22 @@ export function createLedger() {
   }
 
   return {
-    entriesOf: (memberId) =>
-      [...made.values()].filter((entry) => entry.memberId === memberId && !entry.deletedAt),
+    /** A member's living entries of one collection. */
+    entriesOf: (memberId, collection) =>
+      [...made.values()].filter(
+        (entry) =>
+          authorOf(entry) === memberId && entry.collection === collection && !entry.deletedAt,
+      ),
 
-    noteEntries: (records) => records.forEach((record) => made.set(record.id, record)),
+    noteEntries: (collection, records) =>
+      records.forEach((record) => made.set(record.id, { ...record, collection })),
     noteEdit: edits.noteEdit,
     noteJoin: edits.noteJoin,
 
     notePush(collection, records, results) {
       for (const record of records.filter((_, at) => results[at].status === 200)) {
         const held = stored.get(record.id);
-        if (collection !== "events") edits.noteAccepted(record);
+        if (!ENTRY_COLLECTIONS.includes(collection)) edits.noteAccepted(record);
         else if (!held || rankOf(record) > rankOf(held)) stored.set(record.id, record);
       }
     },
@@ -74,10 +86,11 @@ export function createLedger() {
       const contentsOf = async (state) => ({
         household: state.view.household,
         pets: state.view.pets,
+        medications: state.view.medications,
         members: state.view.members.map((member) => (mayBeAhead(member.id) ? member.id : member)),
         outbox: state.outbox,
-        log: (await readEntries(state, "events"))
-          .filter(({ memberId }) => !mayBeAhead(memberId))
+        log: (await wholeLogOf(state))
+          .filter((entry) => !mayBeAhead(authorOf(entry)))
           .map(({ formerMonths, ...entry }) => entry),
       });
 
@@ -90,7 +103,7 @@ export function createLedger() {
         }
       }
       edits.expectOutcome(server.view, { isPresent, wasRestored });
-      expectOwedEntries(await readEntries(server, "events"), isPresent);
+      expectOwedEntries(await wholeLogOf(server), isPresent);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
-import { SaveError } from "../../store/layout.js";
 import { buyPro, sync } from "../doing.js";
 import { deliver, loseAnswer, SERVER_URL as serverUrl } from "../line.js";
 import { createRandom } from "../random.js";
@@ -16,14 +16,15 @@ const stateOf = (phone) => phone.store.getState();
 const ignore = () => {};
 
 function unlessDiskIsFull(error) {
-  if (!(error instanceof SaveError)) throw error;
+  if (error.name !== "SaveError") throw error;
 }
 
 /**
  * One household's bad day, decided by `seed`: Sam, Alex with two tabs, and a sitter who comes and
- * goes, all running the app's own sync loop. Then everything mends, and the outcome is checked.
+ * goes, all running the app's own sync loop. Sam and the sitter may start on the `releasedApp` and
+ * update along the way. Then everything mends, and the outcome is checked.
  */
-export async function simulate(seed, world, clock) {
+export async function simulate(seed, { world, clock, releasedApp }) {
   const random = createRandom(seed);
   const ledger = createLedger();
   const network = createNetwork({ random, onPush: ledger.notePush });
@@ -34,6 +35,9 @@ export async function simulate(seed, world, clock) {
     // A back-off lasts until the simulation ends it, so no real timer has a say.
     return { now: () => clock.now + offBy, newId: random.id, retryDelay: ignore };
   }
+
+  const newPhoneOfAnyRelease = () =>
+    world.newPhone({ ...deviceOptions(), app: random.pick([releasedApp, undefined]) });
 
   function goLive(phone) {
     phone.line.carry = network.carry;
@@ -54,7 +58,7 @@ export async function simulate(seed, world, clock) {
     ledger.noteJoin(stateOf(phone).account.memberId, displayName);
   }
 
-  const phones = { sam: await world.newPhone(deviceOptions()) };
+  const phones = { sam: await newPhoneOfAnyRelease() };
   await phones.sam.membership.create({ serverUrl, displayName: "Sam", timeZone: "Europe/Berlin" });
   await sync(phones.sam);
   ledger.noteJoin(viewOf(phones.sam).me.id, "Sam");
@@ -64,27 +68,46 @@ export async function simulate(seed, world, clock) {
   await join(phones.alex, "Alex");
   const { disk, keychain } = phones.alex;
   phones.alexTab = await world.newPhone({ ...deviceOptions(), disk, keychain });
-  phones.sitter = await world.newPhone(deviceOptions());
+  phones.sitter = await newPhoneOfAnyRelease();
   const everyPhone = () => Object.values(phones);
   const somePhone = () => random.pick(everyPhone());
   everyPhone().forEach(goLive);
 
   async function useApp() {
     const phone = somePhone();
-    const action = random.weighted(phone === phones.sitter ? actions.ofSitter : actions.ofOwner);
+    const action = random.weighted(actions.openTo(phone, { isSitter: phone === phones.sitter }));
     if (viewOf(phone)) await Promise.resolve(action(phone)).catch(unlessDiskIsFull);
   }
 
-  async function killApp() {
+  /** With no `app`, the phone comes back on the present release. */
+  async function relaunch(name, app) {
+    phones[name] = goLive(await world.relaunch(phones[name], { ...deviceOptions(), app }));
+  }
+
+  function killApp() {
     const name = random.pick(Object.keys(phones));
-    phones[name] = goLive(await world.relaunch(phones[name], deviceOptions()));
+    return relaunch(name, random.below(3) > 0 ? phones[name].app : undefined);
+  }
+
+  function damageAMonth() {
+    const { cells } = phones.sam.disk;
+    const cell = random.pick([...cells.keys()].filter((name) => /\/\d{4}-\d\d@/.test(name)));
+    if (!cell || phones.sam.app) return null;
+    cells.set(cell, cells.get(cell).slice(0, -1));
+    return relaunch("sam");
   }
 
   const sitterIsShutOut = () => phones.sitter.engine.getStatus().trouble === "unrecognised";
 
   async function letSitterIn() {
     phones.sitter.disk.keysLeft = Infinity;
-    if (!stateOf(phones.sitter).account || sitterIsShutOut()) await join(phones.sitter, "Kim");
+    const { account } = stateOf(phones.sitter);
+    if (account && !sitterIsShutOut()) return;
+    // A restored server that has removed her leaves her data alone, so she starts over herself.
+    const { members } = await samsApi.pull({ recent: true });
+    const wasRemoved = members.some(({ id, removedAt }) => id === account?.memberId && removedAt);
+    if (wasRemoved) await phones.sitter.session.forget(null);
+    await join(phones.sitter, "Kim");
   }
 
   function removeSitter() {
@@ -120,6 +143,8 @@ export async function simulate(seed, world, clock) {
     [1, world.server.restart],
     [Math.sign(restoreWeight), backUp],
     [restoreWeight, restore],
+    // What both the phone and a restored server have lost is gone, so a day has only one of the two.
+    [restoreWeight === 0 ? 2 : 0, damageAMonth],
   ];
   for (let step = 0; step < STEPS; step += 1) {
     clock.now += millisecondsInMinute;
@@ -130,10 +155,11 @@ export async function simulate(seed, world, clock) {
   // With Pro, no pet has a reason left to stay refused.
   const server = await asSam();
   await buyPro(server);
-  everyPhone().forEach((phone) => {
-    phone.disk.keysLeft = Infinity;
-    phone.engine.restart();
-  });
+  for (const name of Object.keys(phones)) {
+    phones[name].disk.keysLeft = Infinity;
+    if (phones[name].app) await relaunch(name);
+    else phones[name].engine.restart();
+  }
   const remaining = () =>
     everyPhone()
       .map(stateOf)
@@ -143,10 +169,12 @@ export async function simulate(seed, world, clock) {
     clock.now += millisecondsInMinute;
     await nextTurn();
     await network.advanceAll();
+    // Reading finds any damaged month that nothing has opened yet.
+    await Promise.all(ENTRY_COLLECTIONS.map((one) => stateOf(phones.sam).archive.readAll(one)));
     if (sitterIsShutOut() && round % 10 === 2) await letSitterIn();
     await sync(server);
     const isQuiet = ({ outbox, position }) =>
-      outbox.length === 0 && position.cursor === stateOf(server).position.cursor;
+      outbox.length === 0 && !position.older && position.cursor === stateOf(server).position.cursor;
     quietRounds = remaining().every(isQuiet) ? quietRounds + 1 : 0;
   }
   await ledger.expectOutcome(stateOf(server), remaining());
