@@ -1,9 +1,8 @@
-import { findReasonToAsk } from "../src/meals/guard.js";
+import { findExtraBefore } from "../src/meals/guard.js";
 import { GUARD_CASES } from "./guardCases.js";
 import { createHousehold, MONDAY, TUESDAY } from "./oneHome.js";
 
-const reasonAt = (home, moment, countAs) =>
-  findReasonToAsk({ ...home, at: home.at(moment), countAs })?.event ?? null;
+const reasonAt = (home, moment, countAs) => home.ask(moment, { countAs })?.event ?? null;
 
 test.each(GUARD_CASES)("$name: fed $fed, tap at $tap", ({ meals, fed, tap, logs }) => {
   const home = createHousehold({ meals });
@@ -82,4 +81,41 @@ test("feeding a skipped meal asks, also a little after its window", () => {
   expect(reasonAt(home, "07:45")).toBe(skip);
   expect(reasonAt(home, "09:30")).toBe(skip);
   expect(reasonAt(home, "18:00")).toBeNull();
+});
+
+test("a treat at 15:40 does not stop Dinner, and a refused meal still does", () => {
+  const home = createHousehold();
+  home.treat("15:40");
+  expect([home.ask("18:00"), home.match("18:00").label]).toEqual([null, "Dinner"]);
+  home.feed("07:40", { appetite: "refused" });
+  expect(home.ask("08:15")).toMatchObject({ type: "fed", event: { appetite: "refused" } });
+});
+
+test("logging a missed meal asks about an extra feeding between it and the next meal", () => {
+  const home = createHousehold();
+  const [breakfast] = home.day(TUESDAY, "22:00");
+  home.feed("21:00");
+  expect(reasonAt(home, "07:30", breakfast)).toBeNull();
+  const extra = home.feed("10:45");
+  expect(reasonAt(home, "07:30", breakfast)).toBe(extra);
+  expect(reasonAt(home, "07:30")).toBe(extra);
+});
+
+test("an answer settles all that was known, and nothing that arrives later", () => {
+  const home = createHousehold();
+  home.feed("07:44");
+  home.feed("07:30", { kind: "skipped" });
+  const { keys: accepted } = home.ask("07:45");
+  expect(home.ask("07:45", { accepted })).toBeNull();
+  const news = home.feed("07:00");
+  expect(home.ask("07:45", { accepted })).toMatchObject({ event: news });
+});
+
+test("a reminder can name the extra feeding that the guard would ask about", () => {
+  const home = createHousehold();
+  const [, meal] = home.day(TUESDAY, "12:00");
+  home.feed("13:00");
+  expect(findExtraBefore({ ...home, meal })).toBeNull();
+  const extra = home.feed("16:00");
+  expect(findExtraBefore({ ...home, meal })).toBe(extra);
 });

@@ -1,36 +1,17 @@
 import fc from "fast-check";
 import { execFileSync } from "node:child_process";
 import { findReasonToAsk } from "../src/meals/guard.js";
-import { belongsTo, isInWindow } from "../src/meals/matching.js";
+import { belongsTo } from "../src/meals/matching.js";
+import { isInWindow } from "../src/schedule/windows.js";
 import { addDays, datesBetween } from "../src/time/dates.js";
+import { CLOCK_CHANGES, holds, MINUTE, SEEDED, timeOfDay } from "./arbitraries.js";
 import { createHousehold } from "./oneHome.js";
 
-const SEEDED = { seed: 20270106, numRuns: 150 };
-const MINUTE = 60_000;
-
-/** A zone and a day on which its clocks change. */
-const CHANGES = [
-  ["America/New_York", "2027-03-14"],
-  ["Europe/Berlin", "2026-10-25"],
-  // By half an hour.
-  ["Australia/Lord_Howe", "2027-04-04"],
-  ["Australia/Lord_Howe", "2027-10-03"],
-  // At midnight.
-  ["America/Santiago", "2027-04-04"],
-  ["America/Santiago", "2027-09-05"],
-  ["America/Havana", "2027-11-07"],
-  // Zones at half and three quarters past the hour.
-  ["America/St_Johns", "2027-03-14"],
-  ["Pacific/Chatham", "2027-09-26"],
-];
-
-const pad = (number) => String(number).padStart(2, "0");
-const timeOfDay = fc.nat(95).map((quarter) => `${pad(quarter >> 2)}:${pad((quarter % 4) * 15)}`);
 const minutesAround = fc.integer({ min: -2160, max: 2160 });
 
 const scenes = fc
   .record({
-    change: fc.constantFrom(...CHANGES),
+    change: fc.constantFrom(...CLOCK_CHANGES),
     times: fc.uniqueArray(timeOfDay, { minLength: 1, maxLength: 6 }),
     fedMinutes: fc.array(minutesAround, { maxLength: 12 }),
   })
@@ -45,8 +26,6 @@ function stage({ zone, date, times, fedMinutes }) {
   const judge = () => dates.map((day) => home.day(day, around(9000)));
   return { home, around, dates, judge };
 }
-
-const holds = (...parts) => fc.assert(fc.property(...parts), SEEDED);
 
 test("a feeding matches one meal when some window holds it, the nearest, and otherwise none", () => {
   holds(scenes, (scene) => {

@@ -1,4 +1,6 @@
+import { findReasonToAsk } from "../src/meals/guard.js";
 import { matchMeal, mealFields } from "../src/meals/matching.js";
+import { describePetDay } from "../src/meals/petDay.js";
 import { judgeDay } from "../src/meals/status.js";
 import { applyChange } from "../src/records/documents.js";
 import { createCalendar } from "../src/time/calendar.js";
@@ -10,7 +12,8 @@ export const TUESDAY = "2027-01-12";
 
 /**
  * A household with one pet and a log, for tests to act on. A moment is "07:40" (on Tuesday) or
- * "2027-01-11 18:05", in the household's first zone. A slot's id is its label.
+ * "2027-01-11 18:05", in the household's first zone. A slot's id is its label, and each of `meals`
+ * is a time or a slot's settings.
  */
 export function createHousehold({
   zone = "Europe/London",
@@ -25,10 +28,10 @@ export function createHousehold({
   const edit = (collection, held, change, moment) =>
     applyChange(collection, held, { id: collection, ...change }, at(moment));
 
-  const slots = Object.entries(meals).map(([label, timeOfDay]) => ({
+  const slots = Object.entries(meals).map(([label, settings]) => ({
     id: label,
     label,
-    timeOfDay,
+    ...(typeof settings === "string" ? { timeOfDay: settings } : settings),
   }));
   let household = edit("households", undefined, { name: "Home", timeZone: zone }, since);
 
@@ -38,16 +41,22 @@ export function createHousehold({
     calendar: createCalendar(household),
     events: [],
 
-    editSlot(id, settings, moment) {
-      home.pet = edit("pets", home.pet, { slots: [{ id, ...settings }] }, moment);
+    editPet(change, moment) {
+      home.pet = edit("pets", home.pet, change, moment);
     },
+
+    editSlot: (id, settings, moment) => home.editPet({ slots: [{ id, ...settings }] }, moment),
 
     changeZone(timeZone, moment) {
       household = edit("households", household, { timeZone }, moment);
       home.calendar = createCalendar(household);
     },
 
-    match: (moment) => matchMeal(home.pet, at(moment), home.calendar),
+    match: (moment) => matchMeal(home.pet, at(moment), home.calendar, home.events),
+
+    ask: (moment, tap) => findReasonToAsk({ ...home, at: at(moment), ...tap }),
+
+    card: (moment, more) => describePetDay({ ...home, now: at(moment), ...more }),
 
     feed(moment, details = {}) {
       const event = {
@@ -55,6 +64,7 @@ export function createHousehold({
         petId: home.pet.id,
         kind: "fed",
         fedAt: toIso(at(moment)),
+        createdAt: toIso(at(moment)),
         deletedAt: null,
         ...mealFields(home.match(moment)),
         ...details,
@@ -62,6 +72,8 @@ export function createHousehold({
       home.events.push(event);
       return event;
     },
+
+    treat: (moment) => home.feed(moment, { kind: "treat", ...mealFields(null) }),
 
     day: (date, moment) => judgeDay({ ...home, date, now: at(moment) }),
 

@@ -37,6 +37,7 @@ function placeFeeding(meals, entry) {
   const { pet, calendar } = meals.schedule;
   const meal = mealOfEvent(pet, entry, calendar);
   const stated = place(meals, fedAtOf(entry), meal);
+  stated.isOffSchedule ||= !meal;
   // Its meal may have been removed and added again, and then the new one has been fed too.
   const replacement = meal?.isDropped && matchByPresentWindows(meals, stated.at);
   if (replacement) stated.occurrences.push(replacement);
