@@ -15,8 +15,9 @@ import { windowAround } from "./windows.js";
 /** An edit made this long before a date starts can still move one of its open windows. */
 const WIDEST_WINDOW = LIMITS.windowMinutes.max * millisecondsInMinute;
 
-/** Far more than a person removes in a day. It keeps matching cheap whatever a script does. */
-const MOST_REMOVED_SLOTS_A_DAY = 24;
+/** Far more than a person does in a day. These keep matching cheap whatever a script does. */
+const MOST_REMOVED_SLOTS_A_DAY = 16;
+const MOST_CHANGES_A_DAY = 24;
 
 /** Cards, the guard and reminders ask about the same dates again after every change. */
 const MOST_DATES_REMEMBERED = 40;
@@ -63,7 +64,8 @@ function isRunning({ owner, pet }, date, instant) {
 function changesOf({ owner, pet }, slot, { start, end, zoneChanges }) {
   const edits = [slot, owner, pet].flatMap((one) => editsBetween(one, start - WIDEST_WINDOW, end));
   const all = new Set([...edits, ...zoneChanges.map(({ at }) => at)]);
-  return [...all].filter((at) => at > addedAtOf(slot)).sort((a, b) => a - b);
+  const sinceAdded = [...all].filter((at) => at > addedAtOf(slot));
+  return sinceAdded.sort((a, b) => a - b).slice(-MOST_CHANGES_A_DAY);
 }
 
 /** How the slot stood on that day `from` each change `until` the next. */
