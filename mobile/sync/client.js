@@ -29,7 +29,7 @@ export function createClient({
   const recoveryKey = createRecoveryKey({ store, session });
   const engine = createEngine({ store, session, recoveryKey, now, newId, retryDelay });
   const queueing = createQueueing({ store, now, newId });
-  const feedings = createFeedings({ store, engine, queueing });
+  const feedings = createFeedings({ store, engine, queueing, now });
   const doses = createDoses({ store, engine, queueing, now });
   const membership = {
     ...createMembership({ store, session, engine, queueing, createApi, newId }),

@@ -2,14 +2,15 @@ import { findReasonToAskAboutDose } from "@pet-feeding-log/rules/medications/gua
 import { doseFields, givenAtOf, matchDose } from "@pet-feeding-log/rules/medications/matching";
 import { asItStood } from "@pet-feeding-log/rules/records/documents";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { wrongClockOffset } from "../clock.js";
 import { readAround } from "../store/reading.js";
 import { findPet, GONE, stateToGuardOn, wasLoggedBefore } from "./feedings.js";
 
 const findMedication = ({ view }, id) => view?.medications.find((one) => one.id === id);
 
 /** A medication with its pet and its entries around some instants, as the rules take them. */
-async function readCourse(state, medication, instants) {
-  const range = { petIds: [medication.petId], instants };
+async function readCourse(state, medication, instants, clockOffsetMs) {
+  const range = { petIds: [medication.petId], instants, clockOffsetMs };
   const [givings, withheldDoses] = await Promise.all([
     readAround(state, "doses", range),
     readAround(state, "withheldDoses", range),
@@ -18,11 +19,10 @@ async function readCourse(state, medication, instants) {
   return { medication, pet, givings, withheldDoses, calendar: state.view.calendar };
 }
 
-async function guard(state, { medication: shown, dose, at, accepted }) {
+async function guard(state, { medication: shown, dose, at, accepted }, clockOffsetMs) {
   const medication = findMedication(state, shown.id);
   if (!medication) return GONE;
-  const course = await readCourse(state, medication, [at, dose.at]);
-  const clockOffsetMs = state.position.clockOffset;
+  const course = await readCourse(state, medication, [at, dose.at], clockOffsetMs);
   return findReasonToAskAboutDose({ ...course, dose, at, accepted, clockOffsetMs });
 }
 
@@ -32,23 +32,20 @@ function draftGiving(state, { medication: shown, dose, at }) {
 }
 
 /** A giving to log is `{ medication, dose, at }`. The guard works as it does for feedings. */
-export function createDoses({ store, engine, queueing }) {
-  async function check(givings) {
-    const state = await stateToGuardOn({ store, engine });
-    return Promise.all(givings.map((giving) => guard(state, giving)));
-  }
-
+export function createDoses({ store, engine, queueing, now }) {
   return {
-    check,
-
-    findReasonsToAsk: check,
+    async check(givings) {
+      const state = await stateToGuardOn({ store, engine });
+      const clockOffsetMs = wrongClockOffset(state.position, now());
+      return Promise.all(givings.map((giving) => guard(state, giving, clockOffsetMs)));
+    },
 
     async recheck(logged, accepted) {
       const state = store.getState();
       const medication = findMedication(state, logged.medicationId);
       if (!medication) return null;
       const instants = [givenAtOf(logged), Date.parse(logged.scheduledAt)];
-      const course = await readCourse(state, medication, instants);
+      const course = await readCourse(state, medication, instants, logged.clockOffsetMs);
       const giving = course.givings.find(({ id }) => id === logged.id);
       if (!giving) return null;
       return findReasonToAskAboutDose({

@@ -10,6 +10,7 @@ import { fedAtOf, isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { isSameValue } from "@pet-feeding-log/rules/records/declared";
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { wrongClockOffset } from "../clock.js";
 import { readAround } from "../store/reading.js";
 
 /** How long a tap waits to hear from the other phones before it decides on what it has. */
@@ -32,19 +33,18 @@ export const wasLoggedBefore = (entry) => (other) =>
 
 export const findPet = ({ view }, petId) => view?.pets.find(({ id }) => id === petId);
 
-const eventsAround = (state, pet, ...instants) =>
-  readAround(state, "events", { petIds: [pet.id], instants });
+const eventsAround = (state, pet, instants, clockOffsetMs) =>
+  readAround(state, "events", { petIds: [pet.id], instants, clockOffsetMs });
 
 /** Matching needs the log only to know whether an every-N-days meal is due. */
 const eventsToMatchBy = (state, pet, ...instants) =>
-  intervalSlotsOf(pet).length > 0 ? eventsAround(state, pet, ...instants) : [];
+  intervalSlotsOf(pet).length > 0 ? eventsAround(state, pet, instants) : [];
 
-async function guard(state, { pet: shown, at, countAs, accepted }) {
+async function guard(state, { pet: shown, at, countAs, accepted }, clockOffsetMs) {
   const pet = findPet(state, shown.id);
   if (!pet) return GONE;
-  const events = await eventsAround(state, pet, at, countAs?.at ?? at);
+  const events = await eventsAround(state, pet, [at, countAs?.at ?? at], clockOffsetMs);
   const { calendar } = state.view;
-  const clockOffsetMs = state.position.clockOffset;
   return findReasonToAsk({ pet, events, at, calendar, countAs, accepted, clockOffsetMs });
 }
 
@@ -77,14 +77,15 @@ async function fieldsOfMove(state, event, { at, countAs }) {
 }
 
 /** A feeding to log is `{ pet, at, countAs? }`, where `countAs` is a meal chosen by hand. */
-export function createFeedings({ store, engine, queueing }) {
+export function createFeedings({ store, engine, queueing, now }) {
   /**
    * The guard. Resolves to a reason to ask, or null, for each feeding. A feeding's `accepted` lists
    * the keys of the reasons that the user has already answered.
    */
   async function check(feedings) {
     const state = await stateToGuardOn({ store, engine });
-    return Promise.all(feedings.map((feeding) => guard(state, feeding)));
+    const clockOffsetMs = wrongClockOffset(state.position, now());
+    return Promise.all(feedings.map((feeding) => guard(state, feeding, clockOffsetMs)));
   }
 
   return {
@@ -94,10 +95,10 @@ export function createFeedings({ store, engine, queueing }) {
       (await check(feedings)).map((reason) => reason?.event ?? null),
 
     /** What the guard would have said of a logged feeding, had the phone known what it knows now. */
-    async recheck({ id, petId, fedAt }, accepted) {
+    async recheck({ id, petId, fedAt, clockOffsetMs }, accepted) {
       const state = store.getState();
       const pet = findPet(state, petId);
-      const events = pet ? await eventsAround(state, pet, Date.parse(fedAt)) : [];
+      const events = pet ? await eventsAround(state, pet, [Date.parse(fedAt)], clockOffsetMs) : [];
       const event = events.find((one) => one.id === id);
       if (!event) return null;
       const { calendar } = state.view;

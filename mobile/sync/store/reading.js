@@ -7,6 +7,7 @@ import { correctedTime, likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
+import { wrongClockOffset } from "../clock.js";
 import { syncStateOf } from "./view.js";
 
 // Reads of the log from one state of the store. They give living entries only, with unsent ones
@@ -106,10 +107,10 @@ export async function readLastOfIntervals(state, collection, { petIds, to }) {
 /**
  * All that bears on the meals or doses around some instants, oldest first: the entries of those
  * days, by their stated or their likely time, and the last earlier one of each every-N-days slot.
+ * `clockOffsetMs` is for instants that were read from a wrong clock.
  */
-export async function readAround(state, collection, { petIds, instants }) {
-  const { clockOffset } = state.position;
-  const corrected = instants.map((at) => correctedTime(at, clockOffset) ?? at);
+export async function readAround(state, collection, { petIds, instants, clockOffsetMs }) {
+  const corrected = instants.map((at) => correctedTime(at, clockOffsetMs) ?? at);
   const first = Math.min(...corrected);
   const intervals = intervalsOf(state, collection, petIds);
   const ranges = [
@@ -136,18 +137,15 @@ const withoutRepeats = (entries) => [...new Map(entries.map((one) => [one.id, on
 
 /** What Today, reminders and widgets need: the days around now, and each pet's last feeding. */
 export async function readRecent(state, now) {
+  const clockOffsetMs = wrongClockOffset(state.position, now);
+  const around = { instants: [now], clockOffsetMs };
   const [events, doses, withheldDoses] = await Promise.all(
-    Object.keys(LOGS_OF_SCHEDULES).map((one) => readAround(state, one, { instants: [now] })),
+    Object.keys(LOGS_OF_SCHEDULES).map((collection) => readAround(state, collection, around)),
   );
-  const trueNow = correctedTime(now, state.position.clockOffset) ?? now;
-  const wasLately = (event) =>
-    trueTimeOf(event) <= trueNow && trueTimeOf(event) > trueNow - NEARBY_MS;
-  const fedLately = new Set(
-    events
-      .filter(isFeeding)
-      .filter(wasLately)
-      .map(({ petId }) => petId),
-  );
+  const trueNow = now + (clockOffsetMs ?? 0);
+  const isRecent = (at) => at <= trueNow && at > trueNow - NEARBY_MS;
+  const recentFeedings = events.filter((event) => isFeeding(event) && isRecent(trueTimeOf(event)));
+  const fedLately = new Set(recentFeedings.map((event) => event.petId));
   const readLastFeeding = ({ id }) =>
     readNewest(state, "events", { petIds: [id], to: trueNow, limit: 1, where: isFeeding });
   const earlier = await Promise.all(

@@ -5,9 +5,10 @@ import {
   mealOfEvent,
   nearestMeal,
 } from "../meals/matching.js";
-import { byMealTime, scheduledMealsOn } from "../meals/schedule.js";
+import { scheduledMealsOn } from "../meals/schedule.js";
 import { fedAtOf, isFeeding } from "../meals/status.js";
 import { isSameValue } from "../records/declared.js";
+import { byTime } from "../schedule/occurrences.js";
 
 // A draft is an event as its form holds it: `{ date, time, mealKey }` and the fields of `detailsOf`.
 // `mealKey` stays null until a meal is chosen by hand.
@@ -50,9 +51,7 @@ export function placeDraft({ pet, event, events, draft, calendar }) {
     nearestMeal(pet, at, calendar),
   ];
   const offered = [...scheduledMealsOn(pet, draft.date, calendar), ...nearby.filter(Boolean)];
-  const choices = [...new Map(offered.map((one) => [mealKeyOf(one), one])).values()].sort(
-    byMealTime,
-  );
+  const choices = [...new Map(offered.map((one) => [mealKeyOf(one), one])).values()].sort(byTime);
   const chosen = [null, ...choices].find((one) => mealKeyOf(one) === draft.mealKey);
   return { choices, meal: chosen === undefined ? unlessChosen : chosen };
 }

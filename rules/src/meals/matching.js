@@ -4,8 +4,6 @@ import { occurrenceOf, occurrencesOn } from "../schedule/occurrences.js";
 import { datesAround, isInWindow, nearestOf, windowInForce } from "../schedule/windows.js";
 import { mealOf, mealScheduleOf } from "./schedule.js";
 
-export { hasClosed, isInWindow } from "../schedule/windows.js";
-
 export const belongsTo = ({ slotId, mealDate }, meal) =>
   mealDate === meal.date && (slotId === meal.slotId || Boolean(meal.aliases?.includes(slotId)));
 

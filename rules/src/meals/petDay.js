@@ -29,8 +29,10 @@ function choicesFor(event, meals, today) {
   return [recent.filter(isOpenToCount).at(-1), isNextNear && next].filter(Boolean);
 }
 
-const touching = (pairs, entries) =>
-  pairs.filter(({ earlier, later }) => entries.includes(earlier) || entries.includes(later));
+function touching(pairs, entries) {
+  const shown = new Set(entries);
+  return pairs.filter(({ earlier, later }) => shown.has(earlier) || shown.has(later));
+}
 
 function describeMeals({ pet, events, now, calendar }, isOfToday) {
   const opened = openMeals(pet, events, calendar);

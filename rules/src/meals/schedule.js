@@ -2,9 +2,6 @@ import { findSlot } from "../records/slots.js";
 import { occurrenceOf, occurrencesOn, scheduleOf } from "../schedule/occurrences.js";
 import { settingsInForce } from "../schedule/timeline.js";
 
-export { byTime as byMealTime } from "../schedule/occurrences.js";
-export { activeSlots } from "../schedule/slots.js";
-
 /** A meal's own servings, or else the pet's usual food and portion, as far as they are known. */
 function servingsFrom({ servings = [] }, { foodBrand, foodName, portionAmount, portionUnit }) {
   if (servings.length > 0) return servings;

@@ -6,9 +6,4 @@ const detailsOf = (_slot, { dose }, medication) => ({ medicationId: medication.i
 
 /** The `pet` matters because nothing is due while it is away or archived. */
 export const doseScheduleOf = ({ medication, pet, calendar }) =>
-  scheduleOf({
-    owner: medication,
-    pet: pet ?? { ...medication, id: medication.petId, away: [] },
-    calendar,
-    detailsOf,
-  });
+  scheduleOf({ owner: medication, pet, calendar, detailsOf });

@@ -115,7 +115,3 @@ export function pastDoses({ days, ...course }) {
   const isPast = (dose) => isLogged(dose) || dose.status === "missed";
   return { doses: doses.filter(isPast).reverse(), hasEarlier: first > known[0] };
 }
-
-export const isDoseShownAt = (dose, now, calendar) =>
-  [addDays(calendar.dateOf(now), -1), calendar.dateOf(now)].includes(dose.date) ||
-  (dose.opensAt <= now && now <= dose.closesAt);

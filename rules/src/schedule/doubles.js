@@ -71,18 +71,30 @@ export function firstUnanswered(findings, accepted = []) {
  * such entry is in at least one pair. Placings more than `reachMs` apart are not compared.
  */
 export function pairDoubles(placings, reachMs) {
-  const sorted = [...placings].sort((a, b) => a.at - b.at || byTrueTime(a.entry, b.entry));
+  const inOrder = placings.map(({ entry }) => entry).sort(byTrueTime);
+  const ranks = new Map(inOrder.map((entry, rank) => [entry, rank]));
+  const byRank = (a, b) => ranks.get(a.entry) - ranks.get(b.entry);
   const paired = new Set();
   const pairs = [];
+
+  function compare(a, b) {
+    const [earlier, later] = byRank(a, b) < 0 ? [a, b] : [b, a];
+    if (a.entry === b.entry || !mayDouble(later, earlier)) return;
+    pairs.push({ earlier: earlier.entry, later: later.entry });
+    paired.add(a.entry).add(b.entry);
+  }
+
+  // An entry needs only one partner, so a burst of presses is not compared each with each.
+  const sorted = [...placings].sort((a, b) => a.at - b.at || byRank(a, b));
+  let unpaired = [];
   sorted.forEach((placing, index) => {
-    for (let back = index - 1; back >= 0 && placing.at - sorted[back].at <= reachMs; back -= 1) {
-      const both = [sorted[back], placing];
-      if (both[0].entry === placing.entry || both.every(({ entry }) => paired.has(entry))) continue;
-      const [earlier, later] = both.sort((a, b) => byTrueTime(a.entry, b.entry));
-      if (!mayDouble(later, earlier)) continue;
-      pairs.push({ earlier: earlier.entry, later: later.entry });
-      paired.add(earlier.entry).add(later.entry);
+    const isInReach = (other) => other && placing.at - other.at <= reachMs;
+    for (let back = index - 1; !paired.has(placing.entry) && isInReach(sorted[back]); back -= 1) {
+      compare(sorted[back], placing);
     }
+    unpaired = unpaired.filter((other) => isInReach(other) && !paired.has(other.entry));
+    if (paired.has(placing.entry)) unpaired.forEach((other) => compare(other, placing));
+    else unpaired.push(placing);
   });
   return pairs;
 }
