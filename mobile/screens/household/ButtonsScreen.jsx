@@ -134,7 +134,7 @@ export default function ButtonsScreen() {
       <Text>{t("household.buttons.purpose")}</Text>
       {!isGuest(me) && <NewButtonForm onConnected={setConnected} />}
       {buttons.length > 0 && (
-        <Section title={t("household.buttons.list")}>
+        <Section title={t("household.buttons.list")} hint={t("household.buttons.listHint")}>
           <Card>
             {buttons.map((button) => (
               <ButtonRow key={button.id} button={button} />

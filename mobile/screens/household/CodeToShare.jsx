@@ -1,4 +1,4 @@
-import { formatCode, inviteLink } from "@pet-feeding-log/rules/input/codes";
+import { formatCode, INVITE_CODE_LENGTH, inviteLink } from "@pet-feeding-log/rules/input/codes";
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { Stack } from "@/components/common/Page";
@@ -41,7 +41,7 @@ export function CodeToShare({ issued: { code, expiresAt, serverUrl }, words, sha
     <>
       <InviteQr link={url} label={t(`${words}.qrLabel`)} />
       <Stack>
-        <CodePlate code={code} />
+        <CodePlate code={code} variant={code.length > INVITE_CODE_LENGTH ? "header" : "title"} />
         <Text variant="caption" tone="secondary" centered>
           {t(`${words}.validUntil`, { time })}
         </Text>

@@ -45,6 +45,7 @@ function OpenInvite({ invite, renewal, changeLastDay }) {
       {isChoosingDay && (
         <LastDaySheet
           accessUntil={accessUntil}
+          subtitle={t("household.invite.lastDayIsNew")}
           onSave={changeLastDay}
           onClose={() => setIsChoosingDay(false)}
         />

@@ -28,7 +28,7 @@ const lastDayFrom = (today) =>
   });
 
 /** Chooses how long someone stays. `onSave` gets their last day, or null for no end. */
-export function LastDaySheet({ accessUntil, onSave, onClose }) {
+export function LastDaySheet({ accessUntil, subtitle, onSave, onClose }) {
   const { calendar, now } = useMealContext();
   const today = calendar.dateOf(now);
   const form = useValidatedForm({
@@ -47,7 +47,7 @@ export function LastDaySheet({ accessUntil, onSave, onClose }) {
   ];
 
   return (
-    <Sheet title={t("household.lastDay.title")} onClose={onClose}>
+    <Sheet title={t("household.lastDay.title")} subtitle={subtitle} onClose={onClose}>
       <form.Field name="hasLastDay">
         {(field) => (
           <ChoiceField field={field} label={t("household.lastDay.access")} options={options} />
