@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
+import { Text } from "@/components/common/Text";
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { useHousehold } from "@/hooks/queries/household";
 import { useServerUrl } from "@/hooks/queries/membership";
-import { useSyncStatus } from "@/hooks/queries/sync";
+import { syncNow, useSyncStatus } from "@/hooks/queries/sync";
 import { showToast } from "@/hooks/store/overlays";
 import { JoinFields } from "@/screens/onboarding/JoinFields";
 import { useJoinForm } from "@/screens/onboarding/useJoinForm";
@@ -41,6 +43,13 @@ export default function ConnectionScreen() {
   return (
     <Page>
       {trouble && <Notice icon="alert" tone="attention" title={title} message={advice} />}
+      {!trouble && <Notice icon="check" message={t("connection.syncing")} />}
+      {trouble && !isSignedOut && (
+        <>
+          <Text>{t("connection.keepsTrying")}</Text>
+          <Button label={t("connection.tryNow")} onPress={syncNow} />
+        </>
+      )}
       {isSignedOut && <Reconnect onConnected={onConnected} />}
       <WaysOut onLogPutBack={isSignedOut && onConnected} />
     </Page>
