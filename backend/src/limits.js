@@ -4,7 +4,7 @@ export const SERVER_LIMITS = {
   /** In one record, however they are nested. Validation takes time for each of them. */
   valuesPerRecord: 12_000,
   recordsPerCommit: 100,
-  changesErasedAtOnce: 250,
+  changesErasedAtOnce: 100,
   entriesPerPage: 4000,
   /** Fewer, since these pages share a slow link with the app's other requests. */
   olderEntriesPerPage: 1000,
@@ -19,8 +19,12 @@ export const SERVER_LIMITS = {
   membersEverJoined: 1000,
   /** Of one kind in one household, deleted ones included. */
   documentsEverMade: 2000,
+  /** Placing a household's days takes a look-up for each change, and a formatter for each zone. */
+  zoneChanges: 200,
+  zonesEverUsed: 50,
+  timeVersionsToUpgrade: 50,
   bytesPerDocument: 300e3,
-  documentBytes: 4e6,
+  documentBytes: 3e6,
   /** Of one household. The id of each is kept for good, so that a replay changes nothing. */
   editsEverMade: 50_000,
   /** Of one household's entries. Each revision of an entry counts again. */

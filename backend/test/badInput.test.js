@@ -1,17 +1,9 @@
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import fc from "fast-check";
 import { newFamily, outcome, request } from "./support/phone.js";
-import {
-  edit,
-  newDose,
-  newEvent,
-  newMedication,
-  newPet,
-  newRule,
-  newWeight,
-  times,
-} from "./support/records.js";
+import { edit, newEvent, newPet, times } from "./support/records.js";
 import { describeServer } from "./support/servers.js";
+import { pathsIn, replaceAt, soundRecordsOf } from "./support/soundRecords.js";
 
 const RUNS = { seed: 20270301, numRuns: 40 };
 const SERVER_ANSWERS = /^(20[01]|4\d\d [a-z_]+( .*)?)$/s;
@@ -29,18 +21,6 @@ const awkwardValue = fc.oneof(
   fc.constantFrom(2 ** 53, -1, 1e308, "", "__proto__", "2027-13-01", "2027-03-01T24:00Z", [[]]),
 );
 
-/** The path to every value inside a JSON value, itself included. */
-function pathsIn(value) {
-  const children = value && typeof value === "object" ? Object.entries(value) : [];
-  return [[], ...children.flatMap(([key, child]) => pathsIn(child).map((path) => [key, ...path]))];
-}
-
-function replaceAt(value, [key, ...rest], replacement) {
-  if (key === undefined) return replacement;
-  const copy = Array.isArray(value) ? [...value] : { ...value };
-  return Object.assign(copy, { [key]: replaceAt(value[key], rest, replacement) });
-}
-
 /** A sound value with one part, at any depth, swapped for something awkward or left out. */
 const spoiled = (sound) =>
   fc
@@ -52,28 +32,7 @@ describeServer("Bad input", (server) => {
 
   beforeAll(async () => {
     ({ sam, milo } = await newFamily(server));
-    await sam.buyPro();
-    const pills = await sam.save("medications", newMedication(milo));
-    const { households, pets } = await sam.pull();
-    const meal = { slotId: milo.slots[0].id, mealDate: "2027-03-01" };
-    soundRecords = {
-      households: [
-        { id: sam.householdId, name: "Home", timeZone: "Asia/Tokyo" },
-        { id: sam.householdId, copy: households[0] },
-      ],
-      members: [{ id: sam.memberId, displayName: "Sam" }],
-      pets: [
-        newPet({ portionAmount: 1, notes: "" }),
-        { id: newPet().id, copy: pets[0] },
-        edit(milo, { notes: "", editStamps: { [newPet().id]: 1 } }),
-      ],
-      medications: [newMedication(milo, { endDate: null })],
-      reminderRules: [newRule(milo.slots[0], { leadMinutes: 5, recipientIds: [sam.memberId] })],
-      events: [newEvent(milo, { ...meal, note: "", revision: 1, formerMonths: ["2027-01"] })],
-      doses: [newDose(pills, { revision: 1 })],
-      withheldDoses: [newDose(pills, { note: "Not eating" })],
-      weights: [newWeight(milo)],
-    };
+    soundRecords = await soundRecordsOf(sam, milo);
   });
 
   test.each(Object.keys(COLLECTIONS))("spoiled %s are refused or stored", async (collection) => {

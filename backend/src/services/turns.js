@@ -1,8 +1,11 @@
-import { setImmediate as letOthersRun } from "node:timers/promises";
+import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
 
 // All households share the server's one thread. These keep any one of them from holding it.
 
 const SLICE_MS = 8;
+
+/** Long enough for another request to get from its first byte to its answer. */
+export const pause = () => sleep(2);
 
 /** Gives `inTurn(key, job)`, which runs the jobs of one key one at a time, with pauses between. */
 export function createTurns() {
@@ -31,12 +34,13 @@ export async function mapSlice(items, change) {
   return results;
 }
 
-/** Hands `takeSlice` the items that are left, until it has given a result for each of them. */
-export async function inSlices(items, takeSlice) {
-  const results = await takeSlice(items);
+/** Maps all the items, with a pause after each slice of time. */
+export async function mapInSlices(items, change) {
+  const results = [];
   while (results.length < items.length) {
-    await letOthersRun();
-    results.push(...(await takeSlice(items.slice(results.length))));
+    const startedAt = performance.now();
+    results.push(...(await mapSlice(items.slice(results.length), change)));
+    if (performance.now() - startedAt > SLICE_MS) await pause();
   }
   return results;
 }

@@ -5,14 +5,14 @@ import { SERVER_LIMITS } from "../limits.js";
 // joi merges preferences passed to `validate` on every call, and those of a schema only once.
 const readySchemas = new WeakMap();
 
-/** Stops counting at the limit, so that a huge input costs no more than one just over it. */
-function hasTooManyValues(input) {
+/** Stops counting at the limit, so that a huge input costs little more than one just over it. */
+export function hasTooManyValues(input) {
   const values = [input];
   for (const value of values) {
-    if (typeof value !== "object") continue;
-    for (const key in value) {
-      if (values.push(value[key]) > SERVER_LIMITS.valuesPerRecord) return true;
-    }
+    if (value === null || typeof value !== "object") continue;
+    const inner = Array.isArray(value) ? value : Object.values(value);
+    if (values.length + inner.length > SERVER_LIMITS.valuesPerRecord) return true;
+    values.push(...inner);
   }
   return false;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { SERVER_LIMITS } from "../../src/limits.js";
 import { DELETED_AT, times } from "./records.js";
 
 // The costliest records that a household can send, for the tests and the benchmark.
@@ -45,6 +46,16 @@ export const mostEditedPet = (fields) =>
   editedPet({ slotCount: LIMITS.slotsEverMade, versionsPerSlot: 9, ...fields });
 
 export const largeDeletedPet = () => mostEditedPet({ deletedAt: DELETED_AT });
+
+/** As the first release kept it, with every time replaced in every edit. */
+export function mostEditedMedication(pet, editCount = SERVER_LIMITS.timeVersionsToUpgrade) {
+  const most = LIMITS.timesPerMedication;
+  const timesAt = (step) => times(most - (step % 2), (at) => timeOfDayAt(step * most + at));
+  const timeVersions = times(editCount, (step) => versionAt(step, { times: timesAt(step) }));
+  const fields = { petId: pet.id, name: "Insulin", dose: "2 units", startDate: "2020-01-01" };
+  const stamps = { petId: 1, name: 1, dose: 1, startDate: 1 };
+  return copyOf(randomUUID(), { ...fields, timeVersions, stamps });
+}
 
 /** One zone's name, in another mix of letter case for each number. */
 export const spellingOf = (number) =>

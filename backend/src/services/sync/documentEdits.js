@@ -4,6 +4,7 @@ import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
 import { invalid, Refusal } from "../../errors/refusal.js";
+import { SERVER_LIMITS } from "../../limits.js";
 import { findChangeIds } from "../../repositories/recordRepository.js";
 import { assertCredibleStamps } from "../../restore/copies.js";
 import { bytesOf } from "../households/householdStore.js";
@@ -18,6 +19,19 @@ const isLive = (document) => !document.deletedAt;
 function assertOwn(collection, id, draft, caller) {
   if (collection === "households" && id !== draft.id) throw new Refusal("unknown_record");
   if (collection === "members" && id !== caller.memberId) throw new Refusal("not_author");
+}
+
+const countZones = ({ zoneVersions }) =>
+  new Set(zoneVersions.map(({ timeZone }) => timeZone.toLowerCase())).size;
+
+function checkHousehold(_draft, held, household) {
+  const { zoneChanges, zonesEverUsed } = SERVER_LIMITS;
+  if (household.zoneVersions.length > Math.max(zoneChanges + 1, held.zoneVersions.length)) {
+    throw limitReached(zoneChanges, "changes of time zone");
+  }
+  if (countZones(household) > Math.max(zonesEverUsed, countZones(held))) {
+    throw limitReached(zonesEverUsed, "time zones, earlier ones included");
+  }
 }
 
 function checkPet(draft, held, pet, caller) {
@@ -55,7 +69,12 @@ function checkReminderRule(draft, _held, rule) {
 }
 
 /** What the rest of the household has to say about a document that is sound in itself. */
-const CHECKS = { pets: checkPet, medications: checkMedication, reminderRules: checkReminderRule };
+const CHECKS = {
+  households: checkHousehold,
+  pets: checkPet,
+  medications: checkMedication,
+  reminderRules: checkReminderRule,
+};
 
 function settingsOf(document) {
   const { stamps, editStamps, updatedAt, versions, zoneVersions, timeVersions, ...fields } =

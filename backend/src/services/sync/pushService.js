@@ -12,8 +12,9 @@ import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { invalid, Refusal } from "../../errors/refusal.js";
 import { SERVER_LIMITS } from "../../limits.js";
 import { findEntries } from "../../repositories/recordRepository.js";
+import { refusalOfLongCopy } from "../../restore/copies.js";
 import { check } from "../../validation/check.js";
-import { createTurns, inSlices, mapSlice } from "../turns.js";
+import { createTurns, mapInSlices, mapSlice, pause } from "../turns.js";
 import { prepareDocumentEdits } from "./documentEdits.js";
 import { readIntervalEvents } from "./recentEntries.js";
 import { assertRoomInLog } from "./storageLimits.js";
@@ -135,6 +136,9 @@ async function prepareEntryEdits({ draft, caller: { memberId }, collection, reco
 const PREPARE = { document: prepareDocumentEdits, entry: prepareEntryEdits };
 
 function checkRecord(collection, sent) {
+  const refusal = sent?.copy && refusalOfLongCopy(sent.copy);
+  if (refusal) return { refusal };
+
   const checked = check(RECORD_SCHEMAS[collection], sent);
   const { author } = COLLECTIONS[collection];
   if (author && checked.value) checked.value.namesAuthor = author in sent;
@@ -174,9 +178,12 @@ export function createPushService({ store }) {
     /** Applies the records in order, and gives a result for each once all are on disk. */
     push: (caller, collection, sent) =>
       inTurn(caller.householdId, async () => {
-        const checkOne = (record) => checkRecord(collection, record);
-        const checked = await inSlices(sent, (rest) => mapSlice(rest, checkOne));
-        const refusals = await inSlices(checked, (rest) => commitSlice(caller, collection, rest));
+        const checked = await mapInSlices(sent, (record) => checkRecord(collection, record));
+        const refusals = await commitSlice(caller, collection, checked);
+        while (refusals.length < checked.length) {
+          await pause();
+          refusals.push(...(await commitSlice(caller, collection, checked.slice(refusals.length))));
+        }
         return sent.map((record, index) => resultOf(record, refusals[index]));
       }),
   };

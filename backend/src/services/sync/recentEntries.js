@@ -3,7 +3,7 @@ import { ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { intervalSlotsOf, lookBackMs } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import * as entries from "../../repositories/entryRepository.js";
-import { inSlices } from "../turns.js";
+import { mapInSlices } from "../turns.js";
 
 // What it takes to judge a pet's day: the entries of the days around it, and a few earlier ones.
 
@@ -39,7 +39,7 @@ async function findLastBefore(draft, pets, instant) {
     );
   }
 
-  const found = await inSlices(pets, async ([pet]) => (pet ? [await findOf(pet)] : []));
+  const found = await mapInSlices(pets, findOf);
   const seqs = found.flat().map(({ seq }) => seq);
   return entries.findBySeq(db, id, seqs);
 }

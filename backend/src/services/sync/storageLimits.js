@@ -1,5 +1,6 @@
 import { Refusal } from "../../errors/refusal.js";
 import { SERVER_LIMITS } from "../../limits.js";
+import { hasTooManyValues } from "../../validation/check.js";
 import { bytesOf } from "../households/householdStore.js";
 
 // What one household may store. Deleting something that the server holds is never refused.
@@ -27,8 +28,13 @@ export function assertRoomForDocument(draft, collection, held, edited) {
   const bytes = bytesOf(edited);
   const growth = bytes - bytesOf(held);
   if (growth <= 0) return;
-  if (bytes > bytesPerDocument) {
-    throw limitReached(bytesPerDocument / 1e3, "kB in one record, with its earlier versions");
+  // Measured as a phone would send it back after a restore, which must not be refused.
+  if (
+    bytes > bytesPerDocument ||
+    hasTooManyValues({ id: edited.id, changeId: null, copy: edited })
+  ) {
+    const message = "This record, with its earlier versions, has grown as large as one can be";
+    throw new Refusal("limit_reached", { message });
   }
   if (draft.documentBytes + growth > documentBytes) {
     throw limitReached(documentBytes / 1e6, "MB of pets, medications and settings");
