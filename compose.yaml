@@ -25,6 +25,7 @@ services:
       PGPASSWORD: ${DATABASE_PASSWORD}
       BILLING: ${BILLING:-}
       TRUST_PROXY: ${TRUST_PROXY:-}
+      NEW_HOUSEHOLDS_PER_DAY: ${NEW_HOUSEHOLDS_PER_DAY:-}
     ports:
       # For a proxy on this machine, which adds HTTPS.
       - "127.0.0.1:3000:3000"

@@ -7,6 +7,25 @@ import { sqliteStorage } from "../support/databases.js";
 import { newFamily } from "../support/phone.js";
 import * as make from "../support/records.js";
 
+async function useVersion2(sam, milo) {
+  const servings = [{ food: "Tuna", amount: 0.5, unit: "can" }];
+  const slots = [
+    { id: milo.slots[0].id, dayTimes: { 6: "09:30" }, servings },
+    { ...make.newSlot("Lunch", "12:30"), days: [1, 2, 3, 4, 5], automatic: true },
+    { ...make.newSlot("Bone", "15:00"), everyDays: 10 },
+  ];
+  const away = [{ from: "2027-04-01", until: "2027-04-08" }];
+  await sam.save("pets", make.edit(milo, { slots, away, vetName: "Dr Okafor" }));
+  await sam.addPet({ name: "Pip", archivedAt: make.DELETED_AT });
+  await sam.save("events", make.newEvent(milo, { kind: "treat", fedBy: "Grandma" }));
+  await sam.save("weights", make.newWeight(milo));
+  const drops = await sam.save("medications", make.newMedication(milo, { name: "Drops" }));
+  await sam.save("withheldDoses", make.newDose(drops, { note: "Not eating" }));
+  await sam.addMember("Kim", "2027-04-08");
+  await sam.addDevice();
+  await sam.addButton();
+}
+
 async function liveALittle(server) {
   const { DELETED_AT: deletedAt, edit, newEvent } = make;
   const { sam, alex, milo } = await newFamily(server);
@@ -30,10 +49,12 @@ async function liveALittle(server) {
   });
   await sam.save("events", newEvent(milo, { kind: "skipped", slotId: dinner.id, note: "Fasting" }));
   await sam.save("events", newEvent(milo, { deletedAt }));
+  await useVersion2(sam, milo);
   await sam.remove(alex);
 
   const secrets = { inviteCode: await sam.invite(), recoveryKey: await sam.recoveryKey() };
-  const { cursor, serverTime, changeIds, hasMore, progress, reset, ...records } = await sam.pull();
+  const { cursor, serverTime, changeIds, hasMore, progress, reset, apiVersion, ...records } =
+    await sam.pull();
   const [member, removedMember] = [sam, alex].map(({ server, ...session }) => session);
   changeIds.sort();
   return { madeAt: serverTime, member, removedMember, ...secrets, cursor, changeIds, records };
