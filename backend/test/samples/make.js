@@ -7,7 +7,7 @@ import { sqliteStorage } from "../support/databases.js";
 import { newFamily } from "../support/phone.js";
 import * as make from "../support/records.js";
 
-async function useVersion2(sam, milo) {
+async function addVersion2Records(sam, milo) {
   const servings = [{ food: "Tuna", amount: 0.5, unit: "can" }];
   const slots = [
     { id: milo.slots[0].id, dayTimes: { 6: "09:30" }, servings },
@@ -49,7 +49,7 @@ async function liveALittle(server) {
   });
   await sam.save("events", newEvent(milo, { kind: "skipped", slotId: dinner.id, note: "Fasting" }));
   await sam.save("events", newEvent(milo, { deletedAt }));
-  await useVersion2(sam, milo);
+  await addVersion2Records(sam, milo);
   await sam.remove(alex);
 
   const secrets = { inviteCode: await sam.invite(), recoveryKey: await sam.recoveryKey() };
