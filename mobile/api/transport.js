@@ -62,11 +62,13 @@ async function requestWithin(limitMs, { signal, mayBeLong, ...config }) {
 }
 
 /** Phones follow redirects by themselves, and iOS drops the token when it does. */
-const wasRedirected = ({ request }, serverUrl) =>
-  Boolean(request.responseURL) && new URL(request.responseURL).origin !== new URL(serverUrl).origin;
+function wasRedirected({ request: { responseURL }, config }) {
+  const withoutQuery = (url) => new URL(url).href.split("?")[0];
+  return Boolean(responseURL) && withoutQuery(responseURL) !== withoutQuery(client.getUri(config));
+}
 
 /** The error for an answer that is not the one that was asked for. */
-function errorOf(response, body, serverUrl) {
+function errorOf(response, body) {
   const { status, headers } = response;
   const retryAfterMs = Number(headers["retry-after"]) * 1000 || 0;
   const unusable = (trouble) => new UnreachableError({ trouble, status, retryAfterMs });
@@ -78,7 +80,7 @@ function errorOf(response, body, serverUrl) {
   }
   if (isTemporary(status)) return unusable("serverError");
   if (status === 426) return unusable(UPDATES[body.code]);
-  const isMisaddressed = body.code === "not_found" || wasRedirected(response, serverUrl);
+  const isMisaddressed = body.code === "not_found" || wasRedirected(response);
   if (status < 400 || !body.code || isMisaddressed) return unusable("notOurs");
   return new RefusedError({ ...body, status });
 }
@@ -108,6 +110,6 @@ export function createTransport({ serverUrl, token, isOnline = async () => true 
 
     const body = parseBody(response.data);
     if (response.status < 300 && isOurs(body, response.status)) return body;
-    throw errorOf(response, body, serverUrl);
+    throw errorOf(response, body);
   };
 }

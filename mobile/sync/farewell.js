@@ -6,8 +6,9 @@ import { isEntryItem } from "./store/outbox.js";
  * can pass on what never reached the others:
  * `{ reason, householdName, timeZone, unsent: [{ collection, entry, at, petName, medicationName }] }`
  */
-export function farewellOf({ view, outbox }, reason) {
-  if (!view) return { reason, householdName: null, timeZone: null, unsent: [] };
+export function farewellOf({ view, outbox, farewell }, reason) {
+  // A phone that was killed before it could clear its keychain is told a second time, with no data.
+  if (!view) return farewell ?? { reason, householdName: null, timeZone: null, unsent: [] };
   const nameOf = (documents, id) => documents.find((one) => one.id === id)?.name ?? null;
   const unsent = outbox
     .filter((item) => isEntryItem(item) && !item.record.deletedAt)

@@ -90,8 +90,6 @@ export function createHouseholds({ openStorage, openKeychain, ...options }) {
     /** The clients that hold a household. */
     joined,
     getActive: () => active,
-    /** True until anything is saved, and again if the browser clears the site's data. */
-    isUntouched: () => clients.every(({ store }) => store.getState().format === null),
     show,
 
     /** Opens the stored data once, whoever asks first. After a failure, the next call tries again. */

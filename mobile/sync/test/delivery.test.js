@@ -185,7 +185,7 @@ describe("backing off", () => {
 });
 
 describe("the guard, on an app that has just opened", () => {
-  const ask = (phone) => phone.feedings.findReasonsToAsk([{ pet: petOf(phone), at: Date.now() }]);
+  const ask = (phone) => phone.feedings.check([{ pet: petOf(phone), at: Date.now() }]);
 
   test("sees a feeding that was logged while it was closed", async () => {
     const { sam, alex } = await world.couple();
@@ -194,7 +194,7 @@ describe("the guard, on an app that has just opened", () => {
     // With its time limit held still, a busy machine cannot make it give up.
     jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate", "queueMicrotask"] });
     alex.engine.start();
-    expect(await ask(alex)).toMatchObject([{ id }]);
+    expect(await ask(alex)).toMatchObject([{ event: { id } }]);
   });
 
   test("waits one second for a slow server, then decides on what it has", async () => {
@@ -217,6 +217,6 @@ describe("the guard, on an app that has just opened", () => {
     jest.useFakeTimers();
     sam.engine.start();
     const [{ id }, reasons] = await Promise.all([feed(sam), ask(sam)]);
-    expect(reasons).toMatchObject([{ id, syncState: "pending" }]);
+    expect(reasons).toMatchObject([{ event: { id, syncState: "pending" } }]);
   });
 });

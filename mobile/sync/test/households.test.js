@@ -141,9 +141,15 @@ test("a phone takes ten households, and a failed attempt takes no place", async 
   expect(new Set(app.joined().map(idOf)).size).toBe(10);
 });
 
-test("a phone that started over is told apart from one whose storage was cleared", async () => {
-  const app = await openApp();
-  expect(app.isUntouched()).toBe(true);
-  await (await joinHouseholdOf(app, await world.founder())).session.forget(null);
-  expect((await openApp(app)).isUntouched()).toBe(false);
+test("the list of what was never sent survives a kill before the keychain is cleared", async () => {
+  const { robin, app, atRobins } = await sitterOfTwo();
+  await feed(atRobins);
+  const credentials = await atRobins.session.getCredentials();
+  await robin.membership.removeMember(credentials.memberId);
+  await expect(app.syncOnce()).rejects.toMatchObject({ code: "member_removed" });
+  await app.keychains[atRobins.place].write(credentials);
+
+  const again = await openApp(app);
+  await expect(again.syncOnce()).rejects.toMatchObject({ code: "member_removed" });
+  expect(again.clients[atRobins.place].store.getState().farewell.unsent).toHaveLength(1);
 });

@@ -103,10 +103,12 @@ export async function simulate(seed, { world, clock, releasedApp }) {
     phones.sitter.disk.keysLeft = Infinity;
     const { account } = stateOf(phones.sitter);
     if (account && !sitterIsShutOut()) return;
-    // A restored server that has removed her leaves her data alone, so she starts over herself.
     const { members } = await samsApi.pull({ recent: true });
-    const wasRemoved = members.some(({ id, removedAt }) => id === account?.memberId && removedAt);
-    if (wasRemoved) await phones.sitter.session.forget(null);
+    const member = members.find(({ id }) => id === account?.memberId);
+    // A later restore has let her back in, which her phone finds when it next tries.
+    if (member && !member.removedAt) return phones.sitter.engine.restart();
+    // A restored server that has removed her leaves her data alone, so she starts over herself.
+    if (member) await phones.sitter.session.forget(null);
     await join(phones.sitter, "Kim");
   }
 
