@@ -213,3 +213,22 @@ test("a rule out of range says why beside the field, and saves nothing", async (
   ]);
   expect((await viewOf(sam)).reminderRules).toEqual([]);
 });
+
+test("rules show each time that a meal can have, and leave out the feeder's meals", async ({
+  world,
+}) => {
+  const { sam, milo } = await beforeBreakfast(world);
+  await buyPro(sam);
+  const [breakfast, dinner] = milo.slots;
+  const slots = [
+    { id: breakfast.id, dayTimes: { 6: "09:30" } },
+    { id: dinner.id, automatic: true },
+  ];
+  await sam.act(({ queueing }) => queueing.editDocuments("pets", [{ id: milo.id, slots }]));
+  const page = await sam.open(`/pet/${milo.id}/reminders`);
+  await field(page, "Breakfast: Quiet hours").check();
+  await field(page, "Breakfast: Until").fill("08:00");
+  await expect(shown(page, /^The 07:30 meal · Never reminds/)).toBeVisible();
+  await expect(shown(page, "The 09:30 meal · Reminds at 09:30")).toBeVisible();
+  await expect(field(page, "Dinner: Lead time")).toHaveCount(0);
+});

@@ -1,4 +1,5 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { timeOnWeekday } from "@pet-feeding-log/rules/records/slots";
 import { timesToRemind } from "@pet-feeding-log/rules/reminders/rule";
 import { useStore } from "@tanstack/react-form";
 import { StyleSheet } from "react-native";
@@ -15,21 +16,27 @@ import { SPACE } from "@/constants/theme";
 import { useHousehold } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { describeTiming } from "@/utils/describeSchedule";
-import { formatTime, joinDetails } from "@/utils/format";
+import { formatList, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { ruleSchema } from "./ruleForm";
 
 /** What the settings add up to, so that quiet hours never swallow a reminder unnoticed. */
-function Summary({ slot, values }) {
+function Summary({ timeOfDay, isOneOfSeveral, values }) {
   const { calendar, now } = useMealContext();
   const { value: rule, error } = ruleSchema.validate(values);
-  const meal = { at: calendar.instantOf(calendar.dateOf(now), slot.timeOfDay) };
-  const times = (error ? [] : timesToRemind(meal, rule, calendar))
-    .map(({ at }) => formatTime(calendar.timeOf(at)))
-    .join(t("reminders.rules.and"));
-  const summary = t(times ? "reminders.rules.summary" : "reminders.rules.silent", { times });
+  const meal = { at: calendar.instantOf(calendar.dateOf(now), timeOfDay) };
+  const times = (error ? [] : timesToRemind(meal, rule, calendar)).map(({ at }) =>
+    formatTime(calendar.timeOf(at)),
+  );
+  const isSilent = times.length === 0;
+  const summary = joinDetails(
+    isOneOfSeveral && t("reminders.rules.mealAt", { time: formatTime(timeOfDay) }),
+    isSilent
+      ? t("reminders.rules.silent")
+      : t("reminders.rules.summary", { times: formatList(times) }),
+  );
   // A space keeps the line's height while what is typed does not add up.
-  return <Text tone={times ? "secondary" : "attention"}>{error ? " " : summary}</Text>;
+  return <Text tone={isSilent ? "attention" : "secondary"}>{error ? " " : summary}</Text>;
 }
 
 function Recipients({ field, label, "aria-label": name }) {
@@ -67,6 +74,7 @@ function Recipients({ field, label, "aria-label": name }) {
 /** The rule of one slot, which is `rules[index]` in the form. */
 export function RuleEditor({ form, index, slot }) {
   const values = useStore(form.store, (state) => state.values.rules[index]);
+  const mealTimes = [...new Set(slot.days.map((day) => timeOnWeekday(slot, day)))];
   const pathOf = (key) => `rules[${index}].${key}`;
   const names = (key) => {
     const label = t(`reminders.rules.${key}`);
@@ -75,7 +83,14 @@ export function RuleEditor({ form, index, slot }) {
 
   return (
     <Section title={joinDetails(slot.label, describeTiming(slot))}>
-      <Summary slot={slot} values={values} />
+      {mealTimes.map((time) => (
+        <Summary
+          key={time}
+          timeOfDay={time}
+          isOneOfSeveral={mealTimes.length > 1}
+          values={values}
+        />
+      ))}
       <Card>
         <Stack style={styles.part}>
           {["leadMinutes", "followUpMinutes"].map((key) => (

@@ -2,6 +2,8 @@ import { findExtraBefore } from "../meals/guard.js";
 import { isFeeding, judgeDays } from "../meals/status.js";
 import { judgeDoses } from "../medications/status.js";
 import { trueTimeOf } from "../schedule/clock.js";
+import { lookBackMs } from "../schedule/intervals.js";
+import { activeSlots } from "../schedule/slots.js";
 import { BASIC_RULE, isQuietAt, isRecipient, timesToRemind } from "./rule.js";
 
 // A call is one reason to remind at one instant: `{ kind, occasion, at, pet, subject }`.
@@ -44,7 +46,12 @@ function callsForMeal(meal, pet, events, log) {
   const isLate = (event) => meal.status === "missed" && trueTimeOf(event) > meal.closesAt;
   if (events.some((event) => isFeeding(event) && isLate(event))) return [];
 
-  const extra = findExtraBefore({ pet, meal, events, calendar: log.calendar });
+  // Most planned meals are weeks away, and asking the guard about each would be slow.
+  const since = meal.at - lookBackMs(pet);
+  const isNear = (event) => trueTimeOf(event) > since;
+  const extra = events.some(isNear)
+    ? findExtraBefore({ pet, meal, events, calendar: log.calendar })
+    : null;
   // Someone who fed after a reminder has answered it, even if the feeding is outside the window.
   const isAnswered = ({ occasion, at }) =>
     extra && (occasion === "followUp" || (at <= log.now && trueTimeOf(extra) >= at));
@@ -56,12 +63,15 @@ function callsForMeal(meal, pet, events, log) {
 /** The calls to this phone's member about the unlogged meals of some dates. */
 export function mealCallsOn(dates, log) {
   const { now, calendar } = log;
-  return petsAtHome(log).flatMap((pet) => {
-    const events = log.events.filter((event) => event.petId === pet.id);
-    return judgeDays({ pet, dates, events, now, calendar })
-      .flatMap(({ meals }) => meals.filter(isUnlogged))
-      .flatMap((meal) => callsForMeal(meal, pet, events, log));
-  });
+  const isFedByHand = (pet) => activeSlots(pet).some((slot) => !slot.automatic);
+  return petsAtHome(log)
+    .filter(isFedByHand)
+    .flatMap((pet) => {
+      const events = log.events.filter((event) => event.petId === pet.id);
+      return judgeDays({ pet, dates, events, now, calendar })
+        .flatMap(({ meals }) => meals.filter(isUnlogged))
+        .flatMap((meal) => callsForMeal(meal, pet, events, log));
+    });
 }
 
 /**

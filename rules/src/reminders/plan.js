@@ -11,7 +11,6 @@ const RESERVED_PER_HOUSEHOLD = 3;
 
 /** Far enough to reach the next meal of the longest interval. */
 const HORIZON_DAYS = LIMITS.everyDays.max + 1;
-const DAYS_PER_STEP = 4;
 const LONGEST_LEAD = LIMITS.leadMinutes.max * millisecondsInMinute;
 
 const soonestFirst = (a, b) => a.at - b.at || Number(b.kind === "dose") - Number(a.kind === "dose");
@@ -35,8 +34,8 @@ function remindersOf(log, { remindsOfMeals, limit }) {
     return [...byId.values()].filter(({ at }) => at > now && at < earliest).length > limit;
   }
 
-  // Each step is as long as all before it, so that a sparse schedule takes only a few.
-  for (let from = -1, to = DAYS_PER_STEP; from <= HORIZON_DAYS; from = to + 1, to *= 2) {
+  // The range of days doubles at each step, so that a sparse schedule takes only a few steps.
+  for (let from = -1, to = 1; from <= HORIZON_DAYS; from = to + 1, to *= 2) {
     const [first, last] = [from, Math.min(to, HORIZON_DAYS)].map((day) =>
       addDays(calendar.dateOf(now), day),
     );
