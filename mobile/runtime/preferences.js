@@ -9,7 +9,7 @@ const DEFAULTS = {
   remindersOn: true,
   wasAskedAboutReminders: false,
   dismissedExactAlarms: false,
-  /** The member who has seen their recovery key, or waved the prompt for it away. */
+  /** The dismissed prompts to save a recovery key. Version 0.1 stored one, not a list. */
   recoveryPromptedFor: null,
   /** The `proUntil` whose passing this phone no longer needs to be told about. */
   dismissedLapse: null,

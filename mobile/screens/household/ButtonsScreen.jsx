@@ -6,7 +6,6 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
 import { Page, Section, Stack } from "@/components/common/Page";
-import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { SubmitButton, submitOnce } from "@/components/forms/SubmitButton";
 import { TextField } from "@/components/forms/TextField";
@@ -14,12 +13,12 @@ import { AwaitingServer } from "@/components/household/AwaitingServer";
 import { Plate } from "@/components/household/CodePlate";
 import { useButtons, useConnectButton, useRevokeButton } from "@/hooks/queries/devices";
 import { useHousehold } from "@/hooks/queries/household";
-import { ask } from "@/hooks/store/overlays";
 import { useValidatedForm } from "@/hooks/useValidatedForm";
 import { nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { OnlyHereNotice } from "./CodeToShare";
 import { copyText } from "./copyText";
+import { RevocableRow } from "./RevocableRow";
 import { useDayName } from "./useDayName";
 
 const NEW_BUTTON = Joi.object({ name: displayName.label(t("household.buttons.name")) });
@@ -93,23 +92,14 @@ function ButtonRow({ button: { id, name, connectedBy, connectedAt } }) {
   const revocation = useRevokeButton();
   const connection = { name: nameOf(names, connectedBy), date: dayName.ofInstant(connectedAt) };
 
-  async function confirm() {
-    const isConfirmed = await ask({
-      title: t("household.buttons.disconnectTitle", { name }),
-      message: t("household.buttons.disconnectMessage"),
-      confirmLabel: t("household.buttons.disconnect"),
-      icon: "gesture-tap-button",
-    });
-    if (isConfirmed) revocation.mutate(id);
-  }
-
   return (
-    <Row
+    <RevocableRow
+      id={id}
+      words="household.buttons"
+      revocation={revocation}
       icon="gesture-tap-button"
       title={name}
       detail={t("household.buttons.connectedBy", connection)}
-      disabled={revocation.isPending}
-      onPress={confirm}
     />
   );
 }

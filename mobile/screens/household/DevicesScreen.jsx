@@ -7,36 +7,23 @@ import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { AwaitingServer } from "@/components/household/AwaitingServer";
 import { useDeviceLink, useDevices, useSignOutDevice } from "@/hooks/queries/devices";
-import { ask } from "@/hooks/store/overlays";
 import { t } from "@/utils/translate";
 import { CodeToShare, OnlyHereNotice } from "./CodeToShare";
+import { RevocableRow } from "./RevocableRow";
 import { useDayName } from "./useDayName";
 
 function DeviceRow({ device: { id, name, addedAt, isThisDevice } }) {
   const dayName = useDayName();
   const signOut = useSignOutDevice();
-  const title = name ?? t("household.devices.unnamed");
+  const row = {
+    icon: "cellphone",
+    title: name ?? t("household.devices.unnamed"),
+    detail: t("household.devices.added", { date: dayName.ofInstant(addedAt) }),
+  };
 
-  async function confirm() {
-    const isConfirmed = await ask({
-      title: t("household.devices.signOutTitle", { name: title }),
-      message: t("household.devices.signOutMessage"),
-      confirmLabel: t("household.devices.signOut"),
-      icon: "logout",
-    });
-    if (isConfirmed) signOut.mutate(id);
-  }
-
-  return (
-    <Row
-      icon="cellphone"
-      title={title}
-      detail={t("household.devices.added", { date: dayName.ofInstant(addedAt) })}
-      {...(isThisDevice
-        ? { trailing: <Pill label={t("household.devices.thisOne")} /> }
-        : { onPress: confirm, disabled: signOut.isPending })}
-    />
-  );
+  if (isThisDevice)
+    return <Row {...row} trailing={<Pill label={t("household.devices.thisOne")} />} />;
+  return <RevocableRow {...row} id={id} words="household.devices" revocation={signOut} />;
 }
 
 export default function DevicesScreen() {

@@ -14,7 +14,8 @@ function RecoveryPrompt() {
   const isAlone = members.every((member) => member.id === me.id || isGuest(member));
   // An ended key is asked about afresh, though the first prompt was dismissed.
   const occasion = keyHasEnded ? `${me.id}:ended` : me.id;
-  const dismissed = [usePreferences(({ recoveryPromptedFor }) => recoveryPromptedFor)].flat();
+  const stored = usePreferences(({ recoveryPromptedFor }) => recoveryPromptedFor);
+  const dismissed = [stored ?? []].flat();
   if (me.recoveryKeyId || !(isAlone || keyHasEnded) || dismissed.includes(occasion)) return null;
 
   const show = () => navigation.navigate("RecoveryKey");

@@ -9,6 +9,7 @@ import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { invalid, Refusal } from "../../errors/refusal.js";
 import { applyEntry } from "../sync/pushService.js";
 import { readRecentOfPet } from "../sync/recentEntries.js";
+import { inSlices, mapSlice } from "../turns.js";
 
 /** The pets that Today shows, in its order. */
 const activePets = (draft) =>
@@ -35,7 +36,7 @@ const feederOf = (draft, event) =>
   event.fedBy ?? distinctNames(draft.list("members")).get(event.memberId);
 
 /** The guard's question, as the app would ask it. */
-function questionFor(draft, calendar, { type, event, meal, nextDueDate }) {
+function questionFor(draft, { type, event, meal, nextDueDate }, { at, calendar }) {
   if (type === "feeder") return `The feeder gives ${meal.label} at ${meal.timeOfDay}. Log anyway?`;
   const name = feederOf(draft, event);
   const nextDue = nextDueDate ? ` The next is due on ${nextDueDate}.` : "";
@@ -43,7 +44,7 @@ function questionFor(draft, calendar, { type, event, meal, nextDueDate }) {
     return `Skipped by ${name}${event.note && ` (${event.note})`}.${nextDue} Log anyway?`;
   }
   const { date, time } = calendar.wallClockOf(trueTimeOf(event));
-  const day = date === calendar.dateOf(draft.now) ? "" : ` on ${date}`;
+  const day = date === calendar.dateOf(at) ? "" : ` on ${date}`;
   return `Already fed by ${name} at ${time}${day}.${nextDue} Log again?`;
 }
 
@@ -55,7 +56,8 @@ async function feed(draft, { memberId, button }, request) {
   if (!request.force) {
     const calendar = createCalendar(draft.household);
     const reason = findReasonToAsk({ pet, events, at, calendar, byFeeder: Boolean(button) });
-    if (reason) throw new Refusal("already_fed", { message: questionFor(draft, calendar, reason) });
+    if (reason)
+      throw new Refusal("already_fed", { message: questionFor(draft, reason, { at, calendar }) });
   }
 
   const record = {
@@ -90,9 +92,8 @@ async function statusOf(draft, pet) {
 }
 
 async function readStatus(draft) {
-  const pets = [];
-  for (const pet of activePets(draft)) pets.push(await statusOf(draft, pet));
-  return { pets };
+  const readSome = (pets) => mapSlice(pets, (pet) => statusOf(draft, pet));
+  return { pets: await inSlices(activePets(draft), readSome) };
 }
 
 /** Logging and reading for buttons, feeders and dashboards, by the same rules as the app. */
