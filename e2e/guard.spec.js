@@ -1,6 +1,6 @@
 import { GUARD_CASES } from "../rules/test/guardCases.js";
 import { logOf, morning } from "./support/scenes.js";
-import { button, expect, field, mealRow, shown, test } from "./support/test.js";
+import { button, expect, field, mealRow, row, shown, test } from "./support/test.js";
 import { holdRequests, stopClock } from "./support/timing.js";
 
 const dialog = (page) => page.getByRole("dialog");
@@ -16,8 +16,8 @@ for (const { name, meals, fed, tap, logs } of GUARD_CASES) {
     if (logs === undefined) {
       await expect(dialog(page)).toContainText(`Already fed by Sam at ${fed}. Log again?`);
     } else {
-      const row = logs ? mealRow(page, logs) : page.getByRole("button", { name: /^Extra feeding/ });
-      await expect(row).toContainText(`Fed by Alex at ${tap}`);
+      const line = logs ? mealRow(page, logs) : page.getByRole("button", { name: /^Extra feeding/ });
+      await expect(line).toContainText(`Fed by Alex at ${tap}`);
     }
   });
 }
@@ -121,6 +121,7 @@ test("tomorrow's meal can be skipped, is not missed, and feeding it shows who an
 }) => {
   const { sam, alex, milo } = await morning(world);
   const page = await sam.open(`/pet/${milo.id}`);
+  await row(page, /^Tomorrow/).click();
   await mealRow(page, "Breakfast").last().click();
   await button(page, "Skip this meal").click();
   await field(page, "Reason").fill("Fasting for surgery");
