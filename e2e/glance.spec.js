@@ -37,9 +37,7 @@ test("the card says what to give, how long ago, and the first line of the notes"
   await expect(shown(page, "Likes walks")).toBeHidden();
 
   await alex.feed(milo, "07:35");
-  await expect(card(page, "Milo")).toContainText(
-    /Fed 5 min ago.*Breakfast again.*Next at 18:00 · ½ cup/,
-  );
+  await expect(card(page, "Milo")).toContainText(/Fed 5 min ago.*Breakfast again.*Dinner: ½ cup/);
 });
 
 test("doses sit among the meals, in order of time", async ({ world }) => {

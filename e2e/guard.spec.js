@@ -16,7 +16,9 @@ for (const { name, meals, fed, tap, logs } of GUARD_CASES) {
     if (logs === undefined) {
       await expect(dialog(page)).toContainText(`Already fed by Sam at ${fed}. Log again?`);
     } else {
-      const line = logs ? mealRow(page, logs) : page.getByRole("button", { name: /^Extra feeding/ });
+      const line = logs
+        ? mealRow(page, logs)
+        : page.getByRole("button", { name: /^Extra feeding/ });
       await expect(line).toContainText(`Fed by Alex at ${tap}`);
     }
   });

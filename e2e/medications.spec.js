@@ -124,7 +124,7 @@ test("two phones that mark one dose offline both show it given twice", async ({ 
     await page.context().setOffline(true);
     await world.setTime(`08:0${at}`);
     await markButton(page, "08:00").click();
-    await expect(doseRow(page, "08:00")).toContainText(`08:0${at} · Pending`);
+    await expect(doseRow(page, "08:00")).toContainText(`08:0${at} · 1 tablet · Pending`);
   }
   for (const page of pages) await page.context().setOffline(false);
   for (const page of pages) {

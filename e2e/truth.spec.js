@@ -30,10 +30,38 @@ test("a phone that has not heard yet says so, and offers to remove a tap that ne
   await expect(mealRow(page, "Breakfast")).toContainText("Fed by Alex");
 
   letThrough();
-  await expect(dialog(page)).toContainText("Just heard: already fed by Sam at 07:40");
-  await button(dialog(page), "Remove my entry").click();
+  await expect(shown(page, "Just heard about Milo: already fed by Sam at 07:40")).toBeVisible();
+  await button(page, "Remove mine").click();
   await expect(mealRow(page, "Breakfast")).not.toContainText("Alex");
   await expect(shown(page, "Checking with the household…")).toBeHidden();
+});
+
+test("only the later of two phones is warned, and no longer once the other entry has gone", async ({
+  world,
+}) => {
+  const { sam, alex } = await morning(world);
+  const [page, other] = [await sam.open(), await alex.open()];
+  await other.context().setOffline(true);
+  await button(page, "Fed Milo").click();
+  await world.setTime("07:41");
+  await button(other, "Fed Milo").click();
+  await other.context().setOffline(false);
+  await expect(button(other, "Remove mine")).toBeVisible();
+  await expect(mealRow(page, "Breakfast")).toContainText("Fed twice");
+  await expect(button(page, "Remove mine")).toBeHidden();
+
+  await button(page, "Remove my entry").click();
+  await expect(button(other, "Remove mine")).toBeHidden();
+});
+
+test("a card does not call for food just after an extra feeding that may have been the meal", async ({
+  world,
+}) => {
+  const { sam, alex, milo } = await morning(world);
+  await sam.feed(milo, "05:40");
+  const page = await alex.open();
+  await expect(card(page, "Milo")).toContainText(/Fed 2 h ago.*Logs Breakfast/);
+  await expect(shown(page, "Breakfast is due")).toBeHidden();
 });
 
 test("an evening that nobody logged is still on the card at 00:30 and at 06:00", async ({

@@ -56,12 +56,7 @@ export const describeDoseQuestion = (medication, reason, view) => ({
 });
 
 /** For a reason that was heard of only after the entry had been logged. */
-export function describeLateNews(reason, view) {
-  const { facts, details } = explain(reason, view);
-  return {
-    message: t("today.lateNews.message", { news: t(`today.lateNews.${reason.type}`, facts) }),
-    details,
-    confirmLabel: t("today.removeMine"),
-    cancelLabel: t("today.lateNews.keep"),
-  };
+export function describeLateNews(subject, reason, view) {
+  const news = t(`today.lateNews.${reason.type}`, explain(reason, view).facts);
+  return t("today.lateNews.message", { subject, news });
 }

@@ -1,5 +1,6 @@
 import { buildTimeline } from "@pet-feeding-log/rules/widget/timeline";
-import { describeLastFeeding, isDueNow, mealLook } from "@/components/today/wording";
+import { isDueNow } from "@pet-feeding-log/rules/schedule/windows";
+import { describeLastFeeding, mealLook } from "@/components/today/wording";
 import { feedLinkOf } from "@/platform/server";
 import { formatDate, formatDay, formatMoment, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";

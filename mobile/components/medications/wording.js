@@ -1,10 +1,6 @@
 import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
-import {
-  describeSyncState,
-  describeWrongClock,
-  isDueNow,
-  statusLook,
-} from "@/components/today/wording";
+import { isDueNow } from "@pet-feeding-log/rules/schedule/windows";
+import { describeSyncState, describeWrongClock, statusLook } from "@/components/today/wording";
 import { describeTiming } from "@/utils/describeSchedule";
 import { formatDate, formatTimeOf, joinDetails, nameOf } from "@/utils/format";
 import { t } from "@/utils/translate";

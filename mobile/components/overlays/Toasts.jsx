@@ -10,8 +10,13 @@ import { SwipeAway } from "./SwipeAway";
 // `showToast` speaks on a phone. A browser reads out the changes to a region that is always there.
 const LIVE_REGION = Platform.OS === "web" && { role: "status" };
 
-function Toast({ toast: { key, message, actions }, isSharingRoom }) {
+const PLAIN = { fill: "toast", text: "onToast", action: "toastAction" };
+const WARNING = { fill: "attention", text: "onPrimary", action: "onPrimary" };
+
+function Toast({ toast: { key, message, actions, isWarning }, isSharingRoom }) {
   const { colors } = useTheme();
+  const look = isWarning ? WARNING : PLAIN;
+  const isCut = isSharingRoom && !isWarning;
   const close = () => closeToast(key);
 
   function press(action) {
@@ -20,18 +25,18 @@ function Toast({ toast: { key, message, actions }, isSharingRoom }) {
   }
 
   const toast = (
-    <FadeIn style={[styles.toast, { backgroundColor: colors.toast }]}>
+    <FadeIn style={[styles.toast, { backgroundColor: colors[look.fill] }]}>
       <Text
-        variant="caption"
-        tone="onToast"
-        numberOfLines={isSharingRoom ? 2 : undefined}
-        style={styles.message}
+        variant={isWarning ? "strong" : "caption"}
+        tone={look.text}
+        numberOfLines={isCut ? 2 : undefined}
+        style={[styles.message, isWarning && styles.wholeLine]}
       >
         {message}
       </Text>
-      {(isSharingRoom ? actions.slice(-1) : actions).map((action) => (
+      {(isCut ? actions.slice(-1) : actions).map((action) => (
         <Touchable key={action.label} style={styles.action} onPress={() => press(action)}>
-          <Text variant="strong" tone="toastAction">
+          <Text variant="strong" tone={look.action}>
             {action.label}
           </Text>
         </Touchable>
@@ -42,7 +47,11 @@ function Toast({ toast: { key, message, actions }, isSharingRoom }) {
     <SwipeAway
       grip={toast}
       onSwipe={close}
-      style={[styles.place, actions.length === 0 && styles.untouchable]}
+      style={[
+        styles.place,
+        isWarning && styles.wholeLine,
+        actions.length === 0 && styles.untouchable,
+      ]}
     />
   );
 }
@@ -77,5 +86,6 @@ const styles = StyleSheet.create({
     flexBasis: ems(HAS_LARGE_TEXT ? 8 : 3),
     paddingVertical: SPACE.xs,
   },
+  wholeLine: { flexBasis: "100%" },
   action: { justifyContent: "center", paddingHorizontal: SPACE.s },
 });

@@ -5,10 +5,7 @@ import { Touchable } from "@/components/common/Touchable";
 import { PetAvatar } from "@/components/pets/PetAvatar";
 import { ems, HAS_LARGE_TEXT, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { describeHeadline, describeTarget } from "./headline";
-import { describeSyncState, isDueNow } from "./wording";
 
 /** Room for a name and an answer of two lines, so that a longer answer moves nothing. */
 const HEIGHT = 63;
@@ -40,61 +37,43 @@ function FedButton({ pet, target, isWaiting, onPress }) {
   );
 }
 
-/**
- * The top of a pet's card: the answer, and the "Fed" button beside it. With `onOpenPet` it also says
- * which pet this is, when it was last fed and the first line of its notes, as Pet Detail does itself.
- */
-export function CardHead({ day, photo, context, isChecking, onOpenPet, onFed }) {
-  const { pet, openMeal } = day;
-  const { text, tone, lastFed } = describeHeadline(day, context, isChecking);
-  const [note] = pet.notes.split("\n");
+/** The answer, and the "Fed" button beside it. With `onOpenPet`, it also says which pet this is. */
+export function CardHead({ pet, photo, headline, target, onOpenPet, onFed }) {
   const hasRoomForPhoto = useWindowDimensions().width >= ems(25);
   const answer = (
-    <Text variant={onOpenPet ? "strong" : "section"} tone={tone}>
-      {text}
+    <Text variant={onOpenPet ? "strong" : "section"} tone={headline.tone}>
+      {headline.text}
     </Text>
   );
 
   return (
     <View style={styles.head}>
-      <View style={styles.top}>
-        {onOpenPet ? (
-          <Touchable style={styles.pet} onPress={onOpenPet}>
-            {hasRoomForPhoto && <PetAvatar species={pet.species} photo={photo} size={40} />}
-            <View style={styles.words}>
-              <Text variant="name" numberOfLines={HAS_LARGE_TEXT ? 2 : 1}>
-                {pet.name}
-              </Text>
-              {answer}
-            </View>
-          </Touchable>
-        ) : (
-          <View style={styles.pet}>{answer}</View>
-        )}
-        <FedButton
-          pet={pet}
-          target={describeTarget(day, context.now)}
-          isWaiting={isDueNow(openMeal, context.now)}
-          onPress={onFed}
-        />
-      </View>
-      {onOpenPet && (
-        <Text variant="caption" tone="secondary">
-          {joinDetails(lastFed, describeSyncState(pet))}
-        </Text>
+      {onOpenPet ? (
+        <Touchable style={styles.pet} onPress={onOpenPet}>
+          {hasRoomForPhoto && <PetAvatar species={pet.species} photo={photo} size={40} />}
+          <View style={styles.words}>
+            <Text variant="name" numberOfLines={HAS_LARGE_TEXT ? 2 : 1}>
+              {pet.name}
+            </Text>
+            {answer}
+          </View>
+        </Touchable>
+      ) : (
+        <View style={styles.pet}>{answer}</View>
       )}
-      {onOpenPet && Boolean(note) && (
-        <Text variant="caption" numberOfLines={HAS_LARGE_TEXT ? 3 : 1}>
-          {note}
-        </Text>
-      )}
+      <FedButton pet={pet} target={target} isWaiting={headline.needsFeeding} onPress={onFed} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: SPACE.m, paddingTop: SPACE.s },
-  top: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.s, marginBottom: 2 },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+  },
   pet: {
     flexGrow: 1000,
     flexShrink: 1,

@@ -8,11 +8,11 @@ import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { TapShield } from "@/components/overlays/TapShield";
 import { Toasts } from "@/components/overlays/Toasts";
-import { SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { HAS_LARGE_TEXT, SPACE, TOUCH_TARGET, TYPE } from "@/constants/theme";
 import { isOnCard, useOverlays } from "@/hooks/store/overlays";
 import { t } from "@/utils/translate";
 import { describeWhatToGive } from "./headline";
-import { canChange, isDueNow } from "./wording";
+import { canChange } from "./wording";
 
 /** About as long as a bowl stays down. After that, the appetite is in the entry's details. */
 const APPETITE_ASKED_MS = millisecondsInHour;
@@ -39,29 +39,44 @@ const AppetiteChoices = ({ onChoose }) => (
 );
 
 /**
- * The line below "Fed". It says what to give, then holds the Undo of what was just logged, then asks
- * how much was eaten. It keeps its height throughout, so that no other pet's button moves.
+ * The lines below "Fed": any `lastFed` and `note`, then one that says what to give, holds the Undo
+ * of what was just logged, or asks how much was eaten. It keeps room for the tallest of those, so
+ * that no other pet's button moves.
  */
-export function CardStrip({ day, context, onAppetite, onMore }) {
-  const { pet, lastFeeding, openMeal } = day;
+export function CardStrip({ day, lastFed, note, needsFeeding, context, onAppetite, onMore }) {
+  const { pet, lastFeeding } = day;
   const toasts = useOverlays(
     useShallow((overlays) =>
       overlays.toasts.filter((toast) => toast.petId === pet.id && isOnCard(toast, overlays)),
     ),
   );
-  const isWaiting = isDueNow(openMeal, context.now);
-  const asksAppetite = !isWaiting && awaitsAppetite(lastFeeding, context);
+  const asksAppetite = !needsFeeding && awaitsAppetite(lastFeeding, context);
+  const food = describeWhatToGive(day, context);
+  const minHeight = TOUCH_TARGET + [lastFed, note].filter(Boolean).length * TYPE.caption.lineHeight;
 
   return (
     <View style={styles.strip}>
-      <View style={styles.content}>
+      <View style={[styles.content, { minHeight }]}>
+        {Boolean(lastFed) && (
+          <Text variant="caption" tone="secondary">
+            {lastFed}
+          </Text>
+        )}
+        {Boolean(note) && (
+          <Text variant="caption" numberOfLines={HAS_LARGE_TEXT ? 3 : 1}>
+            {note}
+          </Text>
+        )}
         <Toasts toasts={toasts} style={styles.toasts} />
         {toasts.length === 0 && asksAppetite && (
           <AppetiteChoices onChoose={(appetite) => onAppetite(lastFeeding, appetite)} />
         )}
-        {toasts.length === 0 && !asksAppetite && (
-          <Text variant={isWaiting ? "strong" : "caption"} tone={isWaiting ? "text" : "secondary"}>
-            {describeWhatToGive(day, context)}
+        {toasts.length === 0 && !asksAppetite && Boolean(food) && (
+          <Text
+            variant={needsFeeding ? "strong" : "caption"}
+            tone={needsFeeding ? "text" : "secondary"}
+          >
+            {food}
           </Text>
         )}
       </View>
@@ -75,14 +90,8 @@ export function CardStrip({ day, context, onAppetite, onMore }) {
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACE.m,
-    paddingRight: SPACE.xs,
-    paddingVertical: 2,
-  },
-  content: { flex: 1, justifyContent: "center", minHeight: TOUCH_TARGET },
+  strip: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.m, paddingVertical: 3 },
+  content: { flex: 1, justifyContent: "center" },
   toasts: { marginLeft: -SPACE.xs },
   choices: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xl },
   choice: { justifyContent: "center" },

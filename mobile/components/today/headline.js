@@ -1,10 +1,11 @@
 import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { isInWindow } from "@pet-feeding-log/rules/schedule/windows";
+import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
+import { isDueNow, isInWindow } from "@pet-feeding-log/rules/schedule/windows";
 import { millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
 import { describeServings } from "@/utils/describeFood";
 import { formatDate, formatMoment, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
-import { describeLastFeeding, isDueNow, isRefused } from "./wording";
+import { describeLastFeeding, isRefused } from "./wording";
 
 // The words at the top of a pet's card. `day` is what `describePetDay` gives.
 
@@ -26,11 +27,17 @@ const dueAnswer = (what, isChecking) =>
 /** Statuses that say why the latest meal has no feeding, with their tones. */
 const UNFED_TONES = { missed: "attention", skipped: "secondary", automatic: "secondary" };
 
+/** A meal that is due does not call for food while an extra feeding may have been that very meal. */
+function isWaiting({ openMeal, extras }, now) {
+  const mayBeIt = ({ choices }) => choices.some((meal) => isSameOccurrence(meal, openMeal));
+  return isDueNow(openMeal, now) && !extras.some(mayBeIt);
+}
+
 /** The one thing that someone holding the bowl most needs to know, the most urgent first. */
 function findAnswer(day, context, isChecking) {
   const { openMeal, lastFeeding, meals, rows, doubles, away } = day;
   const { calendar, now } = context;
-  if (isDueNow(openMeal, now)) return dueAnswer(openMeal.label, isChecking);
+  if (isWaiting(day, now)) return dueAnswer(openMeal.label, isChecking);
 
   const today = calendar.dateOf(now);
   const fedAt = lastFeeding ? trueTimeOf(lastFeeding) : -Infinity;
@@ -52,13 +59,14 @@ function findAnswer(day, context, isChecking) {
   return answer("fed", isFedToday ? "fed" : "secondary", { ago });
 }
 
-/** `{ text, tone, lastFed }`. How long ago the pet was fed is in one of the two lines. */
+/** `{ text, tone, lastFed, needsFeeding }`. How long ago the pet was fed is in one of the two lines. */
 export function describeHeadline(day, context, isChecking) {
   const { lastFeeding } = day;
   const { key, text, tone } = findAnswer(day, context, isChecking);
   const ago =
     lastFeeding && key !== "fed" && key !== "refused" && describeAgo(lastFeeding, context);
-  return { text, tone, lastFed: joinDetails(describeLastFeeding(lastFeeding, context), ago) };
+  const lastFed = joinDetails(describeLastFeeding(lastFeeding, context), ago);
+  return { text, tone, lastFed, needsFeeding: !isChecking && isWaiting(day, context.now) };
 }
 
 /** What a tap on "Fed" would log, in a word or two for the button. */
@@ -69,12 +77,14 @@ export function describeTarget({ openMeal }, now) {
   return t(`today.logs.${key}`, { meal: openMeal.label });
 }
 
-/** What to give now, or else when the next meal is and what to give then. */
-export function describeWhatToGive({ openMeal, nextMeal, servings }, { calendar, now }) {
+/** What to give now. Between meals, it says when the next one is, unless the card lists that. */
+export function describeWhatToGive({ openMeal, nextMeal, meals, servings }, { calendar, now }) {
   if (isDueNow(openMeal, now) || !nextMeal) return describeServings(servings);
-  const when =
-    nextMeal.everyDays === null
-      ? t("today.nextAt", { time: formatMoment(nextMeal.at, calendar, now) })
-      : t("today.nextDue", { date: formatDate(nextMeal.date, calendar.dateOf(now)) });
-  return joinDetails(when, describeServings(nextMeal.servings));
+  const food = describeServings(nextMeal.servings);
+  if (meals.some((meal) => isSameOccurrence(meal, nextMeal)))
+    return food && t("today.nextMeal", { meal: nextMeal.label, food });
+  const when = nextMeal.everyDays
+    ? t("today.nextDue", { date: formatDate(nextMeal.date, calendar.dateOf(now)) })
+    : t("today.nextAt", { time: formatMoment(nextMeal.at, calendar, now) });
+  return joinDetails(when, food);
 }

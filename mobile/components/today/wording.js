@@ -1,6 +1,6 @@
 import { timingOf } from "@pet-feeding-log/rules/meals/status";
 import { likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { isInWindow } from "@pet-feeding-log/rules/schedule/windows";
+import { isDueNow } from "@pet-feeding-log/rules/schedule/windows";
 import { offsetAt } from "@pet-feeding-log/rules/time/zones";
 import { millisecondsInMinute } from "date-fns/constants";
 import { STATUS_LOOKS } from "@/components/common/statusLooks";
@@ -18,10 +18,6 @@ import { t } from "@/utils/translate";
 // How meals and events read, wherever they show. `context` is `{ names, calendar, now, myId }`.
 
 export const isRefused = (event) => event?.appetite === "refused";
-
-/** Whether a meal or a dose waits for someone at this moment. */
-export const isDueNow = (due, now) =>
-  due?.status === "due" && isInWindow(due, now) && !(due.dueDate > due.date);
 
 /** Props for a `Pill`, by a key of `today.status`. */
 export const statusLook = (key, values) => ({

@@ -9,7 +9,7 @@ import { asAction } from "./action";
 
 // What logging a feeding and logging a dose have in common.
 
-/** For this long after a tap the bowl may not be down yet, so late news is worth a question. */
+/** For this long after a tap the bowl may not be down yet, so late news is worth a warning. */
 const LATE_NEWS_MS = 2 * millisecondsInMinute;
 
 const busyIds = new Set();
@@ -50,22 +50,36 @@ export async function passGuard(wanted, check, questionAbout, tappedAt = Date.no
   return passGuard(rest, check, questionAbout, tappedAt);
 }
 
-/** Offers to remove a new entry as soon as news shows that the guard would have asked about it. */
-export function watchForLateNews(client, { collection, entry, title, recheck }) {
-  const until = Date.now() + LATE_NEWS_MS;
+/**
+ * Offers to remove a new entry as soon as news shows that the guard would have asked about it. The
+ * offer goes again if the other entry is removed first, so that the meal is not left with neither.
+ */
+export function watchForLateNews(client, { collection, entry, subject, recheck }) {
+  let until = Date.now() + LATE_NEWS_MS;
   let seenCursor = client.store.getState().position.cursor;
-  let hasAsked = false;
+  let warningKey = null;
+
+  function warn(reason, view) {
+    const keep = { label: t("today.lateNews.keep"), onPress: stop };
+    const onPress = () => removeEntry(collection, entry, client);
+    const remove = { label: t("today.lateNews.remove"), onPress, entryIds: [entry.id] };
+    const how = { petId: entry.petId, isWarning: true, shownForMs: LATE_NEWS_MS };
+    until = Date.now() + LATE_NEWS_MS;
+    closeToastOf(entry);
+    buzzWarning();
+    return showToast(describeLateNews(subject, reason, view), [keep, remove], how);
+  }
 
   async function look({ position, view }) {
-    if (Date.now() > until) return stop();
-    if (!view || position.cursor === seenCursor) return;
+    if (!view || Date.now() > until) return stop();
+    if (position.cursor === seenCursor) return;
     seenCursor = position.cursor;
     const reason = await recheck();
-    if (!reason || reason.type === "gone" || hasAsked) return;
-    hasAsked = true;
-    stop();
-    const question = { title, petId: entry.petId, ...describeLateNews(reason, view) };
-    if (await askWithBuzz(question)) await removeEntry(collection, entry, client);
+    if (reason) warningKey ??= warn(reason, view);
+    else if (warningKey) {
+      closeToast(warningKey);
+      stop();
+    }
   }
 
   const stop = client.store.subscribe(asAction(look));
@@ -79,15 +93,16 @@ export const undoOfLog = ({ queueing }, collection, entries) => ({
   entryIds: entries.map(({ id }) => id),
 });
 
-function closeToastOfLog(entry) {
-  const undoesOnlyIt = ({ entryIds }) => entryIds?.every((id) => id === entry.id);
-  const toast = useOverlays.getState().toasts.find(({ actions }) => actions.some(undoesOnlyIt));
+/** Closes the toast whose action would remove this entry and no other. */
+function closeToastOf(entry) {
+  const removesOnlyIt = ({ entryIds }) => entryIds?.every((id) => id === entry.id);
+  const toast = useOverlays.getState().toasts.find(({ actions }) => actions.some(removesOnlyIt));
   if (toast) closeToast(toast.key);
 }
 
 export const removeEntry = asAction(async (collection, entry, { queueing } = activeClient()) => {
   await queueing.removeEntries(collection, [entry]);
-  closeToastOfLog(entry);
+  closeToastOf(entry);
   showToast(t("today.removed"), [undoAction(() => queueing.restoreEntry(collection, entry))]);
 });
 

@@ -14,8 +14,6 @@ import {
   watchForLateNews,
 } from "./entries";
 
-export { useRecent } from "./petDays";
-
 const detailsAction = (event) => ({
   label: t("history.entry.details"),
   onPress: () => openSheet("entry", { event }),
@@ -26,7 +24,7 @@ function showLogged(client, message, events) {
   const undo = undoOfLog(client, "events", events);
   buzzSuccess();
   if (events.length > 1) showToast(message, [undo]);
-  else showToast(message, [detailsAction(events[0]), undo], events[0].petId);
+  else showToast(message, [detailsAction(events[0]), undo], { petId: events[0].petId });
 }
 
 /** The one way to log feedings, each `{ pet, at?, countAs?, fedBy? }`: guard, store, offer Undo. */
@@ -46,7 +44,7 @@ export const logFeedings = asAction(async (wanted) => {
   passed.forEach(({ pet, accepted }, index) => {
     const entry = events[index];
     const recheck = () => feedings.recheck(entry, accepted);
-    watchForLateNews(client, { collection: "events", entry, title: pet.name, recheck });
+    watchForLateNews(client, { collection: "events", entry, subject: pet.name, recheck });
   });
 });
 
@@ -81,7 +79,7 @@ export const noteAppetite = asAction(async (event, appetite) => {
   await feedings.revise(event, { appetite });
   const undo = undoAction(() => feedings.revise(event, { appetite: null }));
   const message = t("today.appetite.noted", { appetite: t(`history.appetite.${appetite}`) });
-  showToast(message, [undo], event.petId);
+  showToast(message, [undo], { petId: event.petId });
 });
 
 export const useReviseEvent = () =>

@@ -21,10 +21,10 @@ export const logGiving = asAction(async (wanted) => {
   const time = formatMoment(passed.at, store.getState().view.calendar, Date.now());
   const message = t("today.dose.logged", { medication: medication.name, time });
   buzzSuccess();
-  showToast(message, [undoOfLog(client, "doses", [entry])], medication.petId);
+  showToast(message, [undoOfLog(client, "doses", [entry])], { petId: medication.petId });
 
   const recheck = () => doses.recheck(entry, passed.accepted);
-  watchForLateNews(client, { collection: "doses", entry, title: medication.name, recheck });
+  watchForLateNews(client, { collection: "doses", entry, subject: medication.name, recheck });
 });
 
 export const tapGiven = (medication, dose) =>

@@ -1,14 +1,12 @@
 import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
+import { isDueNow } from "@pet-feeding-log/rules/schedule/windows";
 import { useQueries } from "@tanstack/react-query";
 import { useNow } from "@/hooks/useNow";
 import { recentQuery } from "./petDays";
 import { useHouseholds } from "./household";
 
 function petsDueIn({ pets, calendar }, { events }, now) {
-  const isDue = (pet) => {
-    const { openMeal } = describePetDay({ pet, events, now, calendar });
-    return openMeal?.status === "due" && !(openMeal.dueDate > openMeal.date);
-  };
+  const isDue = (pet) => isDueNow(describePetDay({ pet, events, now, calendar }).openMeal, now);
   return pets.filter(isDue);
 }
 

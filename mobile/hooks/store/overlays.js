@@ -33,14 +33,15 @@ export const closeToasts = () => changeList("toasts", () => []);
 
 /**
  * `actions` are `{ label, onPress }`, and pressing one also closes the toast. A toast with actions
- * keeps its own 10 seconds whatever comes next, while a plain message gives way to the next toast.
- * With a `petId`, it shows in that pet's card whenever the card is on the screen.
+ * keeps its own time whatever comes next, while a plain message gives way to the next toast. With a
+ * `petId`, it shows in that pet's card whenever the card is on the screen. Returns its key.
  */
-export function showToast(message, actions = [], petId = null) {
-  const toast = { key: ++lastKey, message, actions, petId };
+export function showToast(message, actions = [], { petId, isWarning, shownForMs } = {}) {
+  const toast = { key: ++lastKey, message, actions, petId, isWarning };
   changeList("toasts", (toasts) => [...toasts.filter((one) => one.actions.length > 0), toast]);
-  setTimeout(() => closeToast(toast.key), actions.length > 0 ? UNDO_MS : MESSAGE_MS);
+  setTimeout(closeToast, shownForMs ?? (actions.length > 0 ? UNDO_MS : MESSAGE_MS), toast.key);
   AccessibilityInfo.announceForAccessibility(message);
+  return toast.key;
 }
 
 /** A card shows its own pet's toasts, unless a sheet or a dialog covers it. */

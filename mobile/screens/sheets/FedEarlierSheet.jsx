@@ -1,5 +1,6 @@
 import { displayName, timeOfDay } from "@pet-feeding-log/rules/input/fields";
 import { matchMeal } from "@pet-feeding-log/rules/meals/matching";
+import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
 import { millisecondsInHour } from "date-fns/constants";
 import Joi from "joi";
 import { useMemo } from "react";
@@ -24,7 +25,7 @@ const FURTHEST_FROM_MEAL = 12 * millisecondsInHour;
 /** Why a feeding at `at` cannot count as `meal`, or undefined if it can. */
 function findMisfit(pet, meal, at, calendar) {
   const matched = matchMeal(pet, at, calendar);
-  if (matched?.slotId === meal.slotId && matched.date === meal.date) return undefined;
+  if (matched && isSameOccurrence(matched, meal)) return undefined;
   if (Math.abs(at - meal.at) >= FURTHEST_FROM_MEAL)
     return t("today.earlier.tooFar", { meal: meal.label });
   return matched ? t("today.earlier.otherMeal", { meal: matched.label }) : undefined;

@@ -6,13 +6,15 @@ import { Card } from "@/components/common/Card";
 import { CardHead } from "@/components/today/CardHead";
 import { CardStrip } from "@/components/today/CardStrip";
 import { CellGrid } from "@/components/today/Cell";
-import { isDueNow } from "@/components/today/wording";
+import { describeHeadline, describeTarget } from "@/components/today/headline";
+import { describeSyncState } from "@/components/today/wording";
 import { RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { noteAppetite, tapFed } from "@/hooks/queries/feedings";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet, reportCardShown } from "@/hooks/store/overlays";
 import { useIsChecking } from "@/hooks/useIsChecking";
+import { joinDetails } from "@/utils/format";
 import { DoseCell, ExtraCell, MealCell, TreatsCell } from "./cells";
 
 /** The day's meals, doses and extra feedings in order of time, then its treats. */
@@ -41,13 +43,21 @@ function DayCells({ day, context }) {
   );
 }
 
-/** A pet's day and its "Fed" button. See `CardHead` for `onOpenPet`. `children` end the card. */
+/**
+ * A pet's day and its "Fed" button, above any `children`. With `onOpenPet` it also has the pet's
+ * name, last feeding and first line of notes, which Pet Detail shows by itself.
+ */
 export function MealCard({ day, photo, onOpenPet, children }) {
   const { colors } = useTheme();
   const context = useMealContext();
   const isChecking = useIsChecking();
   const { pet } = day;
-  const needsFeeding = !isChecking && isDueNow(day.openMeal, context.now);
+  const headline = describeHeadline(day, context, isChecking);
+  const { needsFeeding } = headline;
+  const aboutPet = onOpenPet && {
+    lastFed: joinDetails(headline.lastFed, describeSyncState(pet)),
+    note: pet.notes.split("\n")[0],
+  };
   useFocusEffect(useCallback(() => reportCardShown(pet.id), [pet.id]));
 
   return (
@@ -55,12 +65,12 @@ export function MealCard({ day, photo, onOpenPet, children }) {
       <>
         <View style={[styles.top, needsFeeding && { backgroundColor: colors.primaryTint }]}>
           <CardHead
-            {...{ day, photo, context, isChecking, onOpenPet }}
+            {...{ pet, photo, headline, onOpenPet }}
+            target={describeTarget(day, context.now)}
             onFed={() => tapFed([pet])}
           />
           <CardStrip
-            day={day}
-            context={context}
+            {...{ day, needsFeeding, context, ...aboutPet }}
             onAppetite={noteAppetite}
             onMore={() => openSheet("more", { petId: pet.id })}
           />

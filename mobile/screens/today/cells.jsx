@@ -1,12 +1,12 @@
 import { likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { isInWindow } from "@pet-feeding-log/rules/schedule/windows";
+import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
+import { isDueNow, isInWindow } from "@pet-feeding-log/rules/schedule/windows";
 import { describeDoseEntries, doseLook, remarkOn } from "@/components/medications/wording";
 import { Cell } from "@/components/today/Cell";
 import {
   canChange,
   describeEvent,
   eventsOf,
-  isDueNow,
   isRefused,
   mealLook,
   statusLook,
@@ -61,7 +61,7 @@ function mendsOf(collection, entries, isFlagged, { myId, calendar, now }) {
 
 /** Where two windows overlap, only the meal that "Fed" would log is due now. */
 function lookBeside(openMeal, meal, now) {
-  const isOpen = meal.slotId === openMeal?.slotId && meal.date === openMeal.date;
+  const isOpen = openMeal && isSameOccurrence(meal, openMeal);
   return meal.status === "due" && !isOpen ? statusLook("due") : mealLook(meal, now);
 }
 

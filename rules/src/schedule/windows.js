@@ -15,6 +15,10 @@ export const hasClosed = (window, instant) => toMinute(instant) > window.closesA
 export const isInWindow = (window, instant) =>
   window.opensAt <= instant && !hasClosed(window, instant);
 
+/** Whether a judged meal or dose waits for someone now. One that comes every N days may not yet. */
+export const isDueNow = (due, now) =>
+  due?.status === "due" && isInWindow(due, now) && !(due.dueDate > due.date);
+
 /** The window that a meal or a dose had at an instant, before any later edit moved it. */
 export const windowInForce = ({ windows }, instant) =>
   windows.find(({ from, until }) => from <= instant && instant < until);
