@@ -9,7 +9,7 @@ import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { invalid, Refusal } from "../../errors/refusal.js";
 import { applyEntry } from "../sync/pushService.js";
 import { readRecentOfPet } from "../sync/recentEntries.js";
-import { inSlices, mapSlice } from "../turns.js";
+import { mapInSlices } from "../turns.js";
 
 /** The pets that Today shows, in its order. */
 const activePets = (draft) =>
@@ -92,8 +92,7 @@ async function statusOf(draft, pet) {
 }
 
 async function readStatus(draft) {
-  const readSome = (pets) => mapSlice(pets, (pet) => statusOf(draft, pet));
-  return { pets: await inSlices(activePets(draft), readSome) };
+  return { pets: await mapInSlices(activePets(draft), (pet) => statusOf(draft, pet)) };
 }
 
 /** Logging and reading for buttons, feeders and dashboards, by the same rules as the app. */
