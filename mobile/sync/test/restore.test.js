@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describeOnEachDatabase } from "../../../backend/test/support/databases.js";
 import { addPet, editPet, feed, join, sync } from "./doing.js";
 import { deliver, loseAnswer, only, SERVER_URL as serverUrl } from "./line.js";
-import { eventually, logOf, petOf, viewOf } from "./seeing.js";
+import { eventually, logOf, outboxOf, petOf, troubleOf, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
 describeOnEachDatabase("A server restored from an older backup", ({ newStorage }) => {
@@ -89,6 +89,53 @@ describeOnEachDatabase("A server restored from an older backup", ({ newStorage }
     await expect(sync(alex)).rejects.toMatchObject({ code: "member_removed" });
     expect([viewOf(sam).pets, viewOf(sam).members.length]).toEqual([[], 1]);
     await world.expectEqualToServer(sam);
+  });
+
+  test("cannot make a phone erase what it lacks, by removing that phone's member", async () => {
+    const { sam, alex } = await world.couple();
+    await world.server.backUp();
+    await feed(sam);
+    await sync(sam);
+    await world.server.restore();
+    await alex.membership.removeMember(viewOf(sam).me.id);
+    await feed(sam);
+    sam.engine.start();
+    await eventually(() => expect(troubleOf(sam)).toBe("unrecognised"));
+    await expect(sync(sam)).rejects.toMatchObject({ code: "server_restored" });
+    expect(await logOf(sam)).toHaveLength(2);
+  });
+
+  test("is told to remove whomever a removed member has let in since the restore", async () => {
+    const { sam, alex } = await world.couple();
+    await world.server.backUp();
+    await sam.membership.removeMember(viewOf(alex).me.id);
+    await sync(sam);
+    await world.server.restore();
+    await join(await world.newPhone(), alex, "Also Alex");
+    await alex.membership.leave();
+    await sync(sam);
+    expect([viewOf(sam).members.map((one) => one.displayName), outboxOf(sam)]).toEqual([
+      ["Sam"],
+      [],
+    ]);
+  });
+
+  test("gets back a button's feeding, and another member's correction of it", async () => {
+    const { sam, alex } = await world.couple();
+    const { token } = await (await sam.session.connect()).connectButton("Kitchen");
+    await world.server.backUp();
+    await fetch(`${world.server.getUrl()}/feed`, {
+      method: "POST",
+      headers: { Authorization: `Bearer ${token}` },
+    });
+    await sync(sam, alex);
+    const [pressed] = await logOf(alex);
+    await alex.feedings.revise(pressed, { note: "Half a scoop" });
+    await sync(alex);
+    await world.server.restore();
+    await sync(sam, alex, sam);
+    expect(await logOf(sam)).toMatchObject([{ fedBy: "Kitchen", note: "Half a scoop" }]);
+    await world.expectEqualToServer(sam, alex);
   });
 
   test("takes a feeding of a pet that it lost, sent before the restore was noticed", async () => {
