@@ -51,12 +51,24 @@ describeServer("Whoever a removed member let in", (server) => {
   });
 });
 
-describe("Former members", () => {
+describe("What removals leave behind", () => {
   const start = serversPerTest();
-  const { membersEverJoined } = SERVER_LIMITS;
-  afterEach(() => Object.assign(SERVER_LIMITS, { membersEverJoined }));
+  const usualLimits = { ...SERVER_LIMITS };
+  afterEach(() => Object.assign(SERVER_LIMITS, usualLimits));
 
-  test("count toward a limit", async () => {
+  test("ended invites are forgotten once there are too many", async () => {
+    SERVER_LIMITS.rememberedInvites = 2;
+    const server = await start({ memory: true });
+    const sam = await newSam(server);
+    const ended = await sam.invite();
+    await sam.remove(await sam.addMember("Alex"));
+    expect(outcome(await join(server, ended))).toBe("410 invite_expired");
+
+    await sam.invite();
+    expect(outcome(await join(server, ended))).toBe("404 invite_unknown");
+  });
+
+  test("former members count toward a limit", async () => {
     SERVER_LIMITS.membersEverJoined = 3;
     const server = await start({ memory: true });
     const sam = await newSam(server);

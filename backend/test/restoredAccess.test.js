@@ -1,4 +1,4 @@
-import { statSync, writeFileSync } from "node:fs";
+import { readFileSync, statSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { sqlitePathIn } from "../src/database/sqlite.js";
 import {
@@ -6,7 +6,7 @@ import {
   describeOnPostgres,
   describeOnSqlite,
 } from "./support/databases.js";
-import { join, newFamily, newSam, outcome, phoneOf, recover } from "./support/phone.js";
+import { join, newFamily, newSam, outcome, Phone, phoneOf, recover } from "./support/phone.js";
 import { newEvent } from "./support/records.js";
 import { runCli, serversPerTest } from "./support/servers.js";
 
@@ -90,6 +90,22 @@ describeOnSqlite("The restore command", ({ newStorage }) => {
   }
   testKeptAccess(newStorage, restore);
   const start = serversPerTest();
+
+  test("keeps a removal when both the backup and the data are of the first release", async () => {
+    const readSample = (ending) =>
+      readFileSync(new URL(`samples/0001-first-release.${ending}`, import.meta.url), "utf8");
+    const { member, removedMember, madeAt } = JSON.parse(readSample("json"));
+    const [backup, replaced] = [await newStorage(), await newStorage()];
+    for (const storage of [backup, replaced]) await storage.run(readSample("sql"));
+    await backup.run(
+      "update documents set body = json_set(body, '$.removedAt', null) where collection = 'members'",
+    );
+    await restore(backup, replaced);
+
+    const server = await start({ ...replaced.options, now: () => Date.parse(madeAt) });
+    expect(await new Phone(server, member).standing()).toBe("200");
+    expect(await new Phone(server, removedMember).standing()).toBe("403 member_removed");
+  });
 
   test("says so when the replaced data cannot be read", async () => {
     const { server, storage, backUp } = await startHousehold(start, newStorage);
