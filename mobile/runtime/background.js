@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from "date-fns/constants";
 import { defineBackgroundTask } from "@/platform/backgroundTask";
+import { createAlarm } from "@/sync/alarm";
 import { handleWidgetEvents } from "@/widgets";
 import { households } from "./households";
 import { refresh } from "./refresh";
@@ -19,10 +20,11 @@ export const countUnsent = () =>
 async function syncAndRefresh(giveUpAt = Date.now() + RETRY_FOR_MS) {
   await households.open();
   try {
-    await households.syncOnce().finally(refresh);
+    // Older months wait for the open app, so that they never hold up a reminder's check.
+    await households.syncOnce({ withHistory: false }).finally(refresh);
   } catch (error) {
     if (countUnsent() === 0 || Date.now() > giveUpAt) throw error;
-    await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE_MS));
+    await createAlarm().sleep(RETRY_PAUSE_MS);
     await syncAndRefresh(giveUpAt);
   }
 }

@@ -1,6 +1,10 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
+import { createAlarm } from "@/sync/alarm";
 import { showOnWidget } from "@/widgets";
 import { households } from "./households";
+
+/** Android ends the task after 30 seconds, and the feeding must be stored before that. */
+const SYNC_LIMIT_MS = 10 * millisecondsInSecond;
 
 /** How long the widget says that a tap logged nothing. */
 const NOTICE_MS = 2 * millisecondsInMinute;
@@ -24,7 +28,8 @@ async function logUnlessGuarded(petId) {
 
   const feeding = { pet: findPet(client), at: client.now() };
   // Offline, the guard decides on what the phone has.
-  await client.engine.syncOnce().catch(() => {});
+  const syncing = client.engine.syncOnce({ withHistory: false }).catch(() => {});
+  await Promise.race([syncing, createAlarm().sleep(SYNC_LIMIT_MS)]);
   // That sync may have ended this phone's membership, or archived or deleted the pet.
   if (findPet(client)?.archivedAt !== null) return;
   const [reason] = await client.feedings.check([feeding]);

@@ -141,7 +141,13 @@ export function createEngine({ store, session, recoveryKey, now, newId, retryDel
       pollMs = options.pollMs ?? 0;
       run();
     },
-    stop,
+
+    /** A tap that is waiting to catch up goes ahead, since Android pauses its timer from now on. */
+    stop() {
+      stop();
+      report(false);
+    },
+
     restart: () => stopRun && run(),
     reset,
     subscribe,

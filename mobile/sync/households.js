@@ -138,8 +138,10 @@ export function createHouseholds({ openStorage, openKeychain, ...options }) {
     },
 
     /** One exchange for each household. It throws only after all of them have had their turn. */
-    async syncOnce() {
-      const outcomes = await Promise.allSettled(joined().map(({ engine }) => engine.syncOnce()));
+    async syncOnce(options) {
+      const outcomes = await Promise.allSettled(
+        joined().map(({ engine }) => engine.syncOnce(options)),
+      );
       const failed = outcomes.find(({ status }) => status === "rejected");
       if (failed) throw failed.reason;
     },

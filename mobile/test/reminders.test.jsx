@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
+import { activeClient } from "@/runtime/households";
 import { refresh } from "@/runtime/refresh";
 import { setAppState } from "./device/appState";
 import { background, openExactAlarmSettings } from "./device/backgroundSync";
@@ -12,7 +13,7 @@ import {
 import { definedTasks, registerTaskAsync } from "./device/tasks";
 import { findButton, openApp, openTab, pick, tap, type } from "./support/app";
 import { onlyOn } from "./support/background";
-import { at, setUpWorld } from "./support/world";
+import { at, feedingsOnServer, setUpWorld } from "./support/world";
 
 const world = setUpWorld();
 
@@ -82,10 +83,19 @@ describe("with notifications allowed", () => {
     await findButton("Undo");
     setAppState("background");
     await nextReminderIs("18:00");
-    await waitFor(async () => {
-      const { events } = await (await sam.client.session.connect()).pull({});
-      expect(events).toHaveLength(1);
-    });
+    await waitFor(async () => expect(await feedingsOnServer(sam)).toHaveLength(1));
+  });
+
+  test("a tap that is waiting for news as the phone is pocketed is logged and sent", async () => {
+    const button = await findButton("Fed Milo");
+    setAppState("background");
+    setAppState("active");
+    const { engine } = activeClient();
+    expect(engine.getStatus().isCatchingUp).toBe(true);
+    fireEvent.press(button);
+    setAppState("background");
+    expect(engine.getStatus().isCatchingUp).toBe(false);
+    await waitFor(async () => expect(await feedingsOnServer(sam)).toHaveLength(1));
   });
 
   test("a feeding pocketed with no signal is sent again, in the time that was asked for", async () => {
@@ -98,8 +108,7 @@ describe("with notifications allowed", () => {
     expect(background.runningTasks).toBe(1);
 
     await waitFor(() => expect(background.runningTasks).toBe(0));
-    const { events } = await (await sam.client.session.connect()).pull({});
-    expect(events).toHaveLength(1);
+    expect(await feedingsOnServer(sam)).toHaveLength(1);
   });
 
   test("the switch in Settings turns them off and on", async () => {

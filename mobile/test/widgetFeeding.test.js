@@ -3,14 +3,11 @@ import { refresh } from "@/runtime/refresh";
 import { findWidgetButton, readWidget } from "./device/homeScreen";
 import { network } from "./device/networking";
 import { onlyOn, tapWidgetButton, updateWidget } from "./support/background";
-import { setUpWorld, signIn } from "./support/world";
+import { feedingsOnServer, setUpWorld, signIn } from "./support/world";
 
 const world = setUpWorld();
 
 let sam, alex, milo;
-
-const feedingsOnServer = async (member = sam) =>
-  (await (await member.client.session.connect()).pull({})).events;
 
 const opensPet = (pet) => ({
   clickAction: "OPEN_URI",
@@ -43,7 +40,7 @@ onlyOn("android", () => {
   test("a double tap logs the meal once, sends it and shows it", async () => {
     const button = findWidgetButton("Fed Milo");
     await Promise.all([tapWidgetButton(button), tapWidgetButton(button)]);
-    expect(await feedingsOnServer()).toMatchObject([{ petId: milo.id, mealDate: "2027-01-12" }]);
+    expect(await feedingsOnServer(sam)).toMatchObject([{ petId: milo.id, mealDate: "2027-01-12" }]);
     expect(readWidget().slice(0, -1)).toEqual([
       "Milo",
       "Fed",
@@ -55,7 +52,7 @@ onlyOn("android", () => {
   test("a feeding that the sleeping phone had not heard of stops the tap", async () => {
     await sam.feed(milo, "07:34");
     await tapWidgetButton(findWidgetButton("Fed Milo"));
-    expect(await feedingsOnServer()).toHaveLength(1);
+    expect(await feedingsOnServer(sam)).toHaveLength(1);
     expect(readWidget()).toContain("Not logged: check the log first");
     expect(readWidget()).toContain("Last fed 07:34 by Sam");
     expect(findWidgetButton("Open")).toMatchObject(opensPet(milo));
@@ -69,7 +66,7 @@ onlyOn("android", () => {
     network.failuresAhead = 3;
     await tapWidgetButton(findWidgetButton("Fed Milo"));
     expect(network.failuresAhead).toBe(0);
-    expect(await feedingsOnServer()).toHaveLength(1);
+    expect(await feedingsOnServer(sam)).toHaveLength(1);
   });
 
   test.each(["archivedAt", "deletedAt"])(
@@ -78,7 +75,7 @@ onlyOn("android", () => {
       const change = { id: milo.id, [field]: new Date(world.now()).toISOString() };
       await sam.act(({ queueing }) => queueing.editDocuments("pets", [change]));
       await tapWidgetButton(findWidgetButton("Fed Milo"));
-      expect(await feedingsOnServer()).toEqual([]);
+      expect(await feedingsOnServer(sam)).toEqual([]);
       expect(readWidget()).toEqual(["Add a pet in the app to see its meals here."]);
     },
   );

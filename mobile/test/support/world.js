@@ -65,3 +65,7 @@ export async function signIn(member) {
   await households.add(({ session }) => session.begin(credentials));
   await activeClient().engine.syncOnce();
 }
+
+/** The events that the server holds for a member's household. */
+export const feedingsOnServer = async (member) =>
+  (await (await member.client.session.connect()).pull({})).events;
