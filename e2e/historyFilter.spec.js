@@ -66,8 +66,12 @@ test("the calendar opens on the past, ends with this year, and takes either end 
   await calendarDay(page, "2026-11-14").click();
   await expect(shown(page, "14 Dec 2026 – 8 Jan 2027")).toBeVisible();
 
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(calendarDay(page, "2027-11-15")).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
   await page.mouse.wheel(0, 1e6);
-  await expect(calendarDay(page, "2027-11-15")).toBeAttached();
+  await expect(calendarDay(page, "2027-11-31")).toBeInViewport();
   await button(page, "Apply").click();
   await expect(page).toHaveURL(/period=2026-12-14_2027-01-08/);
 });

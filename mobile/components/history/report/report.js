@@ -51,15 +51,10 @@ const datedList = (items, today) =>
   );
 
 function laneHtml({ title, figure, detail, isTall, draw: shapesIn }, span) {
-  const heading = html`<b>${title}</b> ${figure}`;
-  if (!shapesIn) return html`<p>${heading}${detail && ` (${detail})`}</p>`;
+  const words = [html`<p><b>${title}</b> ${figure}</p>`, html`<p>${detail}</p>`];
+  if (!shapesIn) return words;
   const size = { width: CHART_WIDTH, height: isTall ? LANE_HEIGHTS.tall : LANE_HEIGHTS.short };
-  const chart = html`<div class="chart">${draw(shapesIn({ span, ...size }), size)}</div>`;
-  return line(
-    html`${heading}
-      <p>${detail}</p>`,
-    chart,
-  );
+  return line(words, html`<div class="chart">${draw(shapesIn({ span, ...size }), size)}</div>`);
 }
 
 function chartHtml({ key, title, hint, lanes }, summary, today) {
