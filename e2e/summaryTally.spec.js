@@ -51,7 +51,9 @@ function dosePhrases(days) {
     `${count(doses, "withheld")} withheld`,
     `${count(doses, "missed")} missed`,
   ];
-  const amounts = [...new Set(givings)].map((dose) => `${dose} (${times(count(givings, dose)).toLowerCase()})`);
+  const amounts = [...new Set(givings)].map(
+    (dose) => `${dose} (${times(count(givings, dose)).toLowerCase()})`,
+  );
   return [counts.filter(Boolean).join(" · "), amounts.join(", ")];
 }
 

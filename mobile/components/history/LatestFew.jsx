@@ -5,7 +5,7 @@ import { t } from "@/utils/translate";
 const FIRST_SHOWN = 10;
 const SHOWN_PER_TAP = 30;
 
-/** The last few of some `items`, which come oldest first. Years of others wait behind a button. */
+/** Gives `render` the last few of some `items`. Years of earlier ones wait behind a button. */
 export function LatestFew({ items, render }) {
   const [shownCount, setShownCount] = useState(FIRST_SHOWN);
   return (
@@ -17,7 +17,7 @@ export function LatestFew({ items, render }) {
           onPress={() => setShownCount(shownCount + SHOWN_PER_TAP)}
         />
       )}
-      {items.slice(-shownCount).map(render)}
+      {render(items.slice(-shownCount))}
     </>
   );
 }

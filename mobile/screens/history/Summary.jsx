@@ -1,3 +1,4 @@
+import { judgeRows } from "@pet-feeding-log/rules/history/rows";
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -48,7 +49,16 @@ const ListSection = ({ title, items, render }) =>
     </Section>
   );
 
-const renderRow = (row) => <HistoryRow key={row.key} row={row} />;
+const DatedLines = ({ items, today }) =>
+  items.map(({ date, text }, index) => (
+    <CardLine key={index}>
+      <Text style={styles.shrinks}>{text}</Text>
+      <Text tone="secondary">{formatShortDate(date, today)}</Text>
+    </CardLine>
+  ));
+
+const Notes = ({ notes, scene }) =>
+  judgeRows(notes, scene).map((row) => <HistoryRow key={row.key} row={row} />);
 
 /** How one pet has been eating, for the vet. */
 export function Summary({ filter, whenEmpty }) {
@@ -61,12 +71,8 @@ export function Summary({ filter, whenEmpty }) {
   const { span, days, totals, notes } = summary;
   if (days.length === 0) return whenEmpty;
 
-  const renderDated = ({ date, text }, index) => (
-    <CardLine key={index}>
-      <Text style={styles.shrinks}>{text}</Text>
-      <Text tone="secondary">{formatShortDate(date, today)}</Text>
-    </CardLine>
-  );
+  const renderDated = (items) => <DatedLines items={items} today={today} />;
+  const renderNotes = (items) => <Notes notes={items} scene={summary.scene} />;
 
   return (
     <Page>
@@ -88,7 +94,7 @@ export function Summary({ filter, whenEmpty }) {
       <Section title={t("history.summary.days")}>
         <MealGrid summary={summary} width={width} onPressDay={setOpenDate} />
       </Section>
-      <ListSection title={t("history.summary.notes")} items={notes} render={renderRow} />
+      <ListSection title={t("history.summary.notes")} items={notes} render={renderNotes} />
       <ReportButton summary={summary} filter={filter} />
       {openDate && isFocused && (
         <DaySheet {...{ summary, today }} date={openDate} onChangeDate={setOpenDate} />

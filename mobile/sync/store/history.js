@@ -77,6 +77,12 @@ function stretchesOf(state, filter, now) {
   }
 }
 
+async function holdsAny(state, { petId, ...range }, where) {
+  const wanted = { petIds: petId && [petId], ...instantsAround(range), where, limit: 1 };
+  const found = await Promise.all(ENTRY_COLLECTIONS.map((name) => readNewest(state, name, wanted)));
+  return found.flat().length > 0;
+}
+
 /**
  * A filter's newest `rows`, and whether it `hasMore`. There are `count` of them, or more if it
  * takes more to reach the row `floor`. The filter may also carry a `where` of its own.
@@ -88,6 +94,8 @@ export async function readRows(state, filter, { count, floor, now, signal }) {
   let rows = [];
   for (const range of stretchesOf(state, filter, now)) {
     if (signal?.aborted) break;
+    // Most stretches hold nothing that a search is after, and finding that out is far quicker.
+    if (filter.search && !(await holdsAny(state, { ...filter, ...range }, where))) continue;
     const scene = await readScene(state, { ...filter, ...range });
     // A meal whose feeding is still on its way would read as missed.
     const conditions = { where, unloggedWhere: scene.isWhole ? unloggedWhere : undefined };

@@ -5,7 +5,8 @@ import { matchDose } from "../medications/matching.js";
 import { judgeDoses } from "../medications/status.js";
 import { compareCodes } from "../order.js";
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "../records/collections.js";
-import { datesBetween } from "../time/dates.js";
+import { lookBackMs } from "../schedule/intervals.js";
+import { datesBetween, toIso } from "../time/dates.js";
 import { isInRange, narrowRange } from "./ranges.js";
 
 // A row is one line of History:
@@ -43,12 +44,22 @@ function toUnloggedRow(pet, subject) {
 
 const distinct = (dates) => [...new Set(dates.filter(Boolean))].sort();
 
-function withMeals(rows, { pet, log: { events }, unlogged, now, calendar }) {
+/** The ids of the feedings near some rows that the guard would have asked about. */
+function findDoubledIds(rows, { pet, log, calendar }) {
+  if (rows.length === 0) return new Set();
+  const reach = lookBackMs(pet);
+  const [from, to] = [toIso(rows[0].at - reach), toIso(rows.at(-1).at + reach)];
+  const events = log.events.filter(({ fedAt }) => from <= fedAt && fedAt <= to);
+  const doubles = findDoubles({ pet, events, calendar });
+  return new Set(doubles.flatMap(({ earlier, later }) => [earlier.id, later.id]));
+}
+
+function withMeals(rows, scene) {
+  const { pet, log, unlogged, now, calendar } = scene;
   const dates = distinct([...unlogged.dates, ...rows.map(({ entry }) => entry.mealDate)]);
-  const days = judgeDays({ pet, dates, events, now, calendar });
+  const days = judgeDays({ pet, dates, events: log.events, now, calendar });
   const mealsByDate = new Map(days.map(({ date, meals }) => [date, meals]));
-  const doubles = rows.length > 0 ? findDoubles({ pet, events, calendar }) : [];
-  const doubledIds = new Set(doubles.flatMap(({ earlier, later }) => [earlier.id, later.id]));
+  const doubledIds = findDoubledIds(rows, scene);
 
   const logged = rows.map((row) => {
     const meal = mealsByDate.get(row.entry.mealDate)?.find((one) => belongsTo(row.entry, one));
@@ -77,16 +88,19 @@ function withDoses(rows, medication, { pet, log, unlogged, now, calendar }) {
   ];
 }
 
+/** One pet's entries that pass `where`, as rows that have not been judged, oldest first. */
+export const listEntries = ({ pet, log, range, calendar }, where) =>
+  ENTRY_COLLECTIONS.flatMap((collection) =>
+    log[collection]
+      .filter((entry) => entry.petId === pet.id && where(entry, collection))
+      .map((entry) => toEntryRow(collection, entry, pet, calendar)),
+  )
+    .filter(({ date }) => isInRange(date, range))
+    .sort(byRowTime);
+
 function listRowsOfPet(pet, { medications, log, range, now, calendar, where, unloggedWhere }) {
-  const { events, doses, withheldDoses, weights } = Object.fromEntries(
-    ENTRY_COLLECTIONS.map((collection) => [
-      collection,
-      log[collection]
-        .filter((entry) => entry.petId === pet.id && where(entry, collection))
-        .map((entry) => toEntryRow(collection, entry, pet, calendar))
-        .filter(({ date }) => isInRange(date, range)),
-    ]),
-  );
+  const rows = listEntries({ pet, log, range, calendar }, where);
+  const rowsOf = (name) => rows.filter(({ collection }) => collection === name);
   const lived = { from: calendar.dateOf(Date.parse(pet.createdAt)), to: calendar.dateOf(now) };
   const { from, to } = narrowRange(range, lived);
   const unlogged = {
@@ -95,11 +109,11 @@ function listRowsOfPet(pet, { medications, log, range, now, calendar, where, unl
   };
   const scene = { pet, log, unlogged, now, calendar };
   return [
-    ...withMeals(events, scene),
+    ...withMeals(rowsOf("events"), scene),
     ...medications
       .filter(({ petId }) => petId === pet.id)
-      .flatMap((medication) => withDoses([...doses, ...withheldDoses], medication, scene)),
-    ...weights,
+      .flatMap((medication) => withDoses(rows, medication, scene)),
+    ...rowsOf("weights"),
   ];
 }
 
@@ -110,6 +124,12 @@ function listRowsOfPet(pet, { medications, log, range, now, calendar, where, unl
  */
 export const listRows = ({ pets, where = () => true, ...scene }) =>
   pets.flatMap((pet) => listRowsOfPet(pet, { ...scene, where })).sort(byRowTime);
+
+/** Judges some rows of `listEntries`. That is slow, so it is done only for those that are shown. */
+export function judgeRows(rows, scene) {
+  const ids = new Set(rows.map(({ entry }) => entry.id));
+  return listRows({ ...scene, where: ({ id }) => ids.has(id) });
+}
 
 /**
  * Newest-first rows as list items, with a `{ type: "day" }` before each day's. A move to a zone

@@ -6,7 +6,7 @@ import { datesBetween } from "../time/dates.js";
 import { findChanges } from "./changes.js";
 import { countUnmeasured, totalFoods } from "./food.js";
 import { isInRange, narrowRange } from "./ranges.js";
-import { listRows } from "./rows.js";
+import { listEntries } from "./rows.js";
 
 const FED = ["fed", "late", "early", "fedTwice"];
 const NOT_FED = ["refused", "skipped", "missed"];
@@ -96,8 +96,7 @@ function summarizeCourse(medication, dates, { pet, log, isWhole, now, calendar }
  */
 export function summarize(scene) {
   const { pet, medications, log, range, now, calendar } = scene;
-  const rowsWhere = (where) => listRows({ ...scene, pets: [pet], where });
-  const weights = rowsWhere((_entry, collection) => collection === "weights");
+  const weights = listEntries(scene, (_entry, collection) => collection === "weights");
   const eventsByDate = groupByDayMeant(log.events, calendar);
   const span = spanCovered(scene, [...eventsByDate.keys(), ...weights.map(({ date }) => date)]);
   const dates = datesBetween(span.from, span.to);
@@ -131,8 +130,8 @@ export function summarize(scene) {
     courses: medications
       .map((medication) => summarizeCourse(medication, dates, scene))
       .filter(({ given, withheld, missed }) => given.length + withheld.length + missed.length > 0),
-    /** Rows, as are the notes. */
+    /** These two are rows of `listEntries`. */
     weights,
-    notes: rowsWhere((entry) => Boolean(entry.note)),
+    notes: listEntries(scene, (entry) => Boolean(entry.note)),
   };
 }

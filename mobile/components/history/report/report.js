@@ -1,3 +1,4 @@
+import { judgeRows } from "@pet-feeding-log/rules/history/rows";
 import { formatZone } from "@/utils/format";
 import { t } from "@/utils/translate";
 import { toPaths } from "../charts";
@@ -114,8 +115,8 @@ function mealsHtml(summary) {
   return section(describeMealsFed(totals), [html`<p>${key}</p>`, grids]);
 }
 
-function notesHtml({ notes }, today) {
-  const items = notes.slice(-MOST_NOTES).map((row) => {
+function notesHtml({ notes, scene }, today) {
+  const items = judgeRows(notes.slice(-MOST_NOTES), scene).map((row) => {
     const label = nameRow(row, row.date);
     return { date: row.date, text: t("history.labelled", { label, value: row.entry.note }) };
   });
