@@ -1,18 +1,19 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton } from "@/components/common/Button";
 import { Chip } from "@/components/common/Chips";
-import { SPACE } from "@/constants/theme";
+import { ems, HAS_LARGE_TEXT, SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
 import { formatPeriod } from "./wording";
 
 function FilterChip({ name, value, style, onPress }) {
+  const hasRoomForArrow = useWindowDimensions().width > ems(23);
   const spoken = t("history.labelled", { label: t(`history.filter.${name}`), value });
   return (
     <View style={style}>
       <Chip
         label={value}
         aria-label={spoken}
-        trailingIcon="chevron-down"
+        trailingIcon={hasRoomForArrow ? "chevron-down" : undefined}
         isOneLine
         onPress={onPress}
       />
@@ -21,8 +22,8 @@ function FilterChip({ name, value, style, onPress }) {
 }
 
 /**
- * The filter as it stands. It keeps to one line, so that large text leaves room for the list: a
- * long name is cut short, and the dates keep their place. With `onSearch`, it offers a search.
+ * The filter as it stands. A long name is cut short, so that the dates stay in view. With
+ * `onSearch`, it offers a search.
  */
 export function FilterBar({ pet, period, today, onPress, onSearch }) {
   const petName = pet?.name ?? t("history.filter.allPets");
@@ -56,8 +57,13 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.m,
     paddingBottom: SPACE.s,
   },
-  chips: { flex: 1, flexDirection: "row", gap: SPACE.s },
-  pet: { flexShrink: 1, minWidth: 0 },
-  dates: { maxWidth: "62%" },
+  chips: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: HAS_LARGE_TEXT ? "wrap" : "nowrap",
+    gap: SPACE.s,
+  },
+  pet: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  dates: { maxWidth: HAS_LARGE_TEXT ? "100%" : "62%" },
   search: { marginRight: SPACE.xs - SPACE.l },
 });

@@ -30,9 +30,12 @@ export function toPaths(shapes) {
 
 export const mostOffered = (food) => Math.max(...food.days.map(({ offered }) => offered));
 
-/** A bar for each day of one food. What went to part-eaten and refused feedings is on top. */
-export function foodBars(food, { span, width, height }) {
-  const scale = height / mostOffered(food);
+/**
+ * A bar for each day of one food, where the amount `full` fills the frame. What went to part-eaten
+ * and refused feedings is on top.
+ */
+export function foodBars(food, full, { span, width, height }) {
+  const scale = height / full;
   return food.days.flatMap(({ date, offered, some, refused }) => {
     const column = columnAt(daysBetween(span.from, date), countDays(span), width);
     const part = (tone, top, amount) => {

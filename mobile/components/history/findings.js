@@ -72,6 +72,9 @@ const roundAverage = (amount) => Number(amount.toFixed(amount >= 20 ? 0 : 2));
 function foodLanes(foods) {
   const byDays = [...foods].sort((a, b) => b.days.length - a.days.length);
   const charted = byDays.slice(0, MOST_FOODS_CHARTED);
+  // Foods in one unit share a scale, so that a smaller portion never looks the same size.
+  const fullFor = ({ unit }) =>
+    Math.max(...charted.filter((one) => one.unit === unit).map(mostOffered));
   return foods.map((food) => {
     const show = (amount) => ({ amount: formatAmount({ amount, unit: food.unit }) });
     return {
@@ -82,7 +85,7 @@ function foodLanes(foods) {
         t("history.food.most", show(mostOffered(food))),
       ),
       isTall: true,
-      draw: charted.includes(food) ? (frame) => foodBars(food, frame) : undefined,
+      draw: charted.includes(food) ? (frame) => foodBars(food, fullFor(food), frame) : undefined,
     };
   });
 }

@@ -48,7 +48,7 @@ export const STYLES = html`<style>
     display: flex;
     gap: 8pt;
     align-items: flex-end;
-    margin-bottom: 2pt;
+    margin-top: 4pt;
     break-inside: avoid;
   }
   .report .line > :first-child {
@@ -90,7 +90,12 @@ export const STYLES = html`<style>
     break-inside: avoid;
   }
   .report .dated > :first-child {
+    color: #444;
     flex: 0 0 56pt;
+  }
+  .report .columns .dated > :first-child,
+  .report .narrow-columns .dated > :first-child {
+    flex: none;
   }
   .report .columns {
     columns: 2;
