@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, row, shown, test } from "./support/test.js";
 import { at } from "./support/world.js";
@@ -77,4 +78,35 @@ test("a weight is entered offline as typed, and reaches the other phone", async 
   await row(page, /^Milo · Weight/).click();
   await button(page, "Delete entry").click();
   await expect(other.getByRole("dialog")).toHaveCount(0);
+});
+
+test("any member can change what a button logged, and it stays the button's", async ({ world }) => {
+  const { sam, alex } = await morning(world);
+  const api = await sam.client.session.connect();
+  const { token } = await api.connectButton("Kitchen button");
+  const headers = { Authorization: `Bearer ${token}` };
+  await fetch(`${world.url}/feed`, { method: "POST", headers });
+  const page = await alex.open("/history");
+  await row(page, /Fed by Kitchen button$/).click();
+  await field(page, "Note").fill("Jammed");
+  await button(page, "Save").click();
+  const other = await sam.open("/history");
+  await expect(row(other, /Jammed Fed by Kitchen button$/)).toBeVisible();
+});
+
+test("an entry can name who fed, and take its likely time after a wrong clock", async ({
+  world,
+}) => {
+  const { sam, milo } = await morning(world);
+  const fast = { petId: milo.id, kind: "fed", note: "", clockOffsetMs: at("07:35") - at("18:35") };
+  const api = await sam.client.session.connect();
+  await api.push("events", [{ ...fast, id: randomUUID(), fedAt: new Date(at("18:35")) }]);
+  const page = await sam.open("/history");
+  await row(page, /18:35.*Clock was off, likely 07:35/).click();
+  await button(page, "Use that time").click();
+  await row(page, /Breakfast 07:35 Fed by Sam$/).click();
+  await row(page, /^Who fed/).click();
+  await field(page, "Fed by").fill("Grandma");
+  await button(page, "Save").click();
+  await expect(row(page, /Breakfast 07:35 Fed by Grandma, logged by Sam/)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { packFront, WITH_CAMERA } from "./camera.js";
+import { HISTORY_TOURS } from "./historyTours.js";
 import { inviteOf, joinWith, readCode } from "./joining.js";
 import { radio } from "./petEditor.js";
 import { PET_TOURS } from "./petTours.js";
@@ -38,6 +39,7 @@ async function couple(world) {
 
 export const TOURS = {
   ...PET_TOURS,
+  ...HISTORY_TOURS,
 
   async "starting out"(world, stop) {
     const page = await world.newPhone();

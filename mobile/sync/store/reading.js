@@ -65,17 +65,15 @@ export async function readEntries(state, collection, range = {}) {
 
 /**
  * The newest `limit` entries in a range that pass `where`, newest first, reading no more months
- * than it takes. `before` is the last entry of the previous page.
+ * than it takes.
  */
-export async function readNewest(state, collection, { limit, before, where, ...range }) {
+export async function readNewest(state, collection, { limit, where = () => true, ...range }) {
   const { months, read } = prepare(state, collection, range);
   const compare = oldestFirst(collection);
-  const isWanted = (entry) => (!before || compare(entry, before) < 0) && (!where || where(entry));
   const found = [];
   for (const month of months.reverse()) {
     if (found.length >= limit) break;
-    if (before && month > monthOf(collection, before)) continue;
-    const entries = (await read([month])).filter(isWanted);
+    const entries = (await read([month])).filter(where);
     found.push(...entries.sort(compare).reverse().slice(0, limit));
   }
   return found.slice(0, limit);

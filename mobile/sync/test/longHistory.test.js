@@ -1,6 +1,7 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
+import { readRows } from "../store/history.js";
 import { readNewest, readRecent } from "../store/reading.js";
 import { createMemoryKeychain } from "./device.js";
 import { ANDROID_ROW_BYTES } from "./disk.js";
@@ -60,13 +61,15 @@ test("pages of History hold each entry once, newest first, also at one instant",
   const at = now - 400 * millisecondsInDay;
   await phone.feedings.log(Array(120).fill({ pet: petOf(phone), at }));
   const state = phone.store.getState();
-  const pages = [];
-  do {
-    const before = pages.at(-1)?.at(-1);
-    pages.push(await readNewest(state, "events", { limit: LIMITS.historyPage, before }));
-  } while (pages.at(-1).length > 0);
-  expect(pages.map((page) => page.length)).toEqual([...Array(10).fill(50), 20, 0]);
-  expect(pages.flat()).toEqual((await logOf(phone)).reverse());
+  const lengths = [];
+  let read = { rows: [], hasMore: true };
+  while (read.hasMore) {
+    const page = { count: read.rows.length + LIMITS.historyPage, floor: read.rows.at(-1), now };
+    read = await readRows(state, { kinds: [] }, page);
+    lengths.push(read.rows.length);
+  }
+  expect(lengths).toEqual([50, 100, 150, 200, 250, 300, 350, 400, 450, 500, 520]);
+  expect(read.rows.map(({ entry }) => entry)).toEqual((await logOf(phone)).reverse());
 });
 
 test("a pet not fed for months still has its last feeding at hand", async () => {
