@@ -42,6 +42,14 @@ test("an amount and its unit merge as one value", async ({ world }) => {
   for (const phone of [page, other]) await expect(instructions(phone)).toContainText("90 g");
 });
 
+test("the card gives a new portion as soon as it is saved", async ({ world }) => {
+  const { sam } = await morning(world, { portionAmount: 80, portionUnit: "g" });
+  const page = await openEditor(sam);
+  await field(page, "Portion amount").fill("60");
+  await button(page, "Save").click();
+  await expect(page.getByRole("group", { name: "Milo" })).toContainText("60 g");
+});
+
 test("moving a meal that another phone has just removed says so", async ({ world }) => {
   const { sam, alex } = await morning(world);
   const [page, other] = [await openEditor(sam), await openEditor(alex)];
@@ -126,10 +134,8 @@ test("a food that was used before is offered", async ({ world }) => {
 });
 
 test("a member with a last day is offered neither Archive nor Delete", async ({ world }) => {
-  const { sam, alex } = await morning(world);
-  const { me } = await viewOf(alex);
-  await sam.act(async ({ session }) => (await session.connect()).moveLastDay(me.id, "2027-01-20"));
-  const page = await openEditor(alex);
+  const { sam } = await morning(world);
+  const page = await openEditor(await sam.invite("Kim", "2027-01-20"));
   await expect(row(page, /^(Archive|Delete) pet$/)).toHaveCount(0);
   await expect(row(await openEditor(sam), /^(Archive|Delete) pet$/)).toHaveCount(2);
 });

@@ -93,8 +93,8 @@ export async function createWorld(browser, serverOptions = {}) {
       feed: async (pet, moment) =>
         (await act(({ feedings }) => feedings.log([{ pet, at: at(moment) }])))[0],
 
-      async invite(displayName) {
-        const { code } = await client.membership.invite();
+      async invite(displayName, accessUntil) {
+        const { code } = await client.membership.invite(accessUntil);
         return enrol((membership) => membership.join({ serverUrl: server.url, displayName, code }));
       },
 

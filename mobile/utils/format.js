@@ -1,4 +1,3 @@
-import { formatPortion } from "@pet-feeding-log/rules/input/portion";
 import { daysBetween } from "@pet-feeding-log/rules/time/dates";
 import { format } from "date-fns/format";
 import { uses24HourClock } from "@/platform/clock";
@@ -45,15 +44,6 @@ export function formatMoment(instant, calendar, now) {
   const nearby = NEARBY_DAYS[daysBetween(today, date)] ?? "other";
   return t(`common.moment.${nearby}`, { time: formatTime(time), date: formatDate(date, today) });
 }
-
-/** "½ cup", or "" for a pet with no portion. */
-export function formatPetPortion({ portionAmount, portionUnit }) {
-  if (portionAmount === null) return "";
-  const amount = formatPortion(portionAmount, portionUnit);
-  return t(`pets.portion.${portionUnit}`, { amount, count: portionAmount <= 1 ? 1 : 2 });
-}
-
-export const formatPetFood = (pet) => [pet.foodBrand, pet.foodName].filter(Boolean).join(" ");
 
 export const formatZone = (zone) => zone.split("/").pop().replaceAll("_", " ");
 

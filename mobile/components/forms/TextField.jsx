@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
-import { SPACE } from "@/constants/theme";
+import { ems, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { errorOf, FieldFrame, useFocusOnError, useOutline } from "./FieldFrame";
 
@@ -33,5 +33,5 @@ export function TextField({ field, label, hint, error: outsideError, style, ...p
 
 const styles = StyleSheet.create({
   input: { paddingVertical: SPACE.s, outlineStyle: "solid", outlineWidth: 0 },
-  multiline: { minHeight: 88, paddingVertical: SPACE.m, textAlignVertical: "top" },
+  multiline: { minHeight: ems(6), paddingVertical: SPACE.m, textAlignVertical: "top" },
 });

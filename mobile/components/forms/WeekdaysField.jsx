@@ -1,7 +1,7 @@
 import { WEEKDAYS } from "@pet-feeding-log/rules/input/fields";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/common/Chips";
-import { SPACE } from "@/constants/theme";
+import { ems } from "@/constants/theme";
 import { formatWeekday } from "@/utils/describeSchedule";
 import { t } from "@/utils/translate";
 import { errorOf, FieldFrame, useFocusOnError } from "./FieldFrame";
@@ -34,5 +34,5 @@ export function WeekdaysField({ field, label, offered = WEEKDAYS }) {
 // Tighter than other chips, so that a week is one line on most phones.
 const styles = StyleSheet.create({
   week: { flexDirection: "row", flexWrap: "wrap", gap: 3 },
-  day: { paddingHorizontal: SPACE.xs },
+  day: { minWidth: ems(3), paddingHorizontal: 0 },
 });

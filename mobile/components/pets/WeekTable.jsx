@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   table: { gap: SPACE.s, padding: SPACE.m, borderRadius: RADIUS.card },
   days: { gap: SPACE.s },
   day: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.s },
-  date: { width: ems(5.5) },
+  date: { minWidth: ems(5.5) },
   lines: {
     flexGrow: 1,
     flexShrink: 1,

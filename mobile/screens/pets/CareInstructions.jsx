@@ -1,3 +1,4 @@
+import { servingsFrom } from "@pet-feeding-log/rules/meals/schedule";
 import { hasEndedBy } from "@pet-feeding-log/rules/medications/schedule";
 import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
 import { useNavigation } from "@react-navigation/native";
@@ -14,11 +15,8 @@ import { useMedications } from "@/hooks/queries/medications";
 import { showToast } from "@/hooks/store/overlays";
 import { describeServing } from "@/utils/describeFood";
 import { joinDetails } from "@/utils/format";
-import { usualFoodOf } from "@/utils/knownFoods";
 import { callLinkOf } from "@/utils/phoneNumber";
 import { t } from "@/utils/translate";
-
-const servingsOf = (pet, { servings }) => (servings.length > 0 ? servings : [usualFoodOf(pet)]);
 
 function WhatToGive({ pet }) {
   const navigation = useNavigation();
@@ -36,7 +34,7 @@ function WhatToGive({ pet }) {
             key={slot.id}
             icon={slot.automatic ? "robot" : "bowl-mix"}
             title={describeMealTime(slot)}
-            lines={servingsOf(pet, slot).map(describeServing)}
+            lines={servingsFrom(slot, pet).map(describeServing)}
           />
         ))}
         {medications.map((medication) => (

@@ -115,10 +115,12 @@ function readAround(lines, branded, split) {
 
 /** `logoHeight` is that of the tallest line that was misread, which is usually a drawn logo. */
 function readFront(lines, logoHeight) {
+  const couldBeBrand = (line) => isSure("brand")(line) && line.height >= logoHeight * PART_OF_NAME;
+
   // Where size tells nothing, a first line too long for a brand holds the product too.
   const isOneType = lines.every(({ height }) => height >= tallestOf(lines).height * SAME_TYPE);
   const isOneRun = lines.length === 1 || wordsOf(lines[0].text).length > LONGEST_BRAND_WORDS;
-  if (isOneType && isOneRun && isSure("brand")(lines[0])) return splitName(lines[0].text);
+  if (isOneType && isOneRun && couldBeBrand(lines[0])) return splitName(lines[0].text);
 
   const known = lines.find(({ text }) => splitAtKnownBrand(text));
   if (known) return readAround(lines, known, splitAtKnownBrand);
@@ -128,7 +130,6 @@ function readFront(lines, logoHeight) {
     return readAround(lines, brandLines[0], splitAtEverydayBrand);
   }
   const rest = lines.filter((line) => !brandLines.includes(line));
-  const couldBeBrand = (line) => isSure("brand")(line) && line.height >= logoHeight * PART_OF_NAME;
   if (brandLines.every(couldBeBrand)) {
     return { brand: textOf(brandLines), product: productOf(rest, textOf(brandLines)) };
   }

@@ -3,7 +3,10 @@ import { occurrenceOf, occurrencesOn, scheduleOf } from "../schedule/occurrences
 import { settingsInForce } from "../schedule/timeline.js";
 
 /** A meal's own servings, or else the pet's usual food and portion, as far as they are known. */
-function servingsFrom({ servings = [] }, { foodBrand, foodName, portionAmount, portionUnit }) {
+export function servingsFrom(
+  { servings = [] },
+  { foodBrand, foodName, portionAmount, portionUnit },
+) {
   if (servings.length > 0) return servings;
   const food = [foodBrand, foodName].filter(Boolean).join(" ");
   if (!food && !portionAmount) return [];
