@@ -15,8 +15,6 @@ test("a household buys Pro, adds a medication with the native pickers, and marks
   await tap("Buy Pro");
   await tap("Confirm");
 
-  await screen.findByText("None yet");
-  await tap(/^Medications/);
   await tap("Add medication");
   await type("Medication name", "Thyroxine");
   await type("Dose", "1 tablet");
@@ -30,5 +28,5 @@ test("a household buys Pro, adds a medication with the native pickers, and marks
 
   act(() => navigationRef.goBack());
   await tap("Mark given: Thyroxine, 09:15");
-  expect(await screen.findByText("Given by Sam at 09:20")).toBeOnTheScreen();
+  expect(await screen.findByText("Given by Sam at 09:20 · 1 tablet")).toBeOnTheScreen();
 });
