@@ -78,21 +78,16 @@ async function fieldsOfMove(state, event, { at, countAs }) {
 
 /** A feeding to log is `{ pet, at, countAs? }`, where `countAs` is a meal chosen by hand. */
 export function createFeedings({ store, engine, queueing, now }) {
-  /**
-   * The guard. Resolves to a reason to ask, or null, for each feeding. A feeding's `accepted` lists
-   * the keys of the reasons that the user has already answered.
-   */
-  async function check(feedings) {
-    const state = await stateToGuardOn({ store, engine });
-    const clockOffsetMs = wrongClockOffset(state.position, now());
-    return Promise.all(feedings.map((feeding) => guard(state, feeding, clockOffsetMs)));
-  }
-
   return {
-    check,
-
-    findReasonsToAsk: async (feedings) =>
-      (await check(feedings)).map((reason) => reason?.event ?? null),
+    /**
+     * The guard. Resolves to a reason to ask, or null, for each feeding. A feeding's `accepted` lists
+     * the keys of the reasons that the user has already answered.
+     */
+    async check(feedings) {
+      const state = await stateToGuardOn({ store, engine });
+      const clockOffsetMs = wrongClockOffset(state.position, now());
+      return Promise.all(feedings.map((feeding) => guard(state, feeding, clockOffsetMs)));
+    },
 
     /** What the guard would have said of a logged feeding, had the phone known what it knows now. */
     async recheck({ id, petId, fedAt, clockOffsetMs }, accepted) {
