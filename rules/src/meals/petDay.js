@@ -1,7 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { findDoseDoubles } from "../medications/guard.js";
-import { dosesShownAt } from "../medications/status.js";
+import { dosesShownAt, nextDoseOf } from "../medications/status.js";
 import { byTrueTime, statedTimeOf, trueTimeOf } from "../schedule/clock.js";
+import { intervalSlotsOf } from "../schedule/intervals.js";
 import { awaySpanOn } from "../schedule/slots.js";
 import { findNextDue, shownAt } from "../schedule/status.js";
 import { datesAround } from "../schedule/windows.js";
@@ -54,10 +55,10 @@ function describeMeals({ pet, events, now, calendar }, isOfToday) {
     openMeal: matched && judgeMeal(matched, opened.log, now),
     servings: servingsAt(pet, matched?.slotId, now),
     nextMeal: findNextDue(opened.schedule, opened.log, dates[1], judgeDate),
-    extras: extras.map((event) => {
-      const choices = isMisdated(event) ? [] : choicesFor(event, days.flat(), dates[1]);
-      return { event, choices, countAs: choices[0] ?? null };
-    }),
+    extras: extras.map((event) => ({
+      event,
+      choices: isMisdated(event) ? [] : choicesFor(event, days.flat(), dates[1]),
+    })),
     doubles: touching(findDoubles({ pet, events, calendar }), [
       ...ofMeals,
       ...events.filter(isOfToday),
@@ -71,7 +72,11 @@ function describeDoses({ medications, doses: givings, ...context }, isOfToday) {
   const pairs = medications.flatMap((medication) =>
     findDoseDoubles({ ...context, medication, givings }),
   );
-  return { doses, doseDoubles: touching(pairs, shown) };
+  const laterDoses = medications
+    .filter((medication) => intervalSlotsOf(medication).length > 0)
+    .map((medication) => ({ medication, dose: nextDoseOf({ ...context, medication, givings }) }))
+    .filter(({ dose }) => dose?.date > context.calendar.dateOf(context.now));
+  return { doses, laterDoses, doseDoubles: touching(pairs, shown) };
 }
 
 /**

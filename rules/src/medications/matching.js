@@ -1,7 +1,7 @@
 import { LIMITS } from "../limits.js";
 import { compareCodes } from "../order.js";
 import { indexLog } from "../schedule/log.js";
-import { isSameOccurrence, occurrenceOf, occurrencesOn } from "../schedule/occurrences.js";
+import { occurrenceOf, occurrencesOn } from "../schedule/occurrences.js";
 import { datesAround, isInWindow, nearestOf, windowAround } from "../schedule/windows.js";
 import { toIso } from "../time/dates.js";
 import { doseScheduleOf } from "./schedule.js";
@@ -16,8 +16,6 @@ export const byGivenAt = (a, b) => givenAtOf(a) - givenAtOf(b) || compareCodes(a
 /** A medication's living entries, out of the household's. */
 export const entriesOf = (medication, entries = []) =>
   entries.filter((entry) => entry.medicationId === medication.id && !entry.deletedAt);
-
-export const isSameDose = (a, b) => a.medicationId === b.medicationId && isSameOccurrence(a, b);
 
 /** The fields that tie an entry to a dose. */
 export const doseFields = ({ medicationId, petId, slotId, date, at }) => ({

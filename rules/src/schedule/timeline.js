@@ -39,7 +39,7 @@ function buildTimeline(versions) {
 }
 
 /** The timeline of a slot, a pet or a medication. */
-export function timelineOf({ versions }) {
+function timelineOf({ versions }) {
   if (!timelines.has(versions)) timelines.set(versions, buildTimeline(versions));
   return timelines.get(versions);
 }

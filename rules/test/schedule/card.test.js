@@ -27,9 +27,9 @@ test("never names a meal hours away as the one that Fed would log", () => {
 test("offers an extra feeding its nearest meal, unless that is logged", () => {
   const home = createHousehold();
   home.feed("09:20");
-  expect(home.card("09:30").extras[0].countAs.label).toBe("Breakfast");
+  expect(home.card("09:30").extras[0].choices).toMatchObject([{ label: "Breakfast" }]);
   home.feed("07:30");
-  expect(home.card("09:30").extras[0].countAs).toBeNull();
+  expect(home.card("09:30").extras[0].choices).toEqual([]);
 });
 
 test.each([

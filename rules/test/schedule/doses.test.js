@@ -132,7 +132,11 @@ describe("patterns", () => {
     const first = nextDoseOf(course.at("12:00"));
     expect(first.date).toBe("2027-03-01");
     const giving = course.give(first, "2027-03-01 21:00");
-    expect(nextDoseOf(course.at("2027-03-01 21:00")).date).toBe("2027-03-31");
+    const laterDosesAt = (moment) =>
+      course.home.card(moment, { medications: [course.medication], doses: course.givings })
+        .laterDoses;
+    expect(laterDosesAt("2027-03-01 21:00")).toMatchObject([{ dose: { date: "2027-03-31" } }]);
+    expect(laterDosesAt("2027-03-31 06:00")).toEqual([]);
     const tooSoon = { ...first, date: "2027-03-10" };
     expect(course.ask(tooSoon, "2027-03-10 08:00")).toMatchObject({
       giving,
