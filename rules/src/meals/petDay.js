@@ -41,7 +41,9 @@ function describeMeals({ pet, events, now, calendar }, isOfToday) {
   const judgeDate = (date) => judgeDayIn(opened, date, now);
   const days = dates.map(judgeDate);
   const meals = shownAt(now, days, isLogged);
-  const matched = matchIn(opened, now);
+  // A card is worked out once a minute, so it must take in an edit made later in that minute.
+  const tapAt = toMinute(now) + millisecondsInMinute - 1;
+  const matched = matchIn(opened, tapAt);
 
   const ofMeals = meals.flatMap((meal) => meal.feedings);
   // A wrong clock can tie today's feeding to another day's meal. It must still be on the card.
@@ -53,7 +55,7 @@ function describeMeals({ pet, events, now, calendar }, isOfToday) {
     meals,
     tomorrow: days[2],
     openMeal: matched && judgeMeal(matched, opened.log, now),
-    servings: servingsAt(pet, matched?.slotId, now),
+    servings: servingsAt(pet, matched?.slotId, tapAt),
     nextMeal: findNextDue(opened.schedule, opened.log, dates[1], judgeDate),
     extras: extras.map((event) => ({
       event,

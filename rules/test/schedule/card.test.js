@@ -137,6 +137,15 @@ describe("what to give", () => {
     expect(servings).toEqual([wet, wet, dry]);
   });
 
+  test("and the meal that Fed logs follow an edit made later in the card's minute", () => {
+    const home = createHousehold();
+    home.editPet(
+      { ...usual, slots: [{ id: "Breakfast", timeOfDay: "12:00" }] },
+      home.at("07:30") + 30_000,
+    );
+    expect(home.card("07:30")).toMatchObject({ openMeal: null, servings: wet });
+  });
+
   test("is taken from the schedule as it stood at that time", () => {
     const home = createHousehold();
     home.editPet(usual, `${MONDAY} 05:00`);
