@@ -3,7 +3,7 @@ import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
 
 // Entries by pet and time. Times are ISO text, and a place in the log is `{ time, seq }`,
-// with an `upToSeq` that leaves out later changes. Rows are `{ collection, seq, body }`, newest first.
+// with an `upToSeq` that leaves out later changes. Rows are `{ collection, seq, body }`.
 
 const entries = householdTable("entries");
 
@@ -17,12 +17,12 @@ const upTo = (db, householdId, seq) =>
 const beforePlace = (db, householdId, { time, seq, upToSeq }) =>
   upTo(db, householdId, upToSeq).where(sql`("time", seq) < (${time}, ${seq})`);
 
-/** The newest rows of a query that fit in a page. Their sizes are read first, which is cheap. */
+const newestFirst = (query) => query.orderBy("time", "desc").orderBy("seq", "desc");
+
+/** The first rows of a query that fit in a page. Their sizes are read first, which is cheap. */
 async function readPage(db, householdId, query, limit) {
   const candidates = await query
     .select(["time", "seq", sql`octet_length(body)`.as("bytes")])
-    .orderBy("time", "desc")
-    .orderBy("seq", "desc")
     .limit(limit)
     .execute();
   const places = [];
@@ -51,25 +51,36 @@ export async function hasAnyBefore(db, householdId, place) {
   return Boolean(await query.limit(1).executeTakeFirst());
 }
 
-/** `{ rows, isFull, last }`: the entries from a time on, deleted ones included. */
+/** `{ rows, isFull, last }`: the newest entries from a time on, deleted ones included. */
 export function findPageFrom(db, householdId, { time, upToSeq }) {
   const query = upTo(db, householdId, upToSeq).where("time", ">=", time);
-  return readPage(db, householdId, query, SERVER_LIMITS.entriesPerPage);
+  return readPage(db, householdId, newestFirst(query), SERVER_LIMITS.entriesPerPage);
 }
 
-/** `{ rows, isFull, last }`: the entries before a place, deleted ones included. */
+/** `{ rows, isFull, last }`: the newest entries before a place, deleted ones included. */
 export function findPageBefore(db, householdId, place) {
   const query = beforePlace(db, householdId, place);
-  return readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage);
+  return readPage(db, householdId, newestFirst(query), SERVER_LIMITS.olderEntriesPerPage);
 }
 
+/** `seqs` is a list, or a query that selects them. */
+async function readBySeq(db, householdId, seqs, limit) {
+  const query = entries.select(db, householdId).where("seq", "in", seqs).orderBy("seq", "desc");
+  return (await readPage(db, householdId, query, limit)).rows;
+}
+
+export const findBySeq = async (db, householdId, seqs) =>
+  seqs.length === 0 ? [] : readBySeq(db, householdId, seqs, seqs.length);
+
 /** A pet's live entries between two times, both included. `slotIds` keeps to those slots. */
-export async function findOfPet(db, householdId, petId, { from, until, slotIds }) {
-  const query = ofPet(db, householdId, petId)
+export function findOfPet(db, householdId, petId, { from, until, slotIds }) {
+  const limit = SERVER_LIMITS.olderEntriesPerPage;
+  const inRange = ofPet(db, householdId, petId)
+    .select("seq")
     .where("time", ">=", from)
     .where("time", "<=", until)
     .$if(Boolean(slotIds), (all) => all.where("slot_id", "in", slotIds));
-  return (await readPage(db, householdId, query, SERVER_LIMITS.olderEntriesPerPage)).rows;
+  return readBySeq(db, householdId, newestFirst(inRange).limit(limit), limit);
 }
 
 /** The `seq` of a pet's last feeding before a time, in a list that is empty if it has none. */
@@ -91,10 +102,4 @@ export function findLastOfSlots(db, householdId, petId, slotIds, { from, before 
     .where("time", ">=", from)
     .where("time", "<", before);
   return db.selectFrom(ranked.as("ranked")).select("seq").where("rank", "=", 1).execute();
-}
-
-export async function findBySeq(db, householdId, seqs) {
-  if (seqs.length === 0) return [];
-  const query = entries.select(db, householdId).where("seq", "in", seqs);
-  return (await readPage(db, householdId, query, seqs.length)).rows;
 }

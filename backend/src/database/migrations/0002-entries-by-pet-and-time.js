@@ -26,7 +26,8 @@ async function addColumnsToEntries(db) {
     .addPrimaryKeyConstraint("entries_by_id", ["household_id", "collection", "id"])
     .execute();
 
-  const json = db.getExecutor().adapter instanceof PostgresAdapter ? sql`body::jsonb` : sql`body`;
+  const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  const json = isPostgres ? sql`body::jsonb` : sql`body`;
   const field = (name) => sql`(${json} ->> ${sql.lit(name)})`;
   await sql`
     insert into entries
@@ -47,7 +48,9 @@ async function addColumnsToEntries(db) {
       .columns(["household_id", ...columns]);
   await index("entries_by_household", ["seq"]).execute();
   await index("entries_by_time", ["time", "seq"]).execute();
-  await index("entries_by_pet", ["pet_id", "time", "kind", "slot_id"]).execute();
+  await index("entries_by_pet", ["pet_id", "time", "seq", "kind", "slot_id"]).execute();
+  // Until it has statistics of the new table, PostgreSQL chooses poorly among its indexes.
+  if (isPostgres) await sql`analyze entries`.execute(db);
 }
 
 /** What each household has stored so far, to hold against its limits. */

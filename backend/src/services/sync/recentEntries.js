@@ -57,7 +57,7 @@ export async function readRecent(draft) {
   return { rows: [...rows, ...earlier.filter(({ seq }) => seq <= draft.seq)], older };
 }
 
-/** Collection → the live entries that one pet's day at an instant is judged by, oldest first. */
+/** Collection → the live entries that one pet's day at an instant is judged by. */
 export async function readRecentOfPet(draft, pet, at) {
   const range = { from: toIso(at - RECENT_MS), until: toIso(at + RECENT_MS) };
   const rows = [
@@ -65,7 +65,7 @@ export async function readRecentOfPet(draft, pet, at) {
     ...(await findLastBefore(draft, [pet], at - RECENT_MS)),
   ];
   const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, []]));
-  for (const { collection, body } of rows.reverse()) lists[collection].push(JSON.parse(body));
+  for (const { collection, body } of rows) lists[collection].push(JSON.parse(body));
   return lists;
 }
 
