@@ -4,8 +4,9 @@ import { judgeDay } from "@pet-feeding-log/rules/meals/status";
 import { judgeDoses } from "@pet-feeding-log/rules/medications/status";
 import { lookBackMs } from "@pet-feeding-log/rules/schedule/intervals";
 import { useQuery } from "@tanstack/react-query";
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { useCallback } from "react";
+import { shallow } from "zustand/shallow";
 import { NEARBY_MS, readEntries, readRecent } from "@/sync/store/reading";
 import { useClient, useHousehold, useIsPro, useLogQuery } from "./household";
 import { useMealContext } from "./mealContext";
@@ -22,29 +23,34 @@ export const recentQuery = (client) =>
 /** The entries of the days around now. */
 export const useRecent = () => useQuery(recentQuery(useClient())).data;
 
-/**
- * What each pet's card says (see `describePetDay`), kept current as time passes. A day that has
- * not changed stays the same object, so feeding one pet redraws one card.
- */
+const lastDays = new WeakMap();
+
+/** A pet's day is worked out again only when something of that pet has changed, or the minute has. */
+function dayOf(pet, records, moment) {
+  const own = Object.values(records)
+    .flat()
+    .filter((record) => record.petId === pet.id);
+  const inputs = [...own, ...Object.values(moment)];
+  if (!shallow(inputs, lastDays.get(pet)?.inputs))
+    lastDays.set(pet, { inputs, day: describePetDay({ pet, ...records, ...moment }) });
+  return lastDays.get(pet).day;
+}
+
+/** What each card of Today says (see `describePetDay`), or one pet's, kept current as time passes. */
 export function usePetDays(petId) {
-  const { pets, medications: all } = useHousehold();
-  const { now, calendar, clockOffsetMs } = useMealContext();
+  const { pets, medications } = useHousehold();
+  const { now: minute, calendar, clockOffsetMs } = useMealContext();
+  // The minute's end, so that an edit made during it shows at once.
+  const now = minute + millisecondsInMinute - 1;
   const isPro = useIsPro();
   const select = useCallback(
-    (recent) =>
-      pets
+    (recent) => {
+      const records = { ...recent, medications: isPro ? medications : [] };
+      return pets
         .filter((pet) => (petId ? pet.id === petId : !pet.archivedAt))
-        .map((pet) =>
-          describePetDay({
-            ...recent,
-            pet,
-            medications: isPro ? all : [],
-            now,
-            calendar,
-            clockOffsetMs,
-          }),
-        ),
-    [pets, petId, all, isPro, now, calendar, clockOffsetMs],
+        .map((pet) => dayOf(pet, records, { now, calendar, clockOffsetMs }));
+    },
+    [pets, petId, medications, isPro, now, calendar, clockOffsetMs],
   );
   return useQuery({ ...recentQuery(useClient()), select }).data;
 }

@@ -1,36 +1,12 @@
-import { daysToFeedTogether } from "@pet-feeding-log/rules/meals/petDay";
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/common/Text";
-import { Touchable } from "@/components/common/Touchable";
 import { describeHouseholdTime } from "@/components/today/wording";
-import { ems, HAS_LARGE_TEXT, RADIUS, SPACE, TOUCH_TARGET } from "@/constants/theme";
-import { useTheme } from "@/contexts/ThemeContext";
-import { tapFed } from "@/hooks/queries/feedings";
+import { ems, HAS_LARGE_TEXT, SPACE, TOUCH_TARGET } from "@/constants/theme";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useIsChecking } from "@/hooks/useIsChecking";
-import { formatList, formatLongDate } from "@/utils/format";
+import { formatLongDate } from "@/utils/format";
 import { t } from "@/utils/translate";
-
-function FedAllButton({ pets }) {
-  const { colors } = useTheme();
-  const names = formatList(pets.map((pet) => pet.name));
-  return (
-    <Touchable
-      aria-label={t("today.fedAll")}
-      accessibilityHint={t("today.fedAllHint", { pets: names })}
-      style={[styles.fedAll, { backgroundColor: colors.primaryTint }]}
-      onPress={() => tapFed(pets)}
-    >
-      <Text variant="strong" tone="primary">
-        {t("today.fedAll")}
-      </Text>
-      <Text variant="small" tone="primary" centered>
-        {names}
-      </Text>
-    </Touchable>
-  );
-}
 
 function describeClock({ clockOffsetMs }) {
   if (clockOffsetMs === 0) return null;
@@ -40,14 +16,13 @@ function describeClock({ clockOffsetMs }) {
 
 /**
  * The household's date, which gives way to "Checking…" until this phone has heard from the others.
- * It keeps room for "Fed all" among `days`, so that the cards stay put when that goes.
+ * It keeps room for a button beside it, so that the cards stay put when that goes.
  */
-export function DayLine({ days = [] }) {
+export function DayLine({ children }) {
   const context = useMealContext();
   const { calendar, now } = context;
   const isChecking = useIsChecking();
   const remarks = [describeHouseholdTime(context), describeClock(context)].filter(Boolean);
-  const together = daysToFeedTogether(days, now).map((day) => day.pet);
 
   return (
     <View style={styles.line}>
@@ -61,7 +36,7 @@ export function DayLine({ days = [] }) {
           </Text>
         ))}
       </View>
-      {together.length > 1 && <FedAllButton pets={together} />}
+      {children}
     </View>
   );
 }
@@ -76,11 +51,4 @@ const styles = StyleSheet.create({
     marginBottom: -SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(9) },
-  fedAll: {
-    alignItems: "center",
-    justifyContent: "center",
-    maxWidth: HAS_LARGE_TEXT ? "100%" : "60%",
-    paddingHorizontal: SPACE.m,
-    borderRadius: RADIUS.control,
-  },
 });

@@ -2,7 +2,6 @@ import { Page } from "@/components/common/Page";
 import { Steady } from "@/components/common/Steady";
 import { SPACE } from "@/constants/theme";
 import { usePet } from "@/hooks/queries/household";
-import { usePetDay } from "@/hooks/queries/petDays";
 import { PetGone } from "@/screens/pets/PetGone";
 import { DayLine } from "./DayLine";
 import { PetCard } from "./PetCard";
@@ -12,16 +11,14 @@ import { SyncNotice } from "./SyncNotice";
 export default function FeedScreen({ route }) {
   const { petId } = route.params;
   const pet = usePet(petId);
-  const day = usePetDay(petId);
   if (!pet) return <PetGone />;
-  if (!day) return null;
 
   return (
     <Page>
       <Steady style={{ gap: SPACE.m }}>
         <DayLine />
         <SyncNotice />
-        <PetCard day={day} />
+        <PetCard petId={petId} />
       </Steady>
     </Page>
   );

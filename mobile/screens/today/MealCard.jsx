@@ -1,4 +1,5 @@
 import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
+import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { StyleSheet, View } from "react-native";
@@ -26,8 +27,10 @@ function DayCells({ day, context }) {
   ].sort((a, b) => a.at - b.at);
 
   function cellOf({ meal, dose, medication, event, choices }) {
-    if (meal)
-      return <MealCell key={meal.slotId + meal.date} {...{ meal, openMeal, doubles, context }} />;
+    if (meal) {
+      const isOpen = Boolean(openMeal) && isSameOccurrence(meal, openMeal);
+      return <MealCell key={meal.slotId + meal.date} {...{ meal, isOpen, doubles, context }} />;
+    }
     if (event) return <ExtraCell key={event.id} {...{ event, choices, doubles, context }} />;
     const key = medication.id + dose.slotId + dose.date;
     return (

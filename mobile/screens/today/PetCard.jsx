@@ -1,22 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { usePetDay } from "@/hooks/queries/petDays";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
 import { MealCard } from "./MealCard";
 import { RefusalNotice } from "./RefusalNotice";
 
-/** A pet's whole card, with whatever the server refused about that pet. */
-export const PetCard = memo(function PetCard({ day }) {
+/** A pet's whole card, with whatever the server refused about that pet. Feeding one redraws one. */
+export const PetCard = memo(function PetCard({ petId }) {
   const navigation = useNavigation();
-  const petId = day.pet.id;
+  const day = usePetDay(petId);
+  const photo = usePetPhoto(petId);
   const refusals = useRefusals().filter((refusal) => refusal.petId === petId);
+  if (!day) return null;
+
   return (
-    <MealCard
-      day={day}
-      photo={usePetPhoto(petId)}
-      onOpenPet={() => navigation.navigate("PetDetail", { petId })}
-    >
+    <MealCard day={day} photo={photo} onOpenPet={() => navigation.navigate("PetDetail", { petId })}>
       {refusals.map((refusal) => (
         <RefusalNotice key={refusal.id} refusal={refusal} style={styles.inCard} />
       ))}

@@ -5,7 +5,7 @@ import { Page } from "@/components/common/Page";
 import { Placeholder } from "@/components/common/Placeholder";
 import { Steady } from "@/components/common/Steady";
 import { COLUMN, ems, SPACE } from "@/constants/theme";
-import { usePetDays } from "@/hooks/queries/petDays";
+import { useHousehold } from "@/hooks/queries/household";
 import { useRefusals } from "@/hooks/queries/sync";
 import { SoloPrompts } from "@/screens/household/SoloPrompts";
 import { Farewells } from "@/screens/households/Farewells";
@@ -15,6 +15,7 @@ import { LapseNotice } from "@/screens/pro/LapseNotice";
 import { ReminderBanner, ReminderPrompt } from "@/screens/reminders/ReminderNotices";
 import { t } from "@/utils/translate";
 import { DayLine } from "./DayLine";
+import { FedAllButton } from "./FedAllButton";
 import { PetCard } from "./PetCard";
 import { RefusalNotice } from "./RefusalNotice";
 import { SyncNotice } from "./SyncNotice";
@@ -31,13 +32,13 @@ function useColumns(petCount) {
   return Math.max(1, Math.min(fitting, petCount));
 }
 
-function PetGrid({ days, columns }) {
+function PetGrid({ pets, columns }) {
   const rows = useDeferredValue(Infinity, FIRST_ROWS);
   return (
     <View style={styles.grid}>
-      {days.slice(0, rows * columns).map((day) => (
-        <View key={day.pet.id} style={[styles.place, { width: `${100 / columns}%` }]}>
-          <PetCard day={day} />
+      {pets.slice(0, rows * columns).map((pet) => (
+        <View key={pet.id} style={[styles.place, { width: `${100 / columns}%` }]}>
+          <PetCard petId={pet.id} />
         </View>
       ))}
     </View>
@@ -45,18 +46,18 @@ function PetGrid({ days, columns }) {
 }
 
 export default function TodayScreen() {
-  const days = usePetDays();
+  const pets = useHousehold().pets.filter((pet) => !pet.archivedAt);
   const refusals = useRefusals();
   const addPet = useAddPet();
-  const columns = useColumns(days?.length ?? 1);
-  if (!days) return null;
-
-  const hasNoCard = (refusal) => !days.some(({ pet }) => pet.id === refusal.petId);
+  const columns = useColumns(pets.length);
+  const hasNoCard = (refusal) => !pets.some((pet) => pet.id === refusal.petId);
 
   return (
     <Page style={[styles.page, { maxWidth: columns * COLUMN.maxWidth }]}>
       <Steady style={styles.day}>
-        <DayLine days={days} />
+        <DayLine>
+          <FedAllButton />
+        </DayLine>
         <Farewells />
         <SyncNotice />
         <LapseNotice />
@@ -64,12 +65,12 @@ export default function TodayScreen() {
           <RefusalNotice key={refusal.id} refusal={refusal} />
         ))}
         <ReminderBanner />
-        {days.length > 0 && <ReminderPrompt />}
-        <PetGrid days={days} columns={columns} />
+        {pets.length > 0 && <ReminderPrompt />}
+        <PetGrid pets={pets} columns={columns} />
       </Steady>
-      {days.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
-      {days.length > 0 && <SoloPrompts />}
-      {days.length === 0 && (
+      {pets.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
+      {pets.length > 0 && <SoloPrompts />}
+      {pets.length === 0 && (
         <Placeholder
           icon="paw"
           title={t("today.empty.title")}
@@ -77,7 +78,7 @@ export default function TodayScreen() {
           action={{ label: t("today.empty.action"), onPress: addPet }}
         />
       )}
-      {days.length === 0 && <ArchivedPets />}
+      {pets.length === 0 && <ArchivedPets />}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
 import { isDueNow, isInWindow } from "@pet-feeding-log/rules/schedule/windows";
+import { memo } from "react";
 import { describeDoseEntries, doseLook, remarkOn } from "@/components/medications/wording";
 import { Cell } from "@/components/today/Cell";
 import {
@@ -60,16 +60,14 @@ function mendsOf(collection, entries, isFlagged, { myId, calendar, now }) {
 }
 
 /** Where two windows overlap, only the meal that "Fed" would log is due now. */
-function lookBeside(openMeal, meal, now) {
-  const isOpen = openMeal && isSameOccurrence(meal, openMeal);
-  return meal.status === "due" && !isOpen ? statusLook("due") : mealLook(meal, now);
-}
+const lookOf = (meal, isOpen, now) =>
+  meal.status === "due" && !isOpen ? statusLook("due") : mealLook(meal, now);
 
-export function MealCell({ meal, openMeal, doubles = [], shownDate, context }) {
+export const MealCell = memo(function MealCell({ meal, isOpen, doubles = [], shownDate, context }) {
   const { petId, slotId, date, feedings } = meal;
   const today = context.calendar.dateOf(context.now);
   const isNearAnother = meal.status === "fed" && isDoubled(feedings, doubles);
-  const look = isNearAnother ? statusLook("tooClose") : lookBeside(openMeal, meal, context.now);
+  const look = isNearAnother ? statusLook("tooClose") : lookOf(meal, isOpen, context.now);
   const isFlagged = isNearAnother || feedings.length > (meal.skip ? 0 : 1);
   const hidesRefusal = look.key !== "refused" && feedings.some(isRefused);
   return (
@@ -86,7 +84,7 @@ export function MealCell({ meal, openMeal, doubles = [], shownDate, context }) {
       onPress={() => openSheet("meal", { petId, slotId, date })}
     />
   );
-}
+});
 
 /** A feeding outside every window. Its author may count it as a meal that nobody logged. */
 export function ExtraCell({ event, choices, doubles, context }) {
