@@ -1,6 +1,8 @@
 /** The limits that only the server needs to know. The product's own are in the rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
+  /** Of the pushes of one household that have not been answered yet. */
+  bytesUnderWay: 4 * 1024 * 1024,
   /** In one record, however they are nested. Validation takes time for each of them. */
   valuesPerRecord: 12_000,
   recordsPerCommit: 100,

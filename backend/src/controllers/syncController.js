@@ -54,7 +54,7 @@ export function createSyncController({ pulls, pushes }) {
 
     pushTo: (collection) => async (req, res) => {
       const records = recordsOf(req.body, collection);
-      const results = await pushes.push(res.locals.caller, collection, records);
+      const results = await pushes.push(res.locals.caller, collection, records, req.bodyBytes);
       sendJson(res, JSON.stringify({ results }));
     },
   };

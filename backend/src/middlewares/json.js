@@ -25,6 +25,8 @@ export function agreeOnVersion(req, res, next) {
 const readJson = express.json({
   limit: SERVER_LIMITS.bodyBytes,
   type: ["application/json", VERSIONED_JSON],
+  // Its size once unzipped, which Content-Length does not tell.
+  verify: (req, _res, body) => (req.bodyBytes = body.length),
 });
 
 // The parser's own errors quote the body, which may hold a code or a key, so they go no further.

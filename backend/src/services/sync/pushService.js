@@ -174,17 +174,19 @@ export function createPushService({ store }) {
       return mapSlice(batch, ({ value, refusal }) => refusal ?? refusalOf(apply, value));
     });
 
+  async function applyAll(caller, collection, sent) {
+    const checked = await mapInSlices(sent, (record) => checkRecord(collection, record));
+    const refusals = await commitSlice(caller, collection, checked);
+    while (refusals.length < checked.length) {
+      await pause();
+      refusals.push(...(await commitSlice(caller, collection, checked.slice(refusals.length))));
+    }
+    return sent.map((record, index) => resultOf(record, refusals[index]));
+  }
+
   return {
     /** Applies the records in order, and gives a result for each once all are on disk. */
-    push: (caller, collection, sent) =>
-      inTurn(caller.householdId, async () => {
-        const checked = await mapInSlices(sent, (record) => checkRecord(collection, record));
-        const refusals = await commitSlice(caller, collection, checked);
-        while (refusals.length < checked.length) {
-          await pause();
-          refusals.push(...(await commitSlice(caller, collection, checked.slice(refusals.length))));
-        }
-        return sent.map((record, index) => resultOf(record, refusals[index]));
-      }),
+    push: (caller, collection, sent, bytes) =>
+      inTurn(caller.householdId, () => applyAll(caller, collection, sent), bytes),
   };
 }
