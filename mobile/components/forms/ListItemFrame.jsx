@@ -22,7 +22,7 @@ export function ListItemFrame({ title, onRemove, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACE.m, paddingTop: 0, borderWidth: 1, borderRadius: RADIUS.card },
-  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACE.m },
+  frame: { padding: SPACE.s, paddingTop: 0, borderWidth: 1, borderRadius: RADIUS.card },
+  header: { flexDirection: "row", alignItems: "center", marginRight: -SPACE.s },
   title: { flex: 1 },
 });
