@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
@@ -64,7 +64,7 @@ test("the summary's report reaches the share sheet as a PDF named for the pet", 
   await sam.act(async ({ session }) => (await session.connect()).purchase());
   await openApp(sam);
   await openTab("History");
-  await tap("Summary");
+  fireEvent.press(await screen.findByRole("radio", { name: "Summary" }));
   await tap("Report for the vet");
   await waitFor(() => expect(shareAsync.mock.lastCall?.[1].mimeType).toBe("application/pdf"));
 
