@@ -7,6 +7,12 @@ const radio = (page, name) => page.getByRole("radio", { name, exact: true });
 const openTab = (page, name) => page.getByRole("tab", { name }).click();
 const calendarDay = (page, day) => page.getByTestId(`react-native-paper-dates-day-${day}`);
 
+/** Runs in the page: how much further the calendar around a day can be scrolled. */
+function distanceToTheEnd(day) {
+  const list = day.closest('[style*="overflow: auto"]');
+  return list.scrollHeight - list.scrollTop - list.clientHeight;
+}
+
 const logDaily = (member, pet, count, lastAt) =>
   member.act(({ feedings }) =>
     feedings.log(Array.from({ length: count }, (_, day) => ({ pet, at: lastAt - day * 864e5 }))),
@@ -70,8 +76,8 @@ test("the calendar opens on the past, ends with this year, and takes either end 
     await page.mouse.wheel(0, 600);
     await expect(calendarDay(page, "2027-11-15")).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
-  await page.mouse.wheel(0, 1e6);
-  await expect(calendarDay(page, "2027-11-31")).toBeInViewport();
+  await expect(calendarDay(page, "2027-11-15")).toBeDisabled();
+  expect(await calendarDay(page, "2027-11-15").evaluate(distanceToTheEnd)).toBeLessThan(1000);
   await button(page, "Apply").click();
   await expect(page).toHaveURL(/period=2026-12-14_2027-01-08/);
 });

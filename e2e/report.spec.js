@@ -18,6 +18,8 @@ test("a busy month prints on one A4 or Letter page, with none of the app", async
     shown(page, "Insulin changed from 2 units to 3 units on 25 Dec 2026."),
   ).toBeVisible();
 
+  await expect(shown(page, "Older months are still arriving")).toHaveCount(0);
+
   for (const format of ["A4", "Letter"]) {
     const sheets = await printedPages(page, format);
     expect(sheets).toHaveLength(1);
