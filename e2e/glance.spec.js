@@ -14,7 +14,7 @@ for (const [count, screen] of [
   }) => {
     const names = NAMES.slice(0, count);
     const { sam } = await withPets(world, names.slice(1), { notes: "No grapes", portionAmount: 1 });
-    const page = await openSized(sam, screen);
+    const page = await openSized(sam, screen, { permissions: [] });
     for (const name of names) {
       await expect(card(page, name).getByText("Breakfast is due")).toBeInViewport({ ratio: 1 });
       await expect(button(page, `Fed ${name}`)).toBeInViewport({ ratio: 1 });
@@ -151,6 +151,15 @@ test("a meal every 10 days says when it is next due, asks until then, and stays 
 
   await world.setTime("2027-01-24 12:00");
   await expect(card(page, "Milo")).toContainText(/Mouse is due.*Due since Fri 22 Jan/);
+});
+
+test("a medication that comes every 30 days says when it is next due", async ({ world }) => {
+  const slots = [{ id: crypto.randomUUID(), timeOfDay: "08:00", everyDays: 30 }];
+  const page = await (await onMedication(world, { times: undefined, slots })).sam.open();
+  await markButton(page, "08:00").click();
+  await shown(page, "Given by Sam").waitFor();
+  await world.setTime("2027-01-20 12:00");
+  await expect(row(page, /^Thyroxine/)).toHaveText([/Next due Thu 11 Feb/]);
 });
 
 test("the feeder's meal is not claimed as fed, and a person who feeds near it is asked", async ({

@@ -2,12 +2,11 @@ import { findReasonToAsk } from "@pet-feeding-log/rules/meals/guard";
 import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
 import { judgeDay } from "@pet-feeding-log/rules/meals/status";
 import { judgeDoses } from "@pet-feeding-log/rules/medications/status";
-import { lookBackMs } from "@pet-feeding-log/rules/schedule/intervals";
 import { useQuery } from "@tanstack/react-query";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay } from "date-fns/constants";
 import { useCallback } from "react";
 import { shallow } from "zustand/shallow";
-import { NEARBY_MS, readEntries, readRecent } from "@/sync/store/reading";
+import { readAround, readEntries, readRecent } from "@/sync/store/reading";
 import { useClient, useHousehold, useIsPro, useLogQuery } from "./household";
 import { useMealContext } from "./mealContext";
 import { logQuery } from "./queryClient";
@@ -39,9 +38,7 @@ function dayOf(pet, records, moment) {
 /** What each card of Today says (see `describePetDay`), or one pet's, kept current as time passes. */
 export function usePetDays(petId) {
   const { pets, medications } = useHousehold();
-  const { now: minute, calendar, clockOffsetMs } = useMealContext();
-  // The minute's end, so that an edit made during it shows at once.
-  const now = minute + millisecondsInMinute - 1;
+  const { now, calendar, clockOffsetMs } = useMealContext();
   const isPro = useIsPro();
   const select = useCallback(
     (recent) => {
@@ -59,11 +56,10 @@ export function usePetDays(petId) {
 export const usePetDay = (petId) => usePetDays(petId)?.[0];
 
 /** The entries of some `collections` that bear on one date of a pet's or a medication's schedule. */
-function useEntriesAround({ petId, date }, scheduled, collections) {
-  const from = Date.parse(date) - lookBackMs(scheduled);
-  const range = { petIds: [petId], from, to: Date.parse(date) + NEARBY_MS };
-  const read = (state) => Promise.all(collections.map((name) => readEntries(state, name, range)));
-  return useLogQuery(["around", collections, range], read).data;
+function useEntriesAround(petId, date, collections) {
+  const around = { petIds: [petId], instants: [Date.parse(date)] };
+  const read = (state) => Promise.all(collections.map((name) => readAround(state, name, around)));
+  return useLogQuery(["around", collections, around], read).data;
 }
 
 /**
@@ -72,7 +68,7 @@ function useEntriesAround({ petId, date }, scheduled, collections) {
  */
 export function useMeal(pet, slotId, date) {
   const { calendar, now } = useMealContext();
-  const [events] = useEntriesAround({ petId: pet.id, date }, pet, ["events"]) ?? [];
+  const [events] = useEntriesAround(pet.id, date, ["events"]) ?? [];
   if (!events) return undefined;
   const meal = judgeDay({ pet, date, events, now, calendar }).find((one) => one.slotId === slotId);
   const reason = meal && findReasonToAsk({ pet, events, calendar, at: meal.at, countAs: meal });
@@ -82,7 +78,7 @@ export function useMeal(pet, slotId, date) {
 /** `{ dose }` on any date. `dose` is undefined if it has left the schedule. */
 export function useDose(pet, medication, slotId, date) {
   const { calendar, now } = useMealContext();
-  const entries = useEntriesAround({ petId: pet.id, date }, medication, ["doses", "withheldDoses"]);
+  const entries = useEntriesAround(pet.id, date, ["doses", "withheldDoses"]);
   if (!entries) return undefined;
   const [givings, withheldDoses] = entries;
   const doses = judgeDoses({

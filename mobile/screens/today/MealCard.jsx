@@ -16,11 +16,11 @@ import { useMealContext } from "@/hooks/queries/mealContext";
 import { openSheet, reportCardShown } from "@/hooks/store/overlays";
 import { useIsChecking } from "@/hooks/useIsChecking";
 import { joinDetails } from "@/utils/format";
-import { DoseCell, ExtraCell, MealCell, TreatsCell } from "./cells";
+import { DoseCell, ExtraCell, LaterDoseCell, MealCell, TreatsCell } from "./cells";
 
-/** The day's meals, doses and extra feedings in order of time, then its treats. */
+/** The day's meals, doses and extra feedings in order of time, then its treats and later doses. */
 function DayCells({ day, context }) {
-  const { rows, extras, treats, doubles, doseDoubles, lastFeeding, openMeal } = day;
+  const { rows, extras, laterDoses, treats, doubles, doseDoubles, lastFeeding, openMeal } = day;
   const inOrder = [
     ...rows.map((row) => ({ ...row, at: (row.meal ?? row.dose).at })),
     ...extras.map((extra) => ({ ...extra, at: fedAtOf(extra.event) })),
@@ -42,6 +42,9 @@ function DayCells({ day, context }) {
     <CellGrid>
       {inOrder.map(cellOf)}
       {treats.length > 0 && <TreatsCell treats={treats} context={context} />}
+      {laterDoses.map(({ medication, dose }) => (
+        <LaterDoseCell key={medication.id} {...{ medication, dose, context }} />
+      ))}
     </CellGrid>
   );
 }

@@ -118,9 +118,21 @@ export function TreatsCell({ treats, context }) {
   );
 }
 
+/** A medication that comes every few days, on a day when it does not. */
+export function LaterDoseCell({ medication, dose, context: { calendar, now } }) {
+  return (
+    <Cell
+      look={{ icon: "pill", tone: "secondary" }}
+      title={medication.name}
+      lines={[t("today.nextDue", { date: formatDate(dose.date, calendar.dateOf(now)) })]}
+      onPress={() => openSheet("dose", dose)}
+    />
+  );
+}
+
 /** It is wide for the whole of its window, so that marking it moves nothing. */
 export function DoseCell({ dose, medication, doubles, lastFeeding, context }) {
-  const { petId, medicationId, slotId, date, givings } = dose;
+  const { givings } = dose;
   const { calendar, now } = context;
   const today = calendar.dateOf(now);
   const isDue = isDueNow(dose, now);
@@ -153,7 +165,7 @@ export function DoseCell({ dose, medication, doubles, lastFeeding, context }) {
       remark={refusal || remarkOn(dose)}
       actions={isDue ? [mark] : mendsOf("doses", givings, isFlagged, context)}
       isWide={isInWindow(dose, now)}
-      onPress={() => openSheet("dose", { petId, medicationId, slotId, date })}
+      onPress={() => openSheet("dose", dose)}
     />
   );
 }
