@@ -7,6 +7,8 @@ export const SERVER_LIMITS = {
   valuesPerRecord: 12_000,
   recordsPerCommit: 100,
   changesErasedAtOnce: 100,
+  /** Of a deleted household's latest changes, whose cursors are still known to be this server's. */
+  marksKeptOfDeleted: 1000,
   entriesPerPage: 4000,
   /** Fewer, since these pages share a slow link with the app's other requests. */
   olderEntriesPerPage: 1000,

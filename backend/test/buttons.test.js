@@ -125,6 +125,7 @@ describeServer("A button", (server) => {
 
   test.each([
     ['{"at": "2027-03-01 07:40"}', "400 invalid at"],
+    ['{"at": "2027-03-01 07:40-05:00"}', "400 invalid at"],
     ['{"force": "maybe"}', "400 invalid force"],
     ['{"pet": "Milo"', "400 invalid body"],
     ["[]", "400 invalid body"],
@@ -132,6 +133,11 @@ describeServer("A button", (server) => {
     const { sam, button } = await newKitchen();
     const answer = await request(server, "POST", "/feed", { token: button.token, text });
     expect([outcome(answer), (await sam.pull()).events]).toEqual([expected, []]);
+  });
+
+  test("is believed when its clock is a few minutes fast", async () => {
+    const { button } = await newKitchen();
+    expect(outcome(await press(button, { at: "2027-03-01T07:44Z" }))).toBe("201");
   });
 
   test("reads today's meals and the last feeding, however long ago that was", async () => {

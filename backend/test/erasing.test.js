@@ -10,6 +10,9 @@ describeOnEachDatabase("A deleted household's long history", ({ newStorage }) =>
   const start = serversPerTest();
   let storage, server, sam, neighbour;
 
+  const usualLimits = { ...SERVER_LIMITS };
+  afterEach(() => Object.assign(SERVER_LIMITS, usualLimits));
+
   async function countHistory({ householdId }) {
     const selects = ["entries", "changes", "commits"].map(
       (table) => `select seq from ${table} where household_id = '${householdId}'`,
@@ -18,11 +21,12 @@ describeOnEachDatabase("A deleted household's long history", ({ newStorage }) =>
   }
 
   async function expectOnlySamsToGo() {
-    await until(async () => (await countHistory(sam)) === 0);
+    await until(async () => (await countHistory(sam)) === SERVER_LIMITS.marksKeptOfDeleted);
     expect((await neighbour.via(server).pull()).events).toHaveLength(1);
   }
 
   beforeEach(async () => {
+    SERVER_LIMITS.marksKeptOfDeleted = 1;
     storage = await newStorage();
     server = await start(storage.options);
     [sam, neighbour] = [await newSam(server), await newSam(server)];

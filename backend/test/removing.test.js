@@ -43,6 +43,14 @@ describeServer("Whoever a removed member let in", (server) => {
     expect(await presentNames(kim)).toEqual(["Kim", "Lee", "Max"]);
   });
 
+  test("stays when the owner is removed by someone who came in another way", async () => {
+    const { sam, alex, kim } = await newLine();
+    const max = await sam.addMember("Max");
+    await sam.remove(sam);
+    await max.remove(alex);
+    expect(await presentNames(kim)).toEqual(["Kim", "Lee", "Max"]);
+  });
+
   test("goes with a repeated removal, even if the member has left meanwhile", async () => {
     const { sam, alex } = await newLine();
     await alex.remove(alex);

@@ -153,6 +153,8 @@ describeOnEachDatabase("A member whom a bare restore brings back", ({ newStorage
     expect(await syncFrom(ahead)).toBe("403 server_restored");
     expect(await syncFrom(atBackup)).toBe("403 member_removed");
 
+    // These take the household's counter past Sam's cursor, which then looks merely old.
+    for (let count = 0; count < 6; count += 1) await alex.save("events", newEvent(milo));
     await alex.send("DELETE", `/households/${alex.householdId}`);
     expect(await syncFrom(ahead)).toBe("403 server_restored");
     expect(await syncFrom(atBackup)).toBe("403 household_deleted");

@@ -46,8 +46,13 @@ export function createApi({ serverUrl, token, isOnline }) {
     checkInvite: (code) => post("/invites/check", "isOurs", { code }),
     createRecoveryKey: () => post("/recovery-key", "recoveryKey"),
     putBackRecoveryKey: (recoveryKey) => put("/recovery-key", "recoveryKey", { recoveryKey }),
-    removeMember: (memberId, keep) =>
-      remove(`/members/${memberId}${keep ? `?keep=${keep.join(",")}` : ""}`),
+    removeMember: (memberId, keep, removedAt) =>
+      send({
+        method: "delete",
+        url: `/members/${memberId}`,
+        params: { keep: keep?.join(","), removedAt },
+        isOurs: isEmpty,
+      }),
     moveLastDay: (memberId, accessUntil) =>
       put(`/members/${memberId}/access`, "accessUntil", { accessUntil }),
     deleteHousehold: (householdId) => remove(`/households/${householdId}`),

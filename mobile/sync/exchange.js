@@ -41,7 +41,8 @@ function send({ api, signal }, { collection, records }) {
     return error;
   }
   if (collection === REMOVALS) {
-    const remove = ({ id, keep }) => api.removeMember(id, keep).then(() => ({ status: 200 }));
+    const remove = ({ id, keep, removedAt }) =>
+      api.removeMember(id, keep, removedAt).then(() => ({ status: 200 }));
     return Promise.all(records.map((record) => remove(record).catch(refusalOf)));
   }
   return api

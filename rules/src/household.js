@@ -35,12 +35,13 @@ export function letInBy(members, memberId, keep = []) {
 
 /**
  * Who stays, unless the remover chooses otherwise, of those whom a removed member let in. Usually
- * nobody does. But removing the person who brought you in, such as the household's founder with a
- * lost phone, must not empty the household.
+ * nobody does. But removing the owner, or the person who brought you in, must not empty the
+ * household: often they have only lost their phone.
  */
 export function keptByDefault(members, memberId, removerId) {
   const ids = letInBy(members, memberId).map(({ id }) => id);
-  return ids.includes(removerId) ? ids : [];
+  const isOwner = members.some(({ id, role }) => id === memberId && role === "owner");
+  return isOwner || ids.includes(removerId) ? ids : [];
 }
 
 /** Two names are the same if they differ only in letter case, spacing or invisible characters. */

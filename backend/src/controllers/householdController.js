@@ -19,8 +19,9 @@ export function createHouseholdController({ households, members, invites, recove
 
     async removeMember(req, res) {
       const { id } = parse(ID_IN_PATH, req.params);
-      const listed = req.query.keep?.toString().split(",").filter(Boolean);
-      await members.remove(res.locals.caller, id, parse(REMOVAL, { keep: listed }).keep);
+      const keep = req.query.keep?.toString().split(",").filter(Boolean);
+      const options = parse(REMOVAL, { keep, removedAt: req.query.removedAt });
+      await members.remove(res.locals.caller, id, options);
       res.status(204).end();
     },
 

@@ -2,17 +2,20 @@ import { sql } from "kysely";
 import { prepared } from "../database/prepared.js";
 import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
+import { findHead } from "./recordRepository.js";
 import * as sessions from "./sessionRepository.js";
 
 const STATE_TABLES = ["documents", "invites", "recovery_keys"];
-/** Commits go last, since `findHalfErased` looks for them. */
-const HISTORY_TABLES = ["entries", "changes", "commits"];
+const HISTORY_TABLES = ["entries", "changes"];
 
-/** Deletes a table's `count` oldest rows of a household. False if it had none. */
-async function deleteOldest(db, householdId, name, count) {
+/** Deletes a table's `count` oldest rows of a household, up to `lastSeq`. False if it had none. */
+async function deleteOldest(db, householdId, name, count, lastSeq = null) {
   const table = householdTable(name);
-  const oldest = table.select(db, householdId).select("seq").orderBy("seq").limit(count);
-  const query = table.delete(db, householdId).where("seq", "in", oldest);
+  const rows = table
+    .select(db, householdId)
+    .select("seq")
+    .$if(lastSeq !== null, (all) => all.where("seq", "<=", lastSeq));
+  const query = table.delete(db, householdId).where("seq", "in", rows.orderBy("seq").limit(count));
   return (await query.executeTakeFirst()).numDeletedRows > 0;
 }
 
@@ -53,31 +56,38 @@ export async function findState(db, householdId) {
 
 /** Erases the oldest changes of a deleted household. False if there were none left. */
 export async function eraseOldest(db, householdId) {
+  const { changesErasedAtOnce: count, marksKeptOfDeleted } = SERVER_LIMITS;
   for (const table of HISTORY_TABLES) {
-    if (await deleteOldest(db, householdId, table, SERVER_LIMITS.changesErasedAtOnce)) return true;
+    if (await deleteOldest(db, householdId, table, count)) return true;
   }
-  return false;
+  const { seq } = await findHead(db, householdId);
+  return deleteOldest(db, householdId, "commits", count, seq - marksKeptOfDeleted);
 }
 
-/** The ids of deleted households that still have some history. */
+/** The ids of deleted households for which `eraseOldest` has work left. */
 export async function findHalfErased(db) {
+  const lastErased = sql`households.seq - ${SERVER_LIMITS.marksKeptOfDeleted}`;
+  const rowsOf = (table) =>
+    db.selectFrom(table).select("seq").whereRef("household_id", "=", "households.id");
+  const leftovers = [
+    ...HISTORY_TABLES.map(rowsOf),
+    rowsOf("commits").where("seq", "<=", lastErased),
+  ];
   const rows = await db
     .selectFrom("households")
     .select("id")
     .where("deleted_at", "is not", null)
-    .where(({ exists, selectFrom }) =>
-      exists(selectFrom("commits").select("seq").whereRef("household_id", "=", "households.id")),
-    )
+    .where(({ exists, or }) => or(leftovers.map((query) => exists(query))))
     .execute();
   return rows.map(({ id }) => id);
 }
 
 /**
- * Leaves only the household's id, its token hashes, which can then be told that it is gone, and
- * the rest of a long history for `eraseOldest`.
+ * Leaves the household's id, its token hashes and the random marks of its latest commits, so that
+ * its phones can be told that it is gone. The rest of a long history is left for `eraseOldest`.
  */
 export async function erase(db, householdId, now) {
-  for (const table of HISTORY_TABLES.slice(0, -1)) {
+  for (const table of HISTORY_TABLES) {
     await deleteOldest(db, householdId, table, SERVER_LIMITS.changesErasedAtOnce);
   }
   for (const table of STATE_TABLES) await householdTable(table).delete(db, householdId).execute();

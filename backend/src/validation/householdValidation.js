@@ -4,7 +4,7 @@ import {
   RECOVERY_KEY_LENGTH,
 } from "@pet-feeding-log/rules/input/codes";
 import { listOf } from "@pet-feeding-log/rules/input/bounded";
-import { date, displayName, id, timeZone } from "@pet-feeding-log/rules/input/fields";
+import { date, displayName, id, instant, timeZone } from "@pet-feeding-log/rules/input/fields";
 import { text } from "@pet-feeding-log/rules/input/text";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import Joi from "joi";
@@ -29,4 +29,7 @@ export const OWN_KEY = Joi.object({
 });
 export const ID_IN_PATH = Joi.object({ id: id.required() });
 export const DEVICE_IN_PATH = Joi.object({ id: text(100).required() });
-export const REMOVAL = Joi.object({ keep: listOf(id, LIMITS.membersPerHousehold) });
+export const REMOVAL = Joi.object({
+  keep: listOf(id, LIMITS.membersPerHousehold),
+  removedAt: instant,
+});

@@ -1,7 +1,7 @@
 import { isGuest } from "@pet-feeding-log/rules/household";
 
 // A backup from before a member's removal lets that member back in. Any phone that knows of the
-// removal repeats it, through an outbox item whose record is `{ id, joinedAt, keep }`.
+// removal repeats it, through an outbox item whose record is `{ id, joinedAt, removedAt, keep }`.
 
 /** The `collection` of such an item, though the server has no collection of that name. */
 export const REMOVALS = "removals";
@@ -20,7 +20,7 @@ export function findLostRemovals({ account, documents: { members } }, servedById
       const served = servedById[id];
       return removedAt && served?.joinedAt === joinedAt && served.removedAt !== removedAt;
     })
-    .map(({ id, joinedAt }) => ({ id, joinedAt, keep }));
+    .map(({ id, joinedAt, removedAt }) => ({ id, joinedAt, removedAt, keep }));
 }
 
 /** The items that the server has carried out, or whose member has been invited back since. */

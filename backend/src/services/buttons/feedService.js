@@ -3,7 +3,7 @@ import { distinctNames, spellingOf } from "@pet-feeding-log/rules/household";
 import { findReasonToAsk } from "@pet-feeding-log/rules/meals/guard";
 import { judgeDay, lastFeedingOf } from "@pet-feeding-log/rules/meals/status";
 import { compareCodes } from "@pet-feeding-log/rules/order";
-import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { CLOCK_TOLERANCE_MS, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
 import { createCalendar } from "@pet-feeding-log/rules/time/calendar";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { invalid, Refusal } from "../../errors/refusal.js";
@@ -52,12 +52,16 @@ function questionFor(draft, { type, event, meal, nextDueDate }, { at, calendar }
 async function feed(draft, { memberId, button }, request) {
   const pet = findPet(draft, request.pet);
   const at = request.at ? Date.parse(request.at) : draft.now;
+  if (at > draft.now + CLOCK_TOLERANCE_MS) {
+    throw invalid("at", "That time is still in the future. Check its zone, or leave it out");
+  }
   const { events } = await readRecentOfPet(draft, pet, at);
   if (!request.force) {
     const calendar = createCalendar(draft.household);
     const reason = findReasonToAsk({ pet, events, at, calendar, byFeeder: Boolean(button) });
-    if (reason)
+    if (reason) {
       throw new Refusal("already_fed", { message: questionFor(draft, reason, { at, calendar }) });
+    }
   }
 
   const record = {

@@ -34,10 +34,8 @@ export function assertAdmitted(caller, state, draft) {
  * restore lost, so it gets a refusal that erases nothing.
  */
 export function refusalForCursor(refusal, cursor, { head, markAtSeq }) {
-  // A deleted household has no commits left to look in, apart from its head.
-  const isAhead = {
-    member_removed: () => markAtSeq !== cursor.mark,
-    household_deleted: () => cursor.seq >= head.seq && cursor.mark !== head.mark,
-  }[refusal.code];
-  return isAhead?.() ? new Refusal("server_restored") : refusal;
+  const wouldErase = ["member_removed", "household_deleted"].includes(refusal.code);
+  // A household that version 0.1 deleted has no commits left, apart from its head.
+  const isIssued = [markAtSeq, head?.mark].includes(cursor.mark);
+  return wouldErase && !isIssued ? new Refusal("server_restored") : refusal;
 }

@@ -78,10 +78,14 @@ function invite(draft, caller, accessUntil) {
 }
 
 function join(draft, request) {
-  return redeemCode(draft, request, ({ createdBy, accessUntil }) => {
-    const standing = { role: "member", invitedBy: createdBy, ...(accessUntil && { accessUntil }) };
-    return addMember(draft, request, standing);
-  });
+  return redeemCode(draft, request, ({ createdBy, expiresAt, accessUntil }) =>
+    addMember(draft, request, {
+      role: "member",
+      invitedBy: createdBy,
+      invitedAt: toIso(expiresAt - LIFETIME_MS),
+      ...(accessUntil && { accessUntil }),
+    }),
+  );
 }
 
 export function createInviteService({ database, store, rateLimits, now }) {

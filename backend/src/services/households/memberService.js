@@ -38,7 +38,14 @@ async function leave(draft, member) {
   await endMemberships(draft, [member]);
 }
 
-async function remove(draft, caller, memberId, keep) {
+/**
+ * A removal ends every open invite. So a member who was invited before `removedAt` and joined after
+ * it came in by an invite that a restore revived, and which the removed member may have known.
+ */
+const cameByRevivedInvite = ({ invitedAt, joinedAt }, removedAt) =>
+  invitedAt < removedAt && removedAt <= joinedAt;
+
+async function remove(draft, caller, memberId, { keep, removedAt }) {
   const member = draft.get("members", memberId);
   if (!member) throw new Refusal("unknown_member");
   if (memberId === caller.memberId) return leave(draft, member);
@@ -47,9 +54,14 @@ async function remove(draft, caller, memberId, keep) {
   if (member.removedAt && !keep) return;
 
   const members = draft.list("members");
-  const kept = keep ?? keptByDefault(members, memberId, caller.memberId);
-  const followers = letInBy(members, memberId, [...kept, caller.memberId]);
-  await endMemberships(draft, member.removedAt ? followers : [member, ...followers]);
+  const kept = [...(keep ?? keptByDefault(members, memberId, caller.memberId)), caller.memberId];
+  const isIntruder = (one) => !kept.includes(one.id) && cameByRevivedInvite(one, removedAt);
+  const unwanted = [member, ...members.filter(isIntruder)];
+  const going = new Set(unwanted.flatMap((one) => [one, ...letInBy(members, one.id, kept)]));
+  await endMemberships(
+    draft,
+    [...going].filter((one) => !one.removedAt),
+  );
 }
 
 function moveLastDay(draft, caller, memberId, accessUntil) {
@@ -66,9 +78,12 @@ function moveLastDay(draft, caller, memberId, accessUntil) {
 
 export function createMemberService({ store }) {
   return {
-    /** Whoever the member let in goes too, except those in `keep`. Removing yourself is leaving. */
-    remove: (caller, memberId, keep) =>
-      store.changeAs(caller, (draft) => remove(draft, caller, memberId, keep)),
+    /**
+     * Whoever the member let in goes too, except those in `keep`. Removing yourself is leaving.
+     * `removedAt` is given when this repeats a removal that a restore has undone.
+     */
+    remove: (caller, memberId, options) =>
+      store.changeAs(caller, (draft) => remove(draft, caller, memberId, options)),
 
     /** With null, the guest stays for good. */
     moveLastDay: (caller, memberId, accessUntil) =>

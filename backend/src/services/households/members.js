@@ -17,7 +17,7 @@ export const isOver = (draft, accessUntil) =>
 
 /**
  * Adds a member, under the id that they ask for unless somebody here has had it, and gives the id.
- * `standing` is their `role`, with `invitedBy` and `accessUntil` where they have them.
+ * `standing` is their `role`, with `invitedBy`, `invitedAt` and `accessUntil` where they have them.
  */
 export function addMember(draft, { memberId, displayName }, standing) {
   const earlier = draft.list("members");
