@@ -98,6 +98,25 @@ test("a browser that clears its stored data stays signed in, until it is removed
   expect(await page.context().cookies()).toEqual([]);
 });
 
+test("a cleared browser gets every household back, even if it first joins another", async ({
+  world,
+}) => {
+  const inviteTo = async (name) => inviteOf(await world.household(name));
+  const page = await joinWith(world, await inviteOf(await homeWithMilo(world)), "Kim");
+  await button(page, "Fed Milo").waitFor();
+  await joinWith(world, await inviteTo("Lee"), "Kim", page);
+  await button(page, "Switch household: Lee's household").waitFor();
+
+  await clearStoredData(world, page);
+  await page.route("**/resume", (route) => route.abort());
+  await joinWith(world, await inviteTo("Max"), "Kim", page);
+  await button(page, "Add your first pet").waitFor();
+  await page.unroute("**/resume");
+  await page.reload();
+  await row(page, /^Switch household/).click();
+  await expect(row(page.getByRole("dialog"), /'s household/)).toHaveText([/Max/, /Sam/, /Lee/]);
+});
+
 test("a browser with no cookie is given one, and Start over is not undone by it", async ({
   world,
 }) => {

@@ -1,6 +1,9 @@
+import { fileURLToPath } from "node:url";
 import { inviteOf, joinWith } from "./support/joining.js";
 import { morning } from "./support/scenes.js";
 import { button, expect, field, row, shown, test } from "./support/test.js";
+
+const PHOTO = fileURLToPath(new URL("../mobile/assets/images/icon.png", import.meta.url));
 
 const switcher = (page) => row(page, /^Switch household/);
 
@@ -90,6 +93,38 @@ test("removal clears that household alone, closes its screens and lists what was
   await expect(button(page, "Fed Luna")).toBeVisible();
   await expect(switcher(page)).toHaveCount(0);
   await expect(page).toHaveURL("/");
+});
+
+async function addPhoto(page, pet) {
+  await page.goto(`/pet/${pet.id}`);
+  await button(page, "Edit pet").click();
+  await button(page, "Add photo").click();
+  const choosing = page.waitForEvent("filechooser");
+  await button(page, "Choose a photo").click();
+  await (await choosing).setFiles(PHOTO);
+  await button(page, "Change photo").waitFor();
+  await button(page, "Save").click();
+  await button(page, "Edit pet").waitFor();
+}
+
+const petsWithPhotos = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open("pet-feeding-log-photos"));
+    return resultOf(database.transaction("photos").objectStore("photos").getAllKeys());
+  });
+
+test("removal erases that household's photos, and no other's", async ({ world }) => {
+  const { page, sam, milo, luna } = await sitter(world);
+  await addPhoto(page, milo);
+  await addPhoto(page, luna);
+  expect(await petsWithPhotos(page)).toHaveLength(2);
+
+  await removeKim(sam);
+  await page.goto("/");
+  await expect(shown(page, "You were removed from Sam's household")).toBeVisible();
+  await expect.poll(() => petsWithPhotos(page)).toEqual([luna.id]);
 });
 
 test("a sitter who is invited back follows the new link straight in", async ({ world }) => {
