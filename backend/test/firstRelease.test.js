@@ -71,6 +71,15 @@ describeOnEachDatabase("A program written for the first release", ({ newStorage 
     expect(pulled.doses).toHaveLength(1);
   });
 
+  test("changes the times of a medication that it pulled and sends back whole", async () => {
+    const { sam, milo } = await newFamily(await start((await newStorage()).options));
+    await sam.buyPro();
+    const { id } = await sam.save("medications", newMedication(milo));
+    const pulled = await sam.find("medications", id);
+    await sam.save("medications", { ...pulled, times: ["06:15", "14:15", "22:15"] });
+    expect((await sam.find("medications", id)).times).toEqual(["06:15", "14:15", "22:15"]);
+  });
+
   test("has its stored entries found by pet and time, and given no amount", async () => {
     const held = JSON.parse(readSample("0001-first-release.json"));
     const { events, doses } = held.records;

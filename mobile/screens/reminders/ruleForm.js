@@ -1,5 +1,5 @@
 import { FIELDS } from "@pet-feeding-log/rules/records/declared";
-import { BASIC_RULE } from "@pet-feeding-log/rules/reminders/rule";
+import { BASIC_RULE, findRule } from "@pet-feeding-log/rules/reminders/rule";
 import Joi from "joi";
 import { t } from "@/utils/translate";
 
@@ -37,9 +37,9 @@ export const rulesSchema = Joi.object({ rules: Joi.array().items(ruleSchema) });
 
 /** A slot's rule as it applies now: the basic one if it has none, and without those who left. */
 export function ruleOf(slot, { reminderRules, members }) {
-  const rule = reminderRules.find(({ id }) => id === slot.id) ?? BASIC_RULE;
+  const rule = findRule(reminderRules, slot.id, slot.aliases) ?? BASIC_RULE;
   const recipientIds = rule.recipientIds.filter((id) => members.some((one) => one.id === id));
-  return { ...rule, id: slot.id, recipientIds };
+  return { id: slot.id, ...rule, recipientIds };
 }
 
 export const valuesOfRule = ({ id, quietStart, quietEnd, recipientIds, ...rule }) => ({

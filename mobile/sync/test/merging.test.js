@@ -1,4 +1,6 @@
-import { editPet, feed, sync } from "./doing.js";
+import { randomUUID } from "node:crypto";
+import { findRule } from "@pet-feeding-log/rules/reminders/rule";
+import { buyPro, editPet, feed, sync } from "./doing.js";
 import { logOf, outboxOf, petOf, viewOf } from "./seeing.js";
 import { setUpWorld } from "./world.js";
 
@@ -31,6 +33,19 @@ describe("pets", () => {
       { label: "Dinner", timeOfDay: "19:00" },
     ]);
     expect(petOf(alex)).toEqual(petOf(sam));
+  });
+
+  test("keep the reminder rule of a meal that two phones added", async () => {
+    const { sam, alex } = await world.couple();
+    await buyPro(sam);
+    const [first, id] = [randomUUID(), randomUUID()];
+    await editPet(sam, { slots: [{ id: first, label: "Lunch", timeOfDay: "12:30" }] });
+    await editPet(alex, { slots: [{ id, label: "Lunch", timeOfDay: "12:30" }] });
+    await alex.queueing.editDocuments("reminderRules", [{ id, slotId: id, leadMinutes: 15 }]);
+    await sync(sam, alex, sam);
+    const [, , lunch, ...others] = petOf(sam).slots;
+    expect([outboxOf(alex), others]).toEqual([[], []]);
+    expect(findRule(viewOf(sam).reminderRules, lunch.id, lunch.aliases).leadMinutes).toBe(15);
   });
 
   test("take the edit that arrives last, whatever the phones' clocks say", async () => {

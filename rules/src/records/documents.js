@@ -1,7 +1,7 @@
 import { toIso } from "../time/dates.js";
 import { COLLECTIONS } from "./collections.js";
 import { FIELDS, isSameValue, pick } from "./declared.js";
-import { slotEditsFor, withTimes } from "./doseTimes.js";
+import { slotEditsOf, withTimes } from "./doseTimes.js";
 import { editSlots, slotFrom, uniteSlots } from "./slots.js";
 import { lastStampOf, withEditStamps } from "./stamps.js";
 import { upgradeDocument } from "./upgrade.js";
@@ -29,10 +29,6 @@ export const asItStood = (document, instant) => ({
   ...document,
   ...settingsAt(document.versions, toIso(instant)),
 });
-
-/** The slot edits of a change, also of one that gives a medication's `times` as a plain list. */
-export const slotEditsOf = (document, { slots, times }) =>
-  slots ?? (times ? slotEditsFor(document, times) : []);
 
 /**
  * The document after a change: `{ id, ...changed fields, changeId?, effectiveFrom?, deletedAt? }`,

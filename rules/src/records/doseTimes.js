@@ -1,4 +1,5 @@
 import { isSameValue } from "./declared.js";
+import { findSlot } from "./slots.js";
 
 // A medication's schedule is its slots. The API also shows it, and takes it, as `times`: a plain
 // list of times of day, with the earlier lists in `timeVersions`.
@@ -23,13 +24,25 @@ export function slotEditsFor(medication, times) {
 
   const placed = times.flatMap((timeOfDay, index) => {
     if (active.some((slot) => slot.timeOfDay === timeOfDay)) return [];
-    const moved = isSameLength && dropped.find((slot) => slot.timeOfDay === before[index]);
-    if (moved) return [{ id: moved.id, timeOfDay }];
+    const moved = dropped.filter((slot) => isSameLength && slot.timeOfDay === before[index]);
+    if (moved.length > 0) return moved.map(({ id }) => ({ id, timeOfDay }));
     const retired = slots.find((slot) => slot.timeOfDay === timeOfDay);
     return [{ id: retired?.id ?? newSlotId(medication, timeOfDay), timeOfDay, active: true }];
   });
   const removed = dropped.filter((slot) => !placed.some(({ id }) => id === slot.id));
   return [...placed, ...removed.map(({ id }) => ({ id, active: false }))];
+}
+
+/**
+ * The slot edits of a change to a pet or a medication. A script may send back all that it pulled
+ * with only `times` changed, so that list counts unless `slots` changes something.
+ */
+export function slotEditsOf(document, { slots: edits = [], times }) {
+  const changesNothing = ({ id, ...settings }) => {
+    const slot = findSlot(document.slots, id);
+    return slot && isSameValue({ ...slot, ...settings }, slot);
+  };
+  return times && edits.every(changesNothing) ? slotEditsFor(document, times) : edits;
 }
 
 function timeVersionsOf(slots) {

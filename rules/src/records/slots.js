@@ -29,12 +29,17 @@ export const doSlotsClash = (a, b) =>
     return time !== null && time === timeOnWeekday(b, weekday);
   });
 
-const labelKeyOf = ({ label = "" }) => label.toLowerCase();
+/** A slot's name and every time at which it comes round. */
+const identityOf = (slot) => [
+  slot.label?.toLowerCase(),
+  slot.everyDays ?? null,
+  WEEKDAYS.map((weekday) => timeOnWeekday(slot, weekday)),
+];
 
 /** The slot that a new one merely repeats, among those that the same edit leaves alone. */
 function findTwin(slots, added, edits) {
   const isLeftAlone = (slot) => !edits.some(({ id }) => findSlot([slot], id));
-  const isTwin = (slot) => labelKeyOf(slot) === labelKeyOf(added) && doSlotsClash(slot, added);
+  const isTwin = (slot) => isSameValue(identityOf(slot), identityOf(added));
   return slots.find((slot) => slot.active && isTwin(slot) && isLeftAlone(slot));
 }
 

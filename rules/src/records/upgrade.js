@@ -50,9 +50,14 @@ const lacksAny = (record, defaults) => Object.keys(defaults).some((name) => !(na
 
 /** A document in today's shape. One that already is comes back as the same object. */
 export function upgradeDocument(collection, stored) {
-  const { defaults } = FIELDS[collection];
+  const { defaults, dated } = FIELDS[collection];
   let document = isOfVersion1(collection, stored) ? fromVersion1(collection, stored) : stored;
   if (lacksAny(document, defaults)) document = { id: document.id, ...defaults, ...document };
+  const datedDefaults = pick(defaults, dated);
+  if (document.versions && lacksAny(document.versions[0], datedDefaults)) {
+    const [first, ...later] = document.versions;
+    document = { ...document, versions: [{ ...datedDefaults, ...first }, ...later] };
+  }
   if (document.slots?.some((slot) => lacksAny(slot, SLOT_FIELDS[collection].defaults))) {
     document = { ...document, slots: document.slots.map((slot) => slotFrom(collection, slot)) };
   }

@@ -4,7 +4,7 @@ import { judgeDoses } from "../medications/status.js";
 import { trueTimeOf } from "../schedule/clock.js";
 import { lookBackMs } from "../schedule/intervals.js";
 import { activeSlots } from "../schedule/slots.js";
-import { BASIC_RULE, isQuietAt, isRecipient, timesToRemind } from "./rule.js";
+import { BASIC_RULE, findRule, isQuietAt, isRecipient, timesToRemind } from "./rule.js";
 
 // A call is one reason to remind at one instant: `{ kind, occasion, at, pet, subject }`.
 // Its `kind` is "meal" or "dose", and its `subject` is that meal or dose. A dose's call also has
@@ -24,7 +24,7 @@ export const leadKeyOf = ({ subject, at }) => `${subject.slotId}@${at}`;
 /** A meal after Pro has ended gets the basic reminder, even in a plan made before that. */
 function ruleFor(meal, log) {
   const isPro = Math.max(meal.at, log.now) < proEndOf(log);
-  return (isPro && log.reminderRules.find(({ slotId }) => slotId === meal.slotId)) || BASIC_RULE;
+  return (isPro && findRule(log.reminderRules, meal.slotId, meal.aliases)) || BASIC_RULE;
 }
 
 /** A lead reminder that this phone had not scheduled by its time comes at mealtime instead. */

@@ -9,6 +9,10 @@ export const BASIC_RULE = {
   recipientIds: [],
 };
 
+/** A slot that two phones added may have its rule under the second phone's id for it. */
+export const findRule = (rules, slotId, aliases = []) =>
+  [slotId, ...aliases].map((id) => rules.find((rule) => rule.slotId === id)).find(Boolean);
+
 /** Quiet hours include their start and not their end, and may wrap midnight. */
 export function isQuietAt(at, { quietStart, quietEnd }, calendar) {
   if (!quietStart || !quietEnd) return false;

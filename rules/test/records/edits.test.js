@@ -1,4 +1,8 @@
-import { findProblem, findRemovedSlotProblem } from "../../src/records/consistency.js";
+import {
+  findProblem,
+  findRemovedSlotProblem,
+  findScheduleProblem,
+} from "../../src/records/consistency.js";
 import { applyChange } from "../../src/records/documents.js";
 import { editsOf } from "../../src/records/edits.js";
 import { findSlot } from "../../src/records/slots.js";
@@ -89,6 +93,17 @@ describe("two phones' edits", () => {
     expect(findProblem("pets", merged)).toBeNull();
   });
 
+  test("that add one time on different days are a clash, so that neither loses its days", () => {
+    const insulin = create("medications", { times: ["20:00"] });
+    const add = (id, timing) => ({ slots: [{ id, timeOfDay: "08:00", ...timing }] });
+    const problemOf = (...changes) =>
+      findScheduleProblem("medications", applyAll("medications", insulin, changes).slots);
+    const onMondays = add("first", { days: [1] });
+    expect(problemOf(onMondays, add("second"))).toMatchObject({ field: "slots[2].timeOfDay" });
+    expect(problemOf(add("first"), add("second", { everyDays: 3 }))).not.toBeNull();
+    expect(problemOf(onMondays, add("second", { days: [1] }))).toBeNull();
+  });
+
   test("say so when one moves a meal that the other has removed", () => {
     const removed = applyAll("pets", pet, editPet({ slots: [breakfast] }));
     const [move] = editPet({ slots: [breakfast, { ...dinner, timeOfDay: "19:00" }] });
@@ -145,6 +160,27 @@ describe("a medication's times, sent as a list", () => {
     expect(moved.timeVersions.map(({ times }) => times.join())).toEqual([
       "08:00,20:00",
       "00:00,12:00",
+    ]);
+  });
+
+  test("move a time on all of its days, where two doses share it", () => {
+    const slots = [[1, 2], [6]].map((days) => ({ id: `on ${days}`, timeOfDay: "08:00", days }));
+    const moved = applyAll("medications", create("medications", { slots }), { times: ["09:00"] });
+    expect(doses(moved)).toEqual(["09:00", "09:00"]);
+  });
+
+  test("count when they come with unchanged slots, and not when it is those that changed", () => {
+    const [morning, evening] = insulin.slots.map(({ versions, ...slot }) => slot);
+    const sentBack = (change) =>
+      applyAll("medications", insulin, {
+        times: insulin.times,
+        slots: [morning, evening],
+        ...change,
+      });
+    expect(doses(sentBack({ times: ["09:00", "20:00"] }))).toEqual(["09:00", "20:00"]);
+    expect(doses(sentBack({ slots: [morning, { ...evening, timeOfDay: "21:00" }] }))).toEqual([
+      "08:00",
+      "21:00",
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { findProblem } from "../../src/records/consistency.js";
-import { applyChange, mergeCopy } from "../../src/records/documents.js";
+import { applyChange, asItStood, mergeCopy } from "../../src/records/documents.js";
 import { upgradeDocument } from "../../src/records/upgrade.js";
 
 // Documents as version 1 stored them. The server's and the phone's tests open whole samples.
@@ -34,6 +34,13 @@ test("a pet gains the newer fields, keeps its own, and can be edited", () => {
   expect(pet.slots[0]).toMatchObject({ servings: [], everyDays: null, automatic: false });
   expect(upgradeDocument("pets", pet)).toBe(pet);
   expect(findProblem("pets", applyChange("pets", PET, { notes: "Shy" }, NOW))).toBeNull();
+});
+
+test("a dated field that is newer than a pet has its default on the pet's earlier days", () => {
+  const { archivedAt, versions, ...pet } = upgradeDocument("pets", PET);
+  const older = { ...pet, versions: versions.map(({ archivedAt, ...first }) => first) };
+  const archived = applyChange("pets", older, { archivedAt: "2027-01-01T00:00:00.000Z" }, NOW);
+  expect(asItStood(archived, NOW - 1).archivedAt).toBeNull();
 });
 
 test("a pet that a fast clock dated years ahead begins when it reached the server", () => {

@@ -3,6 +3,7 @@ import { hasRoomForPet } from "@pet-feeding-log/rules/household";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { findProblem, findRemovedSlotProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange, applyRecord } from "@pet-feeding-log/rules/records/documents";
+import { findSlot } from "@pet-feeding-log/rules/records/slots";
 import { invalid, Refusal } from "../../errors/refusal.js";
 import { SERVER_LIMITS } from "../../limits.js";
 import { findChangeIds } from "../../repositories/recordRepository.js";
@@ -63,7 +64,7 @@ function checkMedication(draft, held, medication) {
 
 function checkReminderRule(draft, _held, rule) {
   if (rule.slotId !== rule.id) throw invalid("slotId", "A reminder rule's id is that of its slot");
-  const hasSlot = (pet) => pet.slots.some((slot) => slot.id === rule.slotId);
+  const hasSlot = (pet) => findSlot(pet.slots, rule.slotId);
   if (!draft.list("pets").some(hasSlot)) throw new Refusal("unknown_slot", { field: "slotId" });
   if (!draft.isPro) throw new Refusal("pro_required");
 }
