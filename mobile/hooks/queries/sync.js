@@ -3,7 +3,7 @@ import { useSyncExternalStore } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { useNow } from "@/hooks/useNow";
 import { activeClient } from "@/runtime/households";
-import { isHistoryWhole } from "@/sync/store/reading";
+import { isHistoryWhole, isRecentLogDamaged } from "@/sync/store/reading";
 import { useAction } from "./action";
 import { useClient, useStored } from "./household";
 
@@ -18,6 +18,9 @@ export const syncNow = () => activeClient().engine.restart();
 export const useLastHeardAt = () => useStored(({ position }) => position.heardAt);
 
 export const useIsHistoryWhole = () => useStored(isHistoryWhole);
+
+export const useIsRecentLogDamaged = () =>
+  useStored((state) => isRecentLogDamaged(state, Date.now()));
 
 /** How far the server's clock is ahead of this phone's, in whole minutes. 0 unless it is wrong. */
 export function useClockGapMinutes() {

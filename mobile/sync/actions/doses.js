@@ -2,9 +2,8 @@ import { findReasonToAskAboutDose } from "@pet-feeding-log/rules/medications/gua
 import { doseFields, givenAtOf, matchDose } from "@pet-feeding-log/rules/medications/matching";
 import { asItStood } from "@pet-feeding-log/rules/records/documents";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
-import { wrongClockOffset } from "../clock.js";
 import { readAround } from "../store/reading.js";
-import { findPet, GONE, stateToGuardOn, wasLoggedBefore } from "./feedings.js";
+import { findPet, GONE, guardEach, wasLoggedBefore } from "./feedings.js";
 
 const findMedication = ({ view }, id) => view?.medications.find((one) => one.id === id);
 
@@ -34,11 +33,7 @@ function draftGiving(state, { medication: shown, dose, at }) {
 /** A giving to log is `{ medication, dose, at }`. The guard works as it does for feedings. */
 export function createDoses({ store, engine, queueing, now }) {
   return {
-    async check(givings) {
-      const state = await stateToGuardOn({ store, engine });
-      const clockOffsetMs = wrongClockOffset(state.position, now());
-      return Promise.all(givings.map((giving) => guard(state, giving, clockOffsetMs)));
-    },
+    check: (givings) => guardEach({ store, engine, now }, givings, guard),
 
     async recheck(logged, accepted) {
       const state = store.getState();

@@ -11,7 +11,7 @@ import { isSameValue } from "@pet-feeding-log/rules/records/declared";
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { wrongClockOffset } from "../clock.js";
-import { readAround } from "../store/reading.js";
+import { isRecentLogDamaged, readAround } from "../store/reading.js";
 
 /** How long a tap waits to hear from the other phones before it decides on what it has. */
 export const CATCH_UP_LIMIT_MS = 1000;
@@ -19,10 +19,21 @@ export const CATCH_UP_LIMIT_MS = 1000;
 /** The guard's answer when the pet or the medication has been deleted meanwhile. */
 export const GONE = { type: "gone", keys: [] };
 
-export async function stateToGuardOn({ store, engine }) {
+/** Its answer when it finds nothing, in a log that may have lost the entry that matters. */
+const DAMAGED = { type: "damaged", keys: ["damaged"] };
+
+/** Resolves to what `guard(state, one, clockOffsetMs)` says of each of `wanted`, on the latest news. */
+export async function guardEach({ store, engine, now }, wanted, guard) {
   await engine.caughtUp(CATCH_UP_LIMIT_MS);
   // Also waits for a save that is under way, and rereads the disk after one that failed.
-  return store.open();
+  const state = await store.open();
+  const clockOffsetMs = wrongClockOffset(state.position, now());
+  const reasons = await Promise.all(wanted.map((one) => guard(state, one, clockOffsetMs)));
+  // The guard's own reads may have been the first to find the damage.
+  if (![state, store.getState()].some((one) => isRecentLogDamaged(one, now()))) return reasons;
+  return reasons.map(
+    (reason, at) => reason ?? (wanted[at].accepted?.includes("damaged") ? null : DAMAGED),
+  );
 }
 
 const loggedAtOf = (entry) => Date.parse(entry.createdAt) + (entry.clockOffsetMs ?? 0);
@@ -83,11 +94,7 @@ export function createFeedings({ store, engine, queueing, now }) {
      * The guard. Resolves to a reason to ask, or null, for each feeding. A feeding's `accepted` lists
      * the keys of the reasons that the user has already answered.
      */
-    async check(feedings) {
-      const state = await stateToGuardOn({ store, engine });
-      const clockOffsetMs = wrongClockOffset(state.position, now());
-      return Promise.all(feedings.map((feeding) => guard(state, feeding, clockOffsetMs)));
-    },
+    check: (feedings) => guardEach({ store, engine, now }, feedings, guard),
 
     /** What the guard would have said of a logged feeding, had the phone known what it knows now. */
     async recheck({ id, petId, fedAt, clockOffsetMs }, accepted) {

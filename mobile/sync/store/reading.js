@@ -8,6 +8,7 @@ import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
 import { wrongClockOffset } from "../clock.js";
+import { FROM_THE_NEWEST, parseShardKey } from "./layout.js";
 import { syncStateOf } from "./view.js";
 
 // Reads of the log from one state of the store. They give living entries only, with unsent ones
@@ -19,6 +20,17 @@ export const NEARBY_MS = 3 * millisecondsInDay;
 
 /** False while older months, or a damaged one, are still being fetched. */
 export const isHistoryWhole = ({ position }) => !position.older;
+
+/** The latest month that was found damaged, until the last few days have been fetched again. */
+export function latestDamagedMonth({ archive, position }) {
+  const noted = position.older === FROM_THE_NEWEST && position.damagedMonth;
+  const found = [...archive.damagedKeys].map((key) => parseShardKey(key).month);
+  return [noted, ...found].filter(Boolean).sort().pop();
+}
+
+/** Whether this phone may have lost entries of the days around now. */
+export const isRecentLogDamaged = (state, now) =>
+  latestDamagedMonth(state) >= toIso(now - NEARBY_MS).slice(0, 7);
 
 /** Stored times are all UTC and of one length, so they compare as text. */
 function prepare(state, collection, { petIds, from, to }) {

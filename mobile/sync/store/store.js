@@ -12,6 +12,7 @@ import {
 } from "./layout.js";
 import { loadValues } from "./loading.js";
 import { byOrder, isEntryItem } from "./outbox.js";
+import { latestDamagedMonth } from "./reading.js";
 import { buildView } from "./view.js";
 
 // The store's state:
@@ -20,8 +21,8 @@ import { buildView } from "./view.js";
 //   archive    the entries that the server confirmed (`archive.js`)
 //   outbox     the changes that it has not confirmed, in order (`outbox.js`)
 //   view       the documents as the screens show them (`view.js`)
-//   position   `cursor` (null until the first pull), `older` (`backfill.js`), `mustCompare`
-//              (`restore/compare.js`), `heardAt` and `clockOffset` (`clock.js`)
+//   position   `cursor` (null until the first pull), `older` (`backfill.js`), `damagedMonth`,
+//              `mustCompare` (`restore/compare.js`), `heardAt` and `clockOffset` (`clock.js`)
 //   revision   a number that rises whenever a screen could look different
 //   format     the version of what is on disk, or null if nothing has ever been saved
 //   deviceId   makes a join that is tried twice add one member
@@ -49,13 +50,15 @@ function withUpgrade(state, change) {
 }
 
 /** Empties the damaged months in the same write that notes that they must be fetched again. */
-function withRepairs({ archive, position }, change) {
+function withRepairs(state, change) {
+  const { archive, position } = state;
   if (archive.damagedKeys.size === 0) return change;
   const emptied = [...archive.damagedKeys].map((key) => [key, []]);
+  const damagedMonth = latestDamagedMonth(state);
   return {
     ...change,
     shards: new Map([...emptied, ...(change.shards ?? [])]),
-    position: { ...(change.position ?? position), older: FROM_THE_NEWEST },
+    position: { ...(change.position ?? position), older: FROM_THE_NEWEST, damagedMonth },
   };
 }
 
