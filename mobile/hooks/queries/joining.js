@@ -16,8 +16,7 @@ const accountOf = (client) => client.store.getState().account;
 
 /** Nothing from before a sign-in applies after it: the server may have lost its invites too. */
 function arrive({ code, startsWithPet = false } = {}) {
-  const { householdId } = accountOf(activeClient());
-  const linksUsed = { ...useArrival.getState().linksUsed, ...(code && { [householdId]: code }) };
+  const linksUsed = { ...useArrival.getState().linksUsed, [activeClient().place]: code };
   useArrival.setState({ ...useArrival.getInitialState(), linksUsed, startsWithPet });
   queryClient.removeQueries({ queryKey: serverKey(activeClient()) });
   // News that a household ended is stale by now, unless it lists entries to pass on.
@@ -41,7 +40,7 @@ export const useCreateHousehold = () =>
 /** The id of this phone's household that an invite is for, or null. */
 async function findHouseholdOfInvite(code, serverUrl) {
   const { linksUsed } = useArrival.getState();
-  const used = households.joined().find((one) => linksUsed[accountOf(one).householdId] === code);
+  const used = households.joined().find((one) => linksUsed[one.place] === code);
   if (used) return accountOf(used).householdId;
 
   // A code is a secret of one server, so no other is asked about it.

@@ -8,7 +8,7 @@ const NOTHING_CARRIED = {
   serverUrl: null,
   /** The `{ code, server? }` of a link that is on screen, in case the household ends meanwhile. */
   openInvite: null,
-  /** Household id → the code that this phone came in by. A sitter goes on opening that link. */
+  /** A household's place → the code that this phone came in by. A sitter goes on opening that link. */
   linksUsed: {},
   /** Set by "Create household", which leads to the Pet Editor. */
   startsWithPet: false,
@@ -20,7 +20,9 @@ const NOTHING_CARRIED = {
 export const useArrival = create(
   persist(() => NOTHING_CARRIED, {
     name: "arrival",
-    version: 1,
+    version: 2,
+    // The first release had one household, which is in the first place.
+    migrate: ({ joinedWith }) => ({ linksUsed: { 0: joinedWith } }),
     storage: createJSONStorage(() => AsyncStorage),
     partialize: ({ linksUsed }) => ({ linksUsed }),
   }),
