@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
@@ -21,6 +21,12 @@ const PARTS = [
 ];
 
 function unpack() {
+  if (spawnSync("git", ["cat-file", "-e", COMMIT], { cwd: REPOSITORY }).status !== 0) {
+    throw new Error(
+      `These tests run the first release, and git cannot find its commit ${COMMIT}. ` +
+        "Use a clone with the whole history: in a shallow one, run `git fetch --unshallow`.",
+    );
+  }
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${FOLDER}-`);
   const archive = path.join(draft, "release.tar");
