@@ -31,6 +31,8 @@ export const LIMITS = {
   editsRemembered: 50,
   /** The other months that one entry has been moved through. */
   formerMonths: 24,
+  /** The latest revisions of an entry whose ids it keeps. */
+  revisionsRemembered: 10,
 
   windowMinutes: { min: 5, max: 360, default: 90 },
   everyDays: { min: 2, max: 365 },

@@ -3,7 +3,13 @@ import { monthOf, reviseEntry } from "@pet-feeding-log/rules/records/entries";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { serverTimeAt, wrongClockOffset } from "../clock.js";
 import { SaveError } from "../store/layout.js";
-import { itemIdOf, mendRefusedSlots, traceDependencies, withoutFailure } from "../store/outbox.js";
+import {
+  itemIdOf,
+  latestRevisionIds,
+  mendRefusedSlots,
+  traceDependencies,
+  withoutFailure,
+} from "../store/outbox.js";
 
 /** The confirmed entry as it is now, which may be in another month than a screen showed it in. */
 async function findConfirmed(archive, collection, shown) {
@@ -15,8 +21,8 @@ async function findConfirmed(archive, collection, shown) {
   );
 }
 
-/** The `{ record, changes }` of an entry's next revision, or null if the entry is gone. */
-async function nextRevisionOf({ outbox, archive }, collection, shown, changes) {
+/** The `{ record, changes, baseRevision }` of an entry's next revision, or null if the entry is gone. */
+async function nextRevisionOf({ outbox, archive }, collection, shown, changes, revisionId) {
   const unsent = outbox.find(({ id }) => id === itemIdOf(collection, shown));
   const held = unsent?.record ?? (await findConfirmed(archive, collection, shown));
   if (!held || held.deletedAt) return null;
@@ -24,13 +30,15 @@ async function nextRevisionOf({ outbox, archive }, collection, shown, changes) {
     ...held,
     ...changes,
     revision: held.revision + 1,
+    revisionIds: latestRevisionIds(...(held.revisionIds ?? []), revisionId),
   });
-  return { record, changes: { ...unsent?.changes, ...changes } };
+  const baseRevision = unsent?.baseRevision ?? held.revision;
+  return { record, changes: { ...unsent?.changes, ...changes }, baseRevision };
 }
 
 /** Puts changes in the outbox. Each function resolves once its change is on disk. */
 export function createQueueing({ store, now, newId }) {
-  /** `makeItems(state)` gives the `{ record, changes? }` of each. Resolves to the records. */
+  /** `makeItems(state)` gives the `record` of each item, and what else it has. Resolves to the records. */
   async function enqueue(collection, makeItems) {
     let items;
     await store.update(async (state) => {
@@ -72,7 +80,9 @@ export function createQueueing({ store, now, newId }) {
 
   const reviseEntries = (collection, entries, changes) =>
     enqueue(collection, async (state) => {
-      const revisions = entries.map((entry) => nextRevisionOf(state, collection, entry, changes));
+      const revisions = entries.map((entry) =>
+        nextRevisionOf(state, collection, entry, changes, newId()),
+      );
       return (await Promise.all(revisions)).filter(Boolean);
     });
 
@@ -101,7 +111,7 @@ export function createQueueing({ store, now, newId }) {
       reviseEntries(collection, entries, { deletedAt: toIso(now()) }),
 
     /** A delete is final, so undoing one logs the same entry again under a new id. */
-    restoreEntry: (collection, { syncState, formerMonths, ...entry }) =>
+    restoreEntry: (collection, { syncState, formerMonths, revisionIds, ...entry }) =>
       enqueue(collection, (state) => [newEntry(collection, state, entry)]),
 
     removeDocument(collection, id) {

@@ -1,18 +1,19 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { isSameValue } from "@pet-feeding-log/rules/records/declared";
-import { reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
+import { descendsFrom, reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
 import { findSlot } from "@pet-feeding-log/rules/records/slots";
 import { withEarlierStamps, withUnconfirmedEdits } from "../restore/safeguards.js";
 
 // The outbox holds the changes that this phone has made and the server has not confirmed. An item:
-//   id          `collection.ID`, with an edit's `changeId` or an entry's own id
-//   order       its place in the outbox
-//   collection  where its record belongs
-//   record      a whole entry, or an edit of a document
-//   madeAt      when it was made, by the server's clock as well as the phone knew it
-//   changes     for a revision of an entry, the fields that this phone changed
-//   failure     `{ code, message, field? }`, once the server has refused it
+//   id            `collection.ID`, with an edit's `changeId` or an entry's own id
+//   order         its place in the outbox
+//   collection    where its record belongs
+//   record        a whole entry, or an edit of a document
+//   madeAt        when it was made, by the server's clock as well as the phone knew it
+//   changes       for a revision of an entry, the fields that this phone changed
+//   baseRevision  and the revision that it made those changes to
+//   failure       `{ code, message, field? }`, once the server has refused it
 //
 // An item leaves only when a pull shows it, never on the push's answer. So a server that accepts a
 // change and then forgets it is sent it again.
@@ -41,32 +42,43 @@ export const deletesWhatWasNeverStored = ({ collection, record, failure }) =>
   failure.field === COLLECTIONS[collection].time &&
   !record.formerMonths;
 
-/**
- * Two devices can each make the same revision of an entry, and the server keeps only the first. The
- * second then makes its changes again, once, on top of that one.
- */
-function redoIfOvertaken({ changes, ...item }, pulled) {
-  const isRival = changes && !pulled.deletedAt && pulled.revision === item.record.revision;
-  const isKept = ([field, value]) => isSameValue(pulled[field] ?? null, value ?? null);
-  if (!isRival || Object.entries(changes).every(isKept)) return [];
-  const revised = { ...pulled, ...changes, revision: pulled.revision + 1 };
-  return [withoutFailure({ ...item, record: reviseEntry(item.collection, pulled, revised) })];
+export const latestRevisionIds = (...ids) => [...new Set(ids)].slice(-LIMITS.revisionsRemembered);
+
+/** Whether the server's entry is newer than the one that this phone revised, and both live. */
+const hasMovedOn = ({ record, baseRevision }, pulled) =>
+  pulled?.revision > baseRevision && !pulled.deletedAt && !record.deletedAt;
+
+/** The item with its changes made again on top of a revision that reached the server first. */
+function redo(item, pulled) {
+  const { collection, record, changes } = item;
+  const revised = reviseEntry(collection, pulled, {
+    ...pulled,
+    ...changes,
+    revision: Math.max(pulled.revision, record.revision) + 1,
+    revisionIds: latestRevisionIds(...(pulled.revisionIds ?? []), ...record.revisionIds),
+  });
+  return withoutFailure({ ...item, record: revised, baseRevision: pulled.revision });
 }
 
 /** The change to the outbox, `{ settle, queue }`, once a pull has shown what the server holds. */
 export function settle(outbox, answer) {
-  if (outbox.length === 0) return { settle: [], queue: [] };
+  const change = { settle: [], queue: [] };
+  if (outbox.length === 0) return change;
   const changeIds = new Set(answer.changeIds);
-  const pulled = new Map(
+  const pulledById = new Map(
     ENTRY_COLLECTIONS.flatMap((name) => answer[name]).map((entry) => [entry.id, entry]),
   );
-  const pulledFor = (item) => pulled.get(item.record.id);
-  const shown = outbox.filter((item) =>
-    isEntryItem(item)
-      ? !supersedes(item.record, pulledFor(item))
-      : changeIds.has(item.record.changeId),
-  );
-  return { settle: shown, queue: shown.flatMap((item) => redoIfOvertaken(item, pulledFor(item))) };
+  for (const item of outbox) {
+    const { record } = item;
+    const pulled = pulledById.get(record.id);
+    const isShown = isEntryItem(item)
+      ? !supersedes(record, pulled)
+      : changeIds.has(record.changeId);
+    const isBehind = hasMovedOn(item, pulled);
+    if (isShown || isBehind) change.settle.push(item);
+    if (isBehind && !descendsFrom(pulled, record)) change.queue.push(redo(item, pulled));
+  }
+  return change;
 }
 
 /**
@@ -140,7 +152,8 @@ function recordToSend(item, documents, knownIds) {
   if (sequenceOf(item)) return withEarlierStamps(item, documents);
   if (!isEntryItem(item)) return record;
   // The server takes only so many former months from a phone, and adds those that it knows itself.
-  const entry = { ...record, formerMonths: record.formerMonths?.slice(-LIMITS.formerMonths) };
+  const formerMonths = record.formerMonths?.slice(-LIMITS.formerMonths);
+  const entry = { ...record, formerMonths, baseRevision: item.baseRevision };
   if (!entry.slotId || knownIds.has(entry.slotId)) return entry;
   // An entry must not wait for a slot that was refused. Sent with none, it is matched by its time.
   const { slotId, mealDate, doseDate, ...unmatched } = entry;

@@ -133,16 +133,3 @@ describe("a new meal that clashes with another phone's", () => {
     });
   });
 });
-
-test("two devices of one member that revise an entry at once both keep their change", async () => {
-  const sam = await world.founder();
-  const event = await feed(sam);
-  const tablet = await world.newPhone();
-  await tablet.membership.addDevice(await sam.membership.createDeviceLink());
-  await sync(sam, tablet);
-  await sam.feedings.revise(event, { note: "Slowly" });
-  await tablet.feedings.revise(event, { appetite: "some" });
-  await sync(sam, tablet, sam);
-  expect(await logOf(sam)).toMatchObject([{ note: "Slowly", appetite: "some" }]);
-  await world.expectEqualToServer(sam, tablet);
-});

@@ -10,6 +10,17 @@ export function supersedes(incoming, held) {
   return Boolean(incoming.deletedAt) || incoming.revision > held.revision;
 }
 
+/** Whether `entry` is the revision `other`, or was made from it. */
+export const descendsFrom = ({ revisionIds = [] }, other) =>
+  revisionIds.includes(other.revisionIds?.at(-1));
+
+/**
+ * Whether a pushed revision would undo one that its sender has not seen, made on another device
+ * since its `baseRevision`. The sender makes its changes again once it has pulled that one.
+ */
+export const isOvertaken = (record, held) =>
+  held?.revision > record.baseRevision && !record.deletedAt && !descendsFrom(record, held);
+
 /**
  * The entry that replaces `held`. It lists the other months that it has been filed under, so that
  * a phone finds its old copy without reading the whole history.

@@ -8,6 +8,7 @@ import { FIELDS, mapValues, pick, SLOT_FIELDS } from "./declared.js";
 
 const countUpTo = (max) => number.integer().min(0).max(max);
 const stamp = countUpTo(2 ** 48);
+const revision = countUpTo(2 ** 30);
 const editStamps = mapOf(id, stamp, LIMITS.editsRemembered);
 const deletedAt = recordedAt.allow(null);
 
@@ -64,10 +65,12 @@ function entrySchema(collection) {
   });
   return Joi.object({
     id: id.required(),
-    revision: countUpTo(2 ** 30).default(0),
+    revision: revision.default(0),
     createdAt: recordedAt,
     deletedAt,
     formerMonths: listOf(matching(/^\d{4}-\d\d$/, "a month"), LIMITS.formerMonths),
+    revisionIds: listOf(id, LIMITS.revisionsRemembered),
+    baseRevision: revision,
     ...own,
   });
 }

@@ -4,7 +4,12 @@ import { servingsAt } from "@pet-feeding-log/rules/meals/schedule";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { FIELDS } from "@pet-feeding-log/rules/records/declared";
 import { asItStood } from "@pet-feeding-log/rules/records/documents";
-import { fieldsOfRevision, reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
+import {
+  fieldsOfRevision,
+  isOvertaken,
+  reviseEntry,
+  supersedes,
+} from "@pet-feeding-log/rules/records/entries";
 import { RECORD_SCHEMAS } from "@pet-feeding-log/rules/records/schemas";
 import { findSlot } from "@pet-feeding-log/rules/records/slots";
 import { createCalendar } from "@pet-feeding-log/rules/time/calendar";
@@ -96,7 +101,7 @@ function limitFormerMonths(collection, held, entry) {
 export function applyEntry(draft, { collection, memberId, record, held, events }) {
   const { author } = COLLECTIONS[collection];
   if (held && held[author] !== memberId && !held.buttonId) throw new Refusal("not_author");
-  if (!supersedes(record, held)) return held;
+  if (!supersedes(record, held) || isOvertaken(record, held)) return held;
 
   const fields = fieldsOfRevision(collection, held, record);
   const moved = held && FIELDS[collection].fixed.find((name) => fields[name] !== held[name]);
@@ -109,6 +114,7 @@ export function applyEntry(draft, { collection, memberId, record, held, events }
     ...fields,
     ...derivedFields(draft, { collection, held, record, events }),
     revision: record.revision,
+    revisionIds: record.revisionIds,
     createdAt: held?.createdAt ?? record.createdAt ?? toIso(draft.now),
     deletedAt: record.deletedAt ?? null,
     formerMonths: record.formerMonths,
