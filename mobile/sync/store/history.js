@@ -77,10 +77,14 @@ function stretchesOf(state, filter, now) {
   }
 }
 
-async function holdsAny(state, { petId, ...range }, where) {
-  const wanted = { petIds: petId && [petId], ...instantsAround(range), where, limit: 1 };
-  const found = await Promise.all(ENTRY_COLLECTIONS.map((name) => readNewest(state, name, wanted)));
-  return found.flat().length > 0;
+/** Reads each pet apart, so that one pet's months are parsed while storage fetches the next's. */
+async function holdsAny(state, filter, where) {
+  const reads = subjectsOf(state, filter).pets.flatMap(({ id }) =>
+    ENTRY_COLLECTIONS.map((name) =>
+      readEntries(state, name, { petIds: [id], ...instantsAround(filter) }),
+    ),
+  );
+  return (await Promise.all(reads)).some((entries) => entries.some(where));
 }
 
 /**
