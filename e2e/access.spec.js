@@ -48,7 +48,7 @@ test("a sitter logs until her last day, which another member can move", async ({
 
   await world.setTime("2027-01-15 00:00");
   await kims.reload();
-  await expect(button(kims, "Create household")).toBeVisible();
+  await expect(shown(kims, "Your last day with Sam's household is over")).toBeVisible();
   await expect(button(page, "Delete household")).toBeVisible();
 });
 

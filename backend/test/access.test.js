@@ -19,6 +19,7 @@ const OPEN_ROUTES = [
   "POST /recover",
   "POST /devices",
   "POST /resume",
+  "GET /feed",
   "GET /health",
 ];
 const BUTTON_ROUTES = ["POST /feed", "GET /status"];

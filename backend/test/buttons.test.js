@@ -135,6 +135,11 @@ describeServer("A button", (server) => {
     expect([outcome(answer), (await sam.pull()).events]).toEqual([expected, []]);
   });
 
+  test("is told to use POST when it sends a GET", async () => {
+    const { button } = await newKitchen();
+    expect(outcome(await button.send("GET", "/feed?pet=Milo"))).toBe("405 post_only");
+  });
+
   test("is believed when its clock is a few minutes fast", async () => {
     const { button } = await newKitchen();
     expect(outcome(await press(button, { at: "2027-03-01T07:44Z" }))).toBe("201");

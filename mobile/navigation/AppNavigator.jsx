@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useMemo } from "react";
+import { SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useStage } from "@/hooks/queries/household";
 import { closeModals } from "@/hooks/store/overlays";
@@ -52,6 +53,8 @@ export function AppNavigator() {
         screenLayout={stackScreenLayout}
         screenOptions={{
           ...HEADER_OPTIONS,
+          // On the web, a title that fills the bar would run into the back arrow.
+          headerTitleStyle: { ...HEADER_OPTIONS.headerTitleStyle, paddingHorizontal: SPACE.l },
           headerBackButtonDisplayMode: "minimal",
           // The long-press menu pops several screens at once, past the question about unsaved edits.
           headerBackButtonMenuEnabled: false,

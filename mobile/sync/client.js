@@ -25,7 +25,7 @@ export function createClient({
 }) {
   const createApi = (server) => createAnyApi({ ...server, isOnline });
   const store = createStore(storage);
-  const session = createSession({ store, keychain, createApi });
+  const session = createSession({ store, keychain, createApi, now });
   const recoveryKey = createRecoveryKey({ store, session });
   const engine = createEngine({ store, session, recoveryKey, now, newId, retryDelay });
   const queueing = createQueueing({ store, now, newId });

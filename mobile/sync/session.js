@@ -6,7 +6,7 @@ import { farewellOf } from "./farewell.js";
  * `{ serverUrl, token, householdId, memberId, recoveryKey?, recoveryKeyId? }`. It may outlive the
  * store, or be lost without it, so the two are brought into line on every launch.
  */
-export function createSession({ store, keychain, createApi }) {
+export function createSession({ store, keychain, createApi, now }) {
   const endListeners = new Set();
   let credentials = null;
   let isLeaving = false;
@@ -60,7 +60,7 @@ export function createSession({ store, keychain, createApi }) {
     endListeners.forEach((listener) => listener(reason));
     const wasLetGo = reason && reason !== "left";
     await store.clear((state) =>
-      wasLetGo && state.account ? farewellOf(state, reason) : state.farewell,
+      wasLetGo && state.account ? farewellOf(state, reason, now()) : state.farewell,
     );
     await keychain.clear();
     credentials = null;

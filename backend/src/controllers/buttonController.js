@@ -1,3 +1,4 @@
+import { Refusal } from "../errors/refusal.js";
 import { FEED, NEW_BUTTON } from "../validation/buttonValidation.js";
 import { parse } from "../validation/check.js";
 import { ID_IN_PATH } from "../validation/householdValidation.js";
@@ -21,6 +22,12 @@ export function createButtonController({ buttons, feeding }) {
     async feed(req, res) {
       const request = parse(FEED, { ...req.query, ...req.body });
       res.status(201).json({ event: await feeding.feed(res.locals.caller, request) });
+    },
+
+    /** Many devices send a GET by default, and would take the web app's page for success. */
+    refuseGet(_req, res) {
+      res.set("Allow", "POST");
+      throw new Refusal("post_only");
     },
 
     async status(_req, res) {

@@ -22,6 +22,7 @@ const REASONS = {
   unknown_slot: [404, "There is no such meal slot"],
   unknown_medication: [404, "The household has no such medication"],
   unknown_record: [404, "The server does not hold the record that this edits"],
+  post_only: [405, "Nothing was logged. Send this request as a POST"],
   household_exists: [409, "This server already knows that household"],
   household_full: [409, "This household has no room for another member"],
   other_household: [409, "This invite is for another household"],

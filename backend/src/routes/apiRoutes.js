@@ -46,6 +46,7 @@ export function addApiRoutes(app, { services, rateLimits }) {
   app.post("/buttons", member, looseBody, button.connect);
   app.delete("/buttons/:id", member, button.revoke);
   app.post("/feed", memberOrButton, looseBody, button.feed);
+  app.get("/feed", anyone, button.refuseGet);
   app.get("/status", memberOrButton, button.status);
 
   app.get("/billing", member, billing("describe"));

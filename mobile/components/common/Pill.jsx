@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/theme";
+import { RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Text } from "./Text";
 import { Glyph } from "./Glyph";
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingHorizontal: SPACE.s + 2,
     paddingVertical: SPACE.xs + 1,
-    borderRadius: 999,
+    borderRadius: RADIUS.sheet,
   },
   label: { flexShrink: 1 },
 });
