@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs + 1,
     borderRadius: RADIUS.sheet,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
