@@ -35,7 +35,8 @@ test("Back closes a sheet first, asks about its edits, and then leaves the scree
   const page = await (await morning(world)).sam.open();
   await page.getByRole("button", { name: /^Milo/ }).click();
   await expect(button(page, "Edit pet")).toBeVisible();
-  await button(page, "Fed earlier…").click();
+  await button(page, "More for Milo").click();
+  await button(page, "Fed at another time").click();
   await field(page, "Time").fill("07:05");
   await pressBack(page);
   await button(page, "Keep editing").click();

@@ -62,7 +62,7 @@ test("a feeding and the guard's question are spoken", async () => {
   const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
   await tap("Fed Milo");
   await waitFor(() => expect(announce).toHaveBeenLastCalledWith("Milo fed at 07:40"));
-  await tap("Fed earlier…");
+  await tap("More for Milo");
   await tap("15 min ago");
   const question = "Milo Already fed by Sam at 07:40. Log again?";
   await waitFor(() => expect(announce).toHaveBeenLastCalledWith(question));
