@@ -123,7 +123,7 @@ test("tomorrow's meal can be skipped, is not missed, and feeding it shows who an
 }) => {
   const { sam, alex, milo } = await morning(world);
   const page = await sam.open(`/pet/${milo.id}`);
-  await row(page, /^Tomorrow/).click();
+  await row(page, /^Meals tomorrow/).click();
   await mealRow(page, "Breakfast").last().click();
   await button(page, "Skip this meal").click();
   await field(page, "Reason").fill("Fasting for surgery");
