@@ -44,3 +44,35 @@ test("a phone whose server is gone starts over, after a warning", async ({ world
   await page.reload();
   await expect(button(page, "Create household")).toBeVisible();
 });
+
+function damageStoredFeedings() {
+  const opening = indexedDB.open("pet-feeding-log");
+  return new Promise((resolve) => {
+    opening.onsuccess = () => {
+      const writing = opening.result.transaction("log", "readwrite");
+      const ofEvents = IDBKeyRange.bound("log/events/", "log/events0");
+      const finding = writing.objectStore("log").openCursor(ofEvents);
+      finding.onsuccess = () => finding.result.update("[{");
+      writing.oncomplete = () => resolve();
+    };
+  });
+}
+
+test("while this month is damaged, Today is unsure and a tap asks", async ({ world }) => {
+  const { sam, milo } = await morning(world);
+  await sam.feed(milo, "07:35");
+  const page = await sam.open();
+  await page.route(API, (route) => route.abort());
+  await page.evaluate(damageStoredFeedings);
+  await page.reload();
+  await expect(shown(page, "The server can't be reached")).toBeVisible();
+  await expect(shown(page, "Checking with the household")).toBeVisible();
+  await button(page, "Fed Milo").click();
+  await expect(shown(page, "log was damaged")).toBeVisible();
+  await button(page, "Cancel").click();
+
+  await page.unroute(API);
+  await page.reload();
+  await expect(mealRow(page, "Breakfast")).toContainText("07:35");
+  await expect(shown(page, "Checking with the household")).toHaveCount(0);
+});

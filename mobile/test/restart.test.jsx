@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import App from "@/App";
+import { useArrival } from "@/hooks/store/arrival";
 import { newId } from "@/platform/ids";
 import { openKeychain } from "@/platform/keychain";
 import { feedLinkOf } from "@/platform/server";
@@ -36,6 +37,18 @@ test("a widget's link starts the app at its pet, in its household, and logs noth
   await findButton("Fed Milo");
   Linking.getInitialURL.mockResolvedValue(null);
   expect(await readEntries(home.store.getState(), "events")).toEqual([]);
+});
+
+test("the link that the first release joined by is still known after the update", async () => {
+  await signIn(sam);
+  const state = { invite: null, joinedWith: "K7QXM2PD" };
+  await AsyncStorage.setItem("arrival", JSON.stringify({ state, version: 1 }));
+  await useArrival.persist.rehydrate();
+
+  Linking.getInitialURL.mockResolvedValue("petfeedinglog://join/K7QX-M2PD");
+  render(<App />);
+  await findButton("Fed Milo");
+  Linking.getInitialURL.mockResolvedValue(null);
 });
 
 test("a feeding that showed as logged is sent by the next process, from the disk alone", async () => {
