@@ -1,5 +1,3 @@
-import { compareCodes } from "@pet-feeding-log/rules/order";
-import { isSameValue } from "@pet-feeding-log/rules/records/declared";
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { useQuery } from "@tanstack/react-query";
@@ -52,17 +50,14 @@ export const useBringBackPet = () =>
   useAction(({ id }) => activeClient().queueing.editDocuments("pets", [{ id, archivedAt: null }]))
     .mutate;
 
-/** Starts from the pet's latest list, since another phone may have added to it meanwhile. */
-function changeAway({ petId, span, replaced }) {
-  const { store, queueing } = activeClient();
-  const pet = store.getState().view.pets.find(({ id }) => id === petId);
-  const kept = pet.away.filter((one) => !isSameValue(one, replaced) && !isSameValue(one, span));
-  const away = (span ? [...kept, span] : kept).sort((a, b) => compareCodes(a.from, b.from));
-  return queueing.editDocuments("pets", [{ id: petId, away }]);
-}
+/** Names only the stays that change, so that one which another phone has added still stands. */
+const changeAway = ({ petId, added, removed }) =>
+  activeClient().queueing.editDocuments("pets", [
+    { id: petId, addAway: added && [added], removeAway: removed && [removed] },
+  ]);
 
-/** Takes `{ petId, span, replaced? }`. */
+/** Takes `{ petId, added, removed? }`. */
 export const useSaveAway = () => useSubmit(changeAway);
 
-/** Takes `{ petId, replaced }`. */
+/** Takes `{ petId, removed }`. */
 export const useRemoveAway = () => useAction(changeAway).mutate;

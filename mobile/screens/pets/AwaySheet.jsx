@@ -34,7 +34,7 @@ export function AwaySheet({ pet, span, today, onClose }) {
     schema,
     defaultValues: span ?? { from: tomorrow, until: tomorrow },
     async onSubmit(changed) {
-      await saveAway({ petId: pet.id, span: changed, replaced: span });
+      await saveAway({ petId: pet.id, added: changed, removed: span });
       onClose();
       showToast(t("pets.away.saved", { pet: pet.name, span: describeSpan(changed, today) }));
     },
@@ -47,7 +47,7 @@ export function AwaySheet({ pet, span, today, onClose }) {
   const listeners = { from: { onChange: keepLastDayAfter } };
 
   function remove() {
-    removeAway({ petId: pet.id, replaced: span });
+    removeAway({ petId: pet.id, removed: span });
     onClose();
   }
 

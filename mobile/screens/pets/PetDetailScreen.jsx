@@ -19,14 +19,13 @@ import { RefusalNotice } from "@/screens/today/RefusalNotice";
 import { SyncNotice } from "@/screens/today/SyncNotice";
 import { t } from "@/utils/translate";
 import { ArchivedNotice } from "./ArchivedPets";
-import { AwayRow, listedStaysOf } from "./AwayRow";
 import { CareInstructions } from "./CareInstructions";
+import { DaysAway } from "./DaysAway";
 import { PetGone } from "./PetGone";
 
 /** What is wanted now and then. Tomorrow's meals are needed only to skip one ahead of time. */
-function MoreAboutPet({ pet, day, today }) {
+function MoreAboutPet({ pet, day }) {
   const [showsTomorrow, setShowsTomorrow] = useState(false);
-  const isActive = !pet.archivedAt;
   return (
     <>
       {showsTomorrow && (
@@ -43,13 +42,9 @@ function MoreAboutPet({ pet, day, today }) {
             onPress={() => setShowsTomorrow(true)}
           />
         )}
-        {listedStaysOf(pet, today).map((span) => (
-          <AwayRow key={span.from + span.until} pet={pet} span={span} today={today} />
-        ))}
-        {isActive && <AwayRow pet={pet} today={today} />}
         <WeightRow petId={pet.id} />
         <MedicationsLink petId={pet.id} />
-        {isActive && <ReminderRulesLink petId={pet.id} />}
+        {!pet.archivedAt && <ReminderRulesLink petId={pet.id} />}
       </Card>
     </>
   );
@@ -91,7 +86,8 @@ export default function PetDetailScreen({ navigation, route }) {
       )}
       <CareInstructions pet={pet} />
       <LastFeedings petId={petId} />
-      <MoreAboutPet pet={pet} day={day} today={context.calendar.dateOf(context.now)} />
+      <MoreAboutPet pet={pet} day={day} />
+      <DaysAway pet={pet} today={context.calendar.dateOf(context.now)} />
     </Page>
   );
 }

@@ -50,7 +50,16 @@ function findQuietHoursProblem({ quietStart, quietEnd }) {
   return { field: "quietEnd", message: "Quiet hours need both a start and an end" };
 }
 
-const CHECKS = { medications: findCourseProblem, reminderRules: findQuietHoursProblem };
+function findAwayProblem({ away }, held) {
+  if (away.length <= Math.max(LIMITS.awaySpansPerPet, held?.away?.length ?? 0)) return null;
+  return { field: "away", message: `A pet can have at most ${LIMITS.awaySpansPerPet} stays away` };
+}
+
+const CHECKS = {
+  pets: findAwayProblem,
+  medications: findCourseProblem,
+  reminderRules: findQuietHoursProblem,
+};
 
 function findVersionsProblem(document, held) {
   const most = Math.max(LIMITS.versionsPerRecord, held ? everyVersionOf(held).length : 0);
@@ -73,7 +82,7 @@ export function findProblem(collection, document, held) {
   return (
     findVersionsProblem(document, held) ??
     (document.slots && findSlotsProblem(collection, document, held)) ??
-    CHECKS[collection]?.(document) ??
+    CHECKS[collection]?.(document, held) ??
     null
   );
 }

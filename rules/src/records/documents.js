@@ -1,9 +1,10 @@
 import { toIso } from "../time/dates.js";
+import { AWAY_EDITS, awayFrom } from "./away.js";
 import { COLLECTIONS } from "./collections.js";
 import { FIELDS, isSameValue, pick } from "./declared.js";
 import { slotEditsOf, withTimes } from "./doseTimes.js";
 import { editSlots, slotFrom, uniteSlots } from "./slots.js";
-import { lastStampOf, withEditStamps } from "./stamps.js";
+import { lastStampOf, VERSION_LISTS, withEditStamps } from "./stamps.js";
 import { upgradeDocument } from "./upgrade.js";
 import { settingsAt, settingsOf, uniteVersions } from "./versions.js";
 
@@ -16,11 +17,12 @@ const blank = (collection, id) => ({
   editStamps: {},
 });
 
-/** Works out again everything that the versions decide: dated fields, slots and dose times. */
+/** Works out again everything that the versions decide: dated fields, slots, dose times and stays. */
 function settle(collection, document) {
   const versions = document[COLLECTIONS[collection].versionsField] ?? [];
   const next = { ...document, ...settingsOf(versions) };
   next.slots &&= next.slots.map((slot) => slotFrom(collection, slot));
+  if (next.awayVersions) next.away = awayFrom(next.awayVersions);
   return collection === "medications" ? withTimes(next) : next;
 }
 
@@ -61,6 +63,10 @@ export function applyChange(collection, held, change, now) {
   if (Object.keys(datedValues).length > 0) {
     next[versionsField] = uniteVersions(base[versionsField], [{ ...datedValues, ...version }]);
   }
+  const awayEdit = pick(change, AWAY_EDITS);
+  if (Object.keys(awayEdit).length > 0) {
+    next.awayVersions = uniteVersions(base.awayVersions, [{ ...awayEdit, ...version }]);
+  }
   if (base.slots) {
     next.createdAt ??= effectiveFrom;
     next.slots = editSlots(collection, base.slots, slotEditsOf(base, change), version);
@@ -73,7 +79,6 @@ export function applyChange(collection, held, change, now) {
  * the copy adds nothing.
  */
 export function mergeCopy(collection, held, offered) {
-  const { versionsField } = COLLECTIONS[collection];
   const copy = withEditStamps(upgradeDocument(collection, offered), held?.editStamps);
   const { id, createdAt, updatedAt } = copy;
   const before = held ? upgradeDocument(collection, held) : { ...blank(collection, id), createdAt };
@@ -87,8 +92,8 @@ export function mergeCopy(collection, held, offered) {
   }
   merged.deletedAt = base.deletedAt ?? copy.deletedAt ?? null;
   if (base.slots) merged.slots = uniteSlots(collection, base.slots, copy.slots);
-  if (copy[versionsField]) {
-    merged[versionsField] = uniteVersions(base[versionsField], copy[versionsField]);
+  for (const list of VERSION_LISTS) {
+    if (copy[list]) merged[list] = uniteVersions(base[list], copy[list]);
   }
 
   const settled = settle(collection, merged);

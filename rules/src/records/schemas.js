@@ -3,6 +3,7 @@ import { listOf, mapOf, number } from "../input/bounded.js";
 import { id, recordedAt } from "../input/fields.js";
 import { matching } from "../input/text.js";
 import { LIMITS } from "../limits.js";
+import { AWAY_EDITS } from "./away.js";
 import { COLLECTIONS } from "./collections.js";
 import { FIELDS, mapValues, pick, SLOT_FIELDS } from "./declared.js";
 
@@ -42,12 +43,14 @@ function documentSchema(collection) {
   const { schemas, dated } = FIELDS[collection];
   const own = { ...schemas, ...(canBeDeleted && { deletedAt }) };
   const slots = SLOT_FIELDS[collection] && slotsSchemas(collection);
+  const awayEdits = own.away && Object.fromEntries(AWAY_EDITS.map((name) => [name, own.away]));
 
   const copy = Joi.object({
     ...own,
     ...(slots && { slots: slots.whole }),
     ...(dated.length > 0 && { [versionsField]: versionsOf(pick(schemas, dated)) }),
     ...(own.times && { timeVersions: versionsOf({ times: own.times.required() }) }),
+    ...(awayEdits && { awayVersions: versionsOf(awayEdits) }),
     createdAt: recordedAt,
     updatedAt: recordedAt.required(),
     stamps: Joi.object(mapValues(own, () => stamp)).required(),
@@ -55,7 +58,13 @@ function documentSchema(collection) {
   }).fork(NEEDED_IN_A_COPY[collection] ?? [], (field) => field.required());
 
   const envelope = { id: id.required(), changeId: id, effectiveFrom: recordedAt, editStamps };
-  return Joi.object({ ...envelope, ...own, ...(slots && { slots: slots.edited }), copy });
+  return Joi.object({
+    ...envelope,
+    ...own,
+    ...awayEdits,
+    ...(slots && { slots: slots.edited }),
+    copy,
+  });
 }
 
 function entrySchema(collection) {

@@ -10,8 +10,8 @@ import { notAfterItsStamp, uniteVersions } from "./versions.js";
 // new edit. Phones remember the stamps and send them along. An edit keeps the first stamp that it
 // was ever given, so a repeat never overrides the edits that followed the original.
 
-/** A document's dated fields are under one of these, and its slots have lists of their own. */
-const VERSION_LISTS = ["versions", "zoneVersions"];
+/** A document's own lists of versions. Each of its slots has one too. */
+export const VERSION_LISTS = ["versions", "zoneVersions", "awayVersions"];
 
 export const everyVersionOf = (document) => [
   ...VERSION_LISTS.flatMap((list) => document[list] ?? []),

@@ -78,8 +78,16 @@ const CHECKS = {
 };
 
 function settingsOf(document) {
-  const { stamps, editStamps, updatedAt, versions, zoneVersions, timeVersions, ...fields } =
-    document;
+  const {
+    stamps,
+    editStamps,
+    updatedAt,
+    versions,
+    zoneVersions,
+    timeVersions,
+    awayVersions,
+    ...fields
+  } = document;
   return { ...fields, slots: fields.slots?.map(({ versions, ...slot }) => slot) };
 }
 

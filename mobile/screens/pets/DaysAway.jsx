@@ -1,20 +1,19 @@
 import { LIMITS } from "@pet-feeding-log/rules/limits";
+import { compareCodes } from "@pet-feeding-log/rules/order";
 import { addDays } from "@pet-feeding-log/rules/time/dates";
 import { useState } from "react";
+import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
 import { showToast } from "@/hooks/store/overlays";
 import { describeSpan } from "@/utils/describeSchedule";
 import { t } from "@/utils/translate";
 import { AwaySheet } from "./AwaySheet";
 
-/** A stay that has ended is listed for this long, so that its dates can still be corrected. */
+/** A stay that has ended is listed for this long, and then folded away with the earlier ones. */
 const DAYS_LISTED_AFTER = 7;
 
-export const listedStaysOf = (pet, today) =>
-  pet.away.filter(({ until }) => addDays(until, DAYS_LISTED_AFTER) >= today);
-
 /** Opens a `span` of days away, or without one adds a new one. */
-export function AwayRow({ pet, span, today }) {
+function AwayRow({ pet, span, today }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function open() {
@@ -33,5 +32,26 @@ export function AwayRow({ pet, span, today }) {
       />
       {isOpen && <AwaySheet pet={pet} span={span} today={today} onClose={() => setIsOpen(false)} />}
     </>
+  );
+}
+
+/** The pet's stays away, and the way to add one. */
+export function DaysAway({ pet, today }) {
+  const [showsEarlier, setShowsEarlier] = useState(false);
+  if (pet.archivedAt && pet.away.length === 0) return null;
+  const listed = pet.away
+    .filter(({ until }) => showsEarlier || addDays(until, DAYS_LISTED_AFTER) >= today)
+    .sort((a, b) => compareCodes(a.from, b.from));
+
+  return (
+    <Card>
+      {listed.length < pet.away.length && (
+        <Row icon="history" title={t("pets.away.earlier")} onPress={() => setShowsEarlier(true)} />
+      )}
+      {listed.map((span) => (
+        <AwayRow key={span.from + span.until} pet={pet} span={span} today={today} />
+      ))}
+      {!pet.archivedAt && <AwayRow pet={pet} today={today} />}
+    </Card>
   );
 }
