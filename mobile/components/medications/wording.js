@@ -16,7 +16,11 @@ export function doseLook(dose, now) {
 }
 
 /** The log knows only what was logged, so no remark ever says to give a dose. */
-export const remarkOn = ({ status }) => t(`today.dose.remarks.${status}`, { defaultValue: "" });
+export function remarkOn({ status, dueDate, date }) {
+  // One that comes every few days is never missed, but it can be overdue.
+  const isOverdue = status === "due" && dueDate < date;
+  return t(`today.dose.remarks.${isOverdue ? "missed" : status}`, { defaultValue: "" });
+}
 
 /** "Given by Sam at 08:02 · 2 units · Pending" */
 export function describeGiving(giving, context) {

@@ -80,6 +80,9 @@ export function describeTarget({ openMeal }, now) {
 /** What to give now. Between meals, it says when the next one is, unless the card lists that. */
 export function describeWhatToGive({ openMeal, nextMeal, meals, servings }, { calendar, now }) {
   if (isDueNow(openMeal, now) || !nextMeal) return describeServings(servings);
+  // Nobody is asked to give these, but whoever does needs their own amount and not the next meal's.
+  if (["automatic", "away"].includes(openMeal?.status) && servings.length > 0)
+    return t("today.nextMeal", { meal: openMeal.label, food: describeServings(servings) });
   const food = describeServings(nextMeal.servings);
   if (meals.some((meal) => isSameOccurrence(meal, nextMeal)))
     return food && t("today.nextMeal", { meal: nextMeal.label, food });

@@ -5,7 +5,7 @@ import { findCourseProblem } from "@pet-feeding-log/rules/records/consistency";
 import { applyChange } from "@pet-feeding-log/rules/records/documents";
 import { editsOf } from "@pet-feeding-log/rules/records/edits";
 import { awaySpanOn } from "@pet-feeding-log/rules/schedule/slots";
-import { addDays, daysBetween, toIso } from "@pet-feeding-log/rules/time/dates";
+import { addDays, toIso } from "@pet-feeding-log/rules/time/dates";
 import { WeekTable } from "@/components/pets/WeekTable";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useRecent } from "@/hooks/queries/petDays";
@@ -24,11 +24,17 @@ const draftOf = (collection, saved, values, now) =>
     saved,
   );
 
-/** One that comes every few days is due daily until it is logged. This supposes that it will be. */
-function isShown({ status, everyDays, dueDate, date }, today) {
-  if (status === "away") return false;
-  if (!everyDays || status !== "due") return true;
-  return daysBetween(dueDate > today ? dueDate : today, date) % everyDays === 0;
+/**
+ * Those of some meals or doses, in order of time, that will be given at home. One that comes every
+ * few days is due daily until it is logged, so this supposes that it is logged on its first day.
+ */
+function foresee(occurrences) {
+  const nextDueBySlot = new Map();
+  return occurrences.filter(({ status, everyDays, slotId, date }) => {
+    if (status === "away" || date < nextDueBySlot.get(slotId)) return false;
+    if (everyDays && status === "due") nextDueBySlot.set(slotId, addDays(date, everyDays));
+    return true;
+  });
 }
 
 function describeOne({ label, timeOfDay }) {
@@ -44,7 +50,7 @@ function ComingWeek({ pet, judge }) {
 
   const today = calendar.dateOf(now);
   const dates = WEEKDAYS.map((_weekday, index) => addDays(today, index));
-  const shown = judge({ ...recent, dates, now, calendar }).filter((one) => isShown(one, today));
+  const shown = foresee(judge({ ...recent, dates, now, calendar }));
   const days = dates.map((date) => ({
     date,
     isAway: Boolean(pet && awaySpanOn(pet, date)),

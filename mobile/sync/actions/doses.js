@@ -2,14 +2,16 @@ import { findReasonToAskAboutDose } from "@pet-feeding-log/rules/medications/gua
 import { doseFields, givenAtOf, matchDose } from "@pet-feeding-log/rules/medications/matching";
 import { asItStood } from "@pet-feeding-log/rules/records/documents";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
-import { readAround } from "../store/reading.js";
+import { NEARBY_MS, readAround } from "../store/reading.js";
 import { findPet, GONE, guardEach, wasLoggedBefore } from "./feedings.js";
 
 const findMedication = ({ view }, id) => view?.medications.find((one) => one.id === id);
 
 /** A medication with its pet and its entries around some instants, as the rules take them. */
 async function readCourse(state, medication, instants, clockOffsetMs) {
-  const range = { petIds: [medication.petId], instants, clockOffsetMs };
+  // Once a weekly dose has moved to another day, the guard asks about givings up to 6 days back.
+  const earlier = Math.min(...instants) - NEARBY_MS;
+  const range = { petIds: [medication.petId], instants: [...instants, earlier], clockOffsetMs };
   const [givings, withheldDoses] = await Promise.all([
     readAround(state, "doses", range),
     readAround(state, "withheldDoses", range),

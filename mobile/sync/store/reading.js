@@ -5,6 +5,8 @@ import { monthOf } from "@pet-feeding-log/rules/records/entries";
 import { findSlot } from "@pet-feeding-log/rules/records/slots";
 import { correctedTime, likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
+import { wasGiven } from "@pet-feeding-log/rules/schedule/log";
+import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
 import { wrongClockOffset } from "../clock.js";
@@ -97,21 +99,27 @@ const RESET_CLOCK_MS = 3650 * millisecondsInDay;
 
 const LOGS_OF_SCHEDULES = { events: "pets", doses: "medications", withheldDoses: "medications" };
 
-/** For each every-N-days slot, its pet and a test of whether an entry is of that slot. */
+/** For each every-N-days slot, its pet and a test of whether the slot is counted from an entry. */
 function intervalsOf({ view }, collection, petIds) {
   return (view[LOGS_OF_SCHEDULES[collection]] ?? []).flatMap((owner) => {
     const petId = owner.petId ?? owner.id;
     if (petIds && !petIds.includes(petId)) return [];
     const isOf = (slot) => (entry) =>
       entry.slotId ? Boolean(findSlot([slot], entry.slotId)) : entry.medicationId === owner.id;
-    return intervalSlotsOf(owner).map((slot) => ({ petIds: [petId], where: isOf(slot) }));
+    const tests = intervalSlotsOf(owner).map(isOf);
+    // A slot that is the only one also counts from what was given under an earlier schedule.
+    const isOfOwner = (entry) => (entry.medicationId ?? entry.petId) === owner.id;
+    const isOnlySlot = tests.length === 1 && activeSlots(owner).length === 1;
+    if (isOnlySlot) tests.push((entry) => isOfOwner(entry) && wasGiven(entry));
+    return tests.map((where) => ({ petIds: [petId], where }));
   });
 }
 
 /** The last entry before `to` of each every-N-days slot, from which its next one is counted. */
 export async function readLastOfIntervals(state, collection, { petIds, to }) {
   const readLast = (interval) => readNewest(state, collection, { ...interval, to, limit: 1 });
-  return (await Promise.all(intervalsOf(state, collection, petIds).map(readLast))).flat();
+  const found = await Promise.all(intervalsOf(state, collection, petIds).map(readLast));
+  return withoutRepeats(found.flat());
 }
 
 /**

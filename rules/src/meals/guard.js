@@ -61,15 +61,25 @@ function isExtraAfterMealOf(tap, { entry, at }, { pet, calendar }) {
   });
 }
 
-function feedingFindings(meals, events, taps) {
-  const isDouble = (tap, other) =>
-    mayDouble(tap, other) || isExtraAfterMealOf(tap, other, meals.schedule);
-  return findDoubled(taps, placeFeedings(meals, events), isDouble).map(
-    ({ entry, occurrences }) => ({
-      key: entry.id,
-      reason: { type: "fed", event: entry, ...nextDueAfter(occurrences, taps) },
-    }),
+/** The tap's every-N-days meal, if it is not due yet because it is counted from this feeding. */
+function mealCountedFrom(tap, { entry }, { calendar }) {
+  const dateOfFeeding = () => entry.mealDate ?? calendar.dateOf(fedAtOf(entry));
+  return tap.occurrences.find(
+    (meal) => meal.isOnlySlot && meal.dueDate > meal.date && meal.lastDate === dateOfFeeding(),
   );
+}
+
+function feedingFindings(meals, events, taps) {
+  const { schedule } = meals;
+  const isDouble = (tap, other) =>
+    mayDouble(tap, other) ||
+    isExtraAfterMealOf(tap, other, schedule) ||
+    mealCountedFrom(tap, other, schedule);
+  return findDoubled(taps, placeFeedings(meals, events), isDouble).map((other) => {
+    const counted = mealCountedFrom(taps[0], other, schedule);
+    const next = counted ? { nextDueDate: counted.dueDate } : nextDueAfter(other.occurrences, taps);
+    return { key: other.entry.id, reason: { type: "fed", event: other.entry, ...next } };
+  });
 }
 
 function skipFindings({ schedule: { pet, calendar } }, events, taps) {

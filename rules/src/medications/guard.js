@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { WEEKDAYS } from "../input/fields.js";
 import { correctedTime, likelyTimeOf } from "../schedule/clock.js";
 import {
   coversTap,
@@ -7,7 +8,7 @@ import {
   nextDueAfter,
   pairDoubles,
 } from "../schedule/doubles.js";
-import { lookBackMs } from "../schedule/intervals.js";
+import { lookBackMs, withDueDate } from "../schedule/intervals.js";
 import { occurrencesOn } from "../schedule/occurrences.js";
 import { addedAtOf, lastEditedAtOf } from "../schedule/timeline.js";
 import { isInWindow, windowInForce } from "../schedule/windows.js";
@@ -31,6 +32,15 @@ const placeGivings = (ties) =>
       placingsOf(dose, givenAtOf(entry), likelyTimeOf(entry)).map((one) => ({ ...one, entry })),
     );
 
+/** The fewest days from one day with a dose to the next, by a medication's present slots. */
+function daysApartOf(slots) {
+  const weekdays = WEEKDAYS.filter((day) =>
+    slots.some((slot) => !slot.everyDays && slot.days.includes(day)),
+  );
+  const gaps = weekdays.map((day, at) => (weekdays[at + 1] ?? weekdays[0] + WEEKDAYS.length) - day);
+  return Math.min(...gaps, ...slots.map((slot) => slot.everyDays).filter(Boolean));
+}
+
 /** Once the times or the zone have changed, nobody can be sure which dose an earlier giving was. */
 function withDoubt(placings, schedule, date) {
   const { owner, calendar } = schedule;
@@ -39,7 +49,8 @@ function withDoubt(placings, schedule, date) {
     ...calendar.zoneChangesOn(date).map(({ at }) => at),
   );
   const dosesThatDay = occurrencesOn(schedule, date).filter((dose) => !dose.isDropped).length;
-  const doubtMs = (DOUBTFUL_SHARE * millisecondsInDay) / Math.max(1, dosesThatDay);
+  const usualGapMs = (daysApartOf(schedule.active) * millisecondsInDay) / Math.max(1, dosesThatDay);
+  const doubtMs = DOUBTFUL_SHARE * usualGapMs;
   return placings.map((placing) => (placing.at <= changedAt ? { ...placing, doubtMs } : placing));
 }
 
@@ -52,8 +63,8 @@ function withDoubt(placings, schedule, date) {
  * and `accepted` are as for meals.
  */
 export function findReasonToAskAboutDose({ dose: shown, at, clockOffsetMs, accepted, ...course }) {
-  const { schedule, ties } = openDoses(course);
-  const dose = matchDoseIn(schedule, doseFields(shown));
+  const { schedule, log, ties } = openDoses(course);
+  const dose = withDueDate(schedule, log, matchDoseIn(schedule, doseFields(shown)));
   const taps = placingsOf(dose, at, correctedTime(at, clockOffsetMs));
 
   const doubled = findDoubled(taps, withDoubt(placeGivings(ties), schedule, dose.date));

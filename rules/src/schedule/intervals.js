@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { addDays, daysBetween } from "../time/dates.js";
+import { occurrencesOn } from "./occurrences.js";
 import { addedAtOf, settingsInForce } from "./timeline.js";
 
 // A slot with `everyDays` is counted from the date on which it was last logged. It has an
@@ -23,14 +24,28 @@ function firstDueDate({ owner, calendar, slotsById }, { slotId, date, closesAt }
   return [[addedOn, startDate].sort()[1], date].sort()[0];
 }
 
+function hasOtherSlots(schedule, { slotId, date, closesAt }) {
+  const isActive = (other) =>
+    other.existed && settingsInForce(schedule.slotsById.get(other.slotId), closesAt).active;
+  return occurrencesOn(schedule, date).some((other) => other.slotId !== slotId && isActive(other));
+}
+
 /** Adds `dueDate`, and the `lastDate` that it is counted from, to an every-N-days occurrence. */
 export function withDueDate(schedule, log, occurrence) {
   if (!occurrence.everyDays) return occurrence;
-  const lastDate = log.lastDateBefore(occurrence);
+  // A schedule's only slot also counts from what was fed or given under an earlier schedule.
+  const isOnlySlot = !hasOtherSlots(schedule, occurrence);
+  const dates = [log.lastDateBefore(occurrence), isOnlySlot && log.lastOtherDate(occurrence)];
+  const lastDate = dates.filter(Boolean).sort().at(-1) ?? null;
   const dueDate = lastDate
     ? addDays(lastDate, occurrence.everyDays)
     : firstDueDate(schedule, occurrence);
-  return { ...occurrence, lastDate, dueDate };
+
+  // A pet's only meal can be fed at any hour. Any other meal, and a dose, waits for its window.
+  const isAnyHour = isOnlySlot && !occurrence.medicationId;
+  const window = dueDate === occurrence.date && !isAnyHour && occurrence.windows.at(-1);
+  const opensAt = Math.max(occurrence.opensAt, window?.opensAt ?? 0);
+  return { ...occurrence, isOnlySlot, lastDate, dueDate, opensAt };
 }
 
 export const hasComeRound = ({ dueDate, date }) => dueDate === null || dueDate <= date;

@@ -1,5 +1,6 @@
 import { findDoseDoubles } from "../../src/medications/guard.js";
 import { judgeDoses, nextDoseOf } from "../../src/medications/status.js";
+import { isDueNow } from "../../src/schedule/windows.js";
 import { datesBetween, toIso } from "../../src/time/dates.js";
 import { createCourse } from "../oneCourse.js";
 import { MONDAY, TUESDAY } from "../oneHome.js";
@@ -142,6 +143,34 @@ describe("patterns", () => {
       giving,
       nextDueDate: "2027-03-31",
     });
+  });
+
+  test("one every few days waits for its hour on its due date, and not once it is overdue", () => {
+    const course = courseWith({ timeOfDay: "20:00", everyDays: 3 });
+    course.give(course.scheduledOn("2027-01-09")[0], "2027-01-09 20:00");
+    const doseAt = (moment) => nextDoseOf(course.at(moment));
+    const dueNow = ["07:40", "18:30", "23:00", "2027-01-13 07:40"].map((moment) =>
+      isDueNow(doseAt(moment), course.home.at(moment)),
+    );
+    expect(dueNow).toEqual([false, true, true, true]);
+    expect(course.ask("20:00", "07:40")).toMatchObject({ type: "early" });
+    expect(course.ask("20:00", "18:30")).toBeNull();
+  });
+
+  test("a time that replaces another is counted from that one's last giving", () => {
+    const course = courseWith({ everyDays: 7 });
+    course.give(course.scheduledOn("2027-01-09")[0], "2027-01-09 08:00");
+    const evening = { id: "evening", timeOfDay: "20:00", everyDays: 7 };
+    course.edit({ slots: [{ id: "pill", active: false }, evening] }, "09:00");
+    expect(nextDoseOf(course.at("12:00")).date).toBe("2027-01-16");
+  });
+
+  test("a weekly dose that is moved to the next day asks, and a week later does not", () => {
+    const course = courseWith({ days: [1] });
+    const giving = course.give(course.scheduledOn(MONDAY)[0], `${MONDAY} 08:00`);
+    course.edit({ slots: [{ id: "pill", days: [2] }] }, `${MONDAY} 12:00`);
+    expect(course.ask("08:00", "08:00")).toMatchObject({ giving });
+    expect(course.ask(course.scheduledOn("2027-01-19")[0], "2027-01-19 08:00")).toBeNull();
   });
 
   test("no dose is due or missed while the pet is away or archived", () => {

@@ -103,6 +103,30 @@ describe("every 10 days, fed on 4 January", () => {
   });
 });
 
+describe("a pet with daily meals is put on one meal every 10 days", () => {
+  function changedOn(moment, fedAt) {
+    const home = createHousehold();
+    const fed = home.feed(fedAt);
+    const slots = [
+      { id: "Breakfast", active: false },
+      { id: "Dinner", everyDays: 10 },
+    ];
+    home.editPet({ slots }, moment);
+    return { home, fed };
+  }
+
+  test.each([
+    ["an extra feeding", `${jan(4)} 22:00`, jan(14)],
+    ["a meal that has been removed", `${jan(4)} 07:30`, jan(14)],
+    ["that very morning's feeding", `${jan(6)} 07:30`, jan(16)],
+  ])("it is counted from %s, and the guard asks", (_what, fedAt, nextDueDate) => {
+    const { home, fed } = changedOn(`${jan(6)} 12:00`, fedAt);
+    expect(home.card(`${jan(6)} 18:00`).nextMeal.date).toBe(nextDueDate);
+    expect(home.ask(`${jan(6)} 18:00`)).toMatchObject({ event: fed, nextDueDate });
+    expect(home.ask(`${nextDueDate} 18:00`)).toBeNull();
+  });
+});
+
 describe("an every-N-days meal beside daily ones", () => {
   function cat() {
     const meals = { Dinner: "18:00", Fish: { timeOfDay: "18:30", everyDays: 3 } };
