@@ -43,7 +43,7 @@ const ANDROID_WIDGET = {
 export default {
   name: "Pet Feeding Log",
   slug: "pet-feeding-log",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "petfeedinglog",
   orientation: "portrait",
   userInterfaceStyle: "automatic",
