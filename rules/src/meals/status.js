@@ -3,7 +3,7 @@ import { compareCodes } from "../order.js";
 import { byTrueTime, CLOCK_TOLERANCE_MS, trueTimeOf } from "../schedule/clock.js";
 import { awaySpanOn } from "../schedule/slots.js";
 import { listDay, unloggedStatusOf } from "../schedule/status.js";
-import { isInWindow } from "../schedule/windows.js";
+import { isInWindow, windowInForce } from "../schedule/windows.js";
 import { openMeals } from "./matching.js";
 
 export const fedAtOf = (event) => Date.parse(event.fedAt);
@@ -70,7 +70,8 @@ function windowsFor(event, meal) {
 /** "early", "late" or null. An every-N-days meal goes by its date, and must have been judged. */
 export function timingOf(event, meal) {
   if (!meal || !isFeeding(event)) return null;
-  if (meal.everyDays) {
+  // A feeding from before the slot was changed to every N days still goes by its window.
+  if (meal.everyDays && !windowInForce(meal, fedAtOf(event))?.isWeekly) {
     if (!meal.lastDate || meal.date === meal.dueDate) return null;
     return meal.date < meal.dueDate ? "early" : "late";
   }

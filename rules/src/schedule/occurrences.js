@@ -86,7 +86,7 @@ function periodsOf(schedule, slot, day) {
       settings,
       timeOfDay,
       isOn: settings.active && time !== null && isRunning(schedule, day.date, lastInstant),
-      window: { ...windowAround(at, minutes), from, until },
+      window: { ...windowAround(at, minutes), from, until, isWeekly: !settings.everyDays },
     };
   });
 }

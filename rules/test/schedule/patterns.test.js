@@ -125,6 +125,14 @@ describe("a pet with daily meals is put on one meal every 10 days", () => {
     expect(home.ask(`${jan(6)} 18:00`)).toMatchObject({ event: fed, nextDueDate });
     expect(home.ask(`${nextDueDate} 18:00`)).toBeNull();
   });
+
+  test("a meal that was fed on time earlier that day does not become early", () => {
+    const { home } = changedOn(`${jan(6)} 20:00`, `${jan(5)} 18:00`);
+    const event = home.feed(`${jan(6)} 18:00`);
+    const dinner = home.day(jan(6), `${jan(6)} 21:00`).find(({ label }) => label === "Dinner");
+    expect(dinner).toMatchObject({ everyDays: 10, feedings: [event] });
+    expect(timingOf(event, dinner)).toBeNull();
+  });
 });
 
 describe("an every-N-days meal beside daily ones", () => {
