@@ -2,12 +2,12 @@ import { createApi as createHttpApi } from "../api/index.js";
 import { createDoses } from "./actions/doses.js";
 import { createFeedings } from "./actions/feedings.js";
 import { createMembership } from "./actions/membership.js";
-import { createQueueing } from "./actions/queueing.js";
 import { backOff } from "./backoff.js";
 import { serverTimeAt, wrongClockOffset } from "./clock.js";
 import { createEngine } from "./engine.js";
 import { createRecoveryKey } from "./recoveryKey.js";
 import { createSession } from "./session.js";
+import { createQueueing } from "./store/outbox.js";
 import { createStore } from "./store/store.js";
 
 /**

@@ -1,3 +1,4 @@
+import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { DOCUMENT_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import {
   isAccessRefusal,
@@ -8,22 +9,25 @@ import {
 } from "../api/errors.js";
 import { compareClocks } from "./clock.js";
 import { fetchEverything, planComparison } from "./restore/compare.js";
-import { confirmedRemovals, REMOVALS } from "./restore/removals.js";
-import { withLaterName } from "./restore/safeguards.js";
+import { isRemovalConfirmed, REMOVALS } from "./restore/removals.js";
+import { withEarlierStamps, withLaterName, withUnconfirmedEdits } from "./restore/safeguards.js";
+import { byOrder, isEntryItem, sequenceOf, settle, traceDependencies } from "./store/outbox.js";
 import {
   deletesWhatWasNeverStored,
   isCurable,
   mendRefusedSlots,
-  nextBatch,
-  settle,
   withoutFailure,
-} from "./store/outbox.js";
+} from "./store/refusals.js";
 
 // One push and one pull. The engine decides when they run, and gives each a `link`:
 //   api, memberId   the server, and the member that this round acts as
 //   sent            the versions of outbox items that the server accepted and no pull has shown yet
 //   signal          optional, and aborts the round
 //   store, session, now, newId
+
+const MOST_RECORDS_A_PUSH = 250;
+/** Even at four bytes a character, this stays under the server's 1 MB. */
+const MOST_CHARACTERS_A_PUSH = 200_000;
 
 /** Names one version of an outbox item, also across a reload of the store. */
 const versionOf = ({ id, record }) => `${id}@${record.revision ?? 0}`;
@@ -33,6 +37,48 @@ const wasSentOn = (link) => (item) => link.sent.has(versionOf(item));
 /** A round that outlives its account must neither send nor store anything more. */
 export const isStillMember = ({ store, memberId }) =>
   store.getState().account?.memberId === memberId;
+
+function recordToSend(item, documents, knownIds) {
+  const { record } = item;
+  if (sequenceOf(item)) return withEarlierStamps(item, documents);
+  if (!isEntryItem(item)) return record;
+  // The server takes only so many former months from a phone, and adds those that it knows itself.
+  const formerMonths = record.formerMonths?.slice(-LIMITS.formerMonths);
+  const entry = { ...record, formerMonths, baseRevision: item.baseRevision };
+  if (!entry.slotId || knownIds.has(entry.slotId)) return entry;
+  // An entry must not wait for a slot that was refused. Sent with none, it is matched by its time.
+  const { slotId, mealDate, doseDate, ...unmatched } = entry;
+  return unmatched;
+}
+
+/** The next request's worth of the outbox, in order, or null when there is none to send. */
+function nextBatch({ outbox, documents }, wasSent) {
+  if (outbox.every(wasSent)) return null;
+  const { ready, knownIds } = traceDependencies(outbox, documents);
+  const unsent = ready.filter((item) => !wasSent(item));
+  if (unsent.length === 0) return null;
+
+  const { collection } = unsent[0];
+  const recordOf = (item) => recordToSend(item, documents, knownIds);
+  const fresh = [];
+  let characters = 0;
+  for (const item of unsent.slice(0, MOST_RECORDS_A_PUSH)) {
+    characters += JSON.stringify(recordOf(item)).length;
+    const isFull = fresh.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
+    if (isFull || item.collection !== collection) break;
+    fresh.push(item);
+  }
+
+  const items = fresh.some(sequenceOf)
+    ? withUnconfirmedEdits(fresh, ready.filter(wasSent), sequenceOf)?.sort(byOrder)
+    : fresh;
+  return items ? { collection, items, records: items.map(recordOf) } : null;
+}
+
+export const findBatch = (link) =>
+  link.signal?.aborted || !isStillMember(link)
+    ? null
+    : nextBatch(link.store.getState(), wasSentOn(link));
 
 /** Resolves to a `{ status, code?, message?, field? }` for each record. */
 function send({ api, signal }, { collection, records }) {
@@ -64,11 +110,6 @@ function markFailed(store, failures, documentsWhenSent) {
     };
   });
 }
-
-export const findBatch = (link) =>
-  link.signal?.aborted || !isStillMember(link)
-    ? null
-    : nextBatch(link.store.getState(), wasSentOn(link));
 
 /** Sends the outbox, in order, until nothing is left that can be sent. */
 export async function push(link) {
@@ -120,7 +161,8 @@ async function planNews(state, answer, wasSent) {
     change.queue.push(...mayNowPass.map(withoutFailure));
   }
   const { members } = change.documents ?? state.documents;
-  change.settle.push(...confirmedRemovals(state.outbox, members, wasSent));
+  const removals = state.outbox.filter(({ collection }) => collection === REMOVALS);
+  change.settle.push(...removals.filter((item) => isRemovalConfirmed(item, members, wasSent)));
   return change;
 }
 

@@ -8,7 +8,8 @@ import { mergeCopy } from "@pet-feeding-log/rules/records/documents";
 import { reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
 import { PULLED_LISTS } from "../../api/index.js";
 import { serverTimeAt } from "../clock.js";
-import { itemIdOf, settle, withoutFailure } from "../store/outbox.js";
+import { itemIdOf, settle } from "../store/outbox.js";
+import { withoutFailure } from "../store/refusals.js";
 import { findLostRemovals, REMOVALS } from "./removals.js";
 import { withLaterName } from "./safeguards.js";
 

@@ -23,11 +23,9 @@ export function findLostRemovals({ account, documents: { members } }, servedById
     .map(({ id, joinedAt, removedAt }) => ({ id, joinedAt, removedAt, keep }));
 }
 
-/** The items that the server has carried out, or whose member has been invited back since. */
-export const confirmedRemovals = (outbox, members, wasSent) =>
-  outbox.filter((item) => {
-    if (item.collection !== REMOVALS) return false;
-    const member = members[item.record.id];
-    const { joinedAt = member?.joinedAt } = item.record;
-    return member?.joinedAt !== joinedAt || (member?.removedAt && wasSent(item));
-  });
+/** Whether the server has carried out a removal, or its member has been invited back since. */
+export function isRemovalConfirmed(item, members, wasSent) {
+  const member = members[item.record.id];
+  const { joinedAt = member?.joinedAt } = item.record;
+  return member?.joinedAt !== joinedAt || (member?.removedAt && wasSent(item));
+}

@@ -23,9 +23,8 @@ export const KEYS = {
   farewell: `${ROOT}farewell`,
 };
 
+/** Each outbox item has a key of its own: this, and then its id. */
 export const OUTBOX_PREFIX = `${ROOT}outbox/`;
-
-export const outboxKey = (item) => OUTBOX_PREFIX + item.id;
 
 /** One value for each pet and month keeps each read and write small, however long the history. */
 export const shardKey = (collection, petId, month) => `${ROOT}${collection}/${petId}/${month}`;

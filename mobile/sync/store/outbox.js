@@ -1,9 +1,10 @@
-import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { isSameValue } from "@pet-feeding-log/rules/records/declared";
-import { descendsFrom, reviseEntry, supersedes } from "@pet-feeding-log/rules/records/entries";
-import { findSlot } from "@pet-feeding-log/rules/records/slots";
-import { withEarlierStamps, withUnconfirmedEdits } from "../restore/safeguards.js";
+import { descendsFrom, supersedes } from "@pet-feeding-log/rules/records/entries";
+import { toIso } from "@pet-feeding-log/rules/time/dates";
+import { serverTimeAt, wrongClockOffset } from "../clock.js";
+import { SaveError } from "./layout.js";
+import { isCurable, mendRefusedSlots, withoutFailure } from "./refusals.js";
+import { nextRevisionOf, redo } from "./revisions.js";
 
 // The outbox holds the changes that this phone has made and the server has not confirmed. An item:
 //   id            `collection.ID`, with an edit's `changeId` or an entry's own id
@@ -18,13 +19,6 @@ import { withEarlierStamps, withUnconfirmedEdits } from "../restore/safeguards.j
 // An item leaves only when a pull shows it, never on the push's answer. So a server that accepts a
 // change and then forgets it is sent it again.
 
-const MOST_RECORDS_A_PUSH = 250;
-/** Even at four bytes a character, this stays under the server's 1 MB. */
-const MOST_CHARACTERS_A_PUSH = 200_000;
-
-/** Refusals that a change to the household's pets, medications or plan can cure. */
-const CURABLE = /^(pet_limit|pro_required|unknown_)/;
-
 export const isEntryItem = (item) => COLLECTIONS[item.collection]?.type === "entry";
 
 /** An entry has one item at most, since each revision holds the whole of it. */
@@ -32,33 +26,102 @@ export const itemIdOf = (collection, record) => `${collection}.${record.changeId
 
 export const byOrder = (a, b) => a.order - b.order;
 
-export const withoutFailure = ({ failure, ...item }) => item;
+/** Puts changes in the outbox. Each function resolves once its change is on disk. */
+export function createQueueing({ store, now, newId }) {
+  /** `makeItems(state)` gives the `record` of each item, and what else it has. Resolves to the records. */
+  async function enqueue(collection, makeItems) {
+    let items;
+    await store.update(async (state) => {
+      const { account, outbox, documents, position } = state;
+      if (!account) throw new SaveError(new Error("This phone has left its household."));
+      const nextOrder = (outbox[outbox.length - 1]?.order ?? 0) + 1;
+      const madeAt = serverTimeAt(position, now());
+      items = (await makeItems(state)).map((made, at) => {
+        const id = itemIdOf(collection, made.record);
+        return { id, order: nextOrder + at, collection, madeAt, ...made };
+      });
+      const mended = outbox
+        .filter((item) => item.failure)
+        .map((item) => mendRefusedSlots(item, [...outbox, ...items], documents))
+        .filter((item) => !item.failure);
+      return { queue: [...mended, ...items] };
+    });
+    return items.map((item) => item.record);
+  }
 
-export const isCurable = (item) => CURABLE.test(item.failure?.code ?? "");
+  const newEntry = (collection, { account }, fields) => ({
+    record: {
+      ...fields,
+      id: newId(),
+      [COLLECTIONS[collection].author]: account.memberId,
+      revision: 0,
+      deletedAt: null,
+    },
+  });
 
-/** An entry whose only time the server refuses, as from a clock in 1970, needs no deleting there. */
-export const deletesWhatWasNeverStored = ({ collection, record, failure }) =>
-  Boolean(record.deletedAt && failure.field) &&
-  failure.field === COLLECTIONS[collection].time &&
-  !record.formerMonths;
+  /** Resolves to the new entries. On a phone whose clock is wrong, they record by how much. */
+  const addEntries = (collection, drafts) =>
+    enqueue(collection, (state) => {
+      const clockOffsetMs = wrongClockOffset(state.position, now());
+      const isMarked = clockOffsetMs !== null && "clockOffsetMs" in COLLECTIONS[collection].fields;
+      const common = { createdAt: toIso(now()), ...(isMarked && { clockOffsetMs }) };
+      return drafts.map((draft) => newEntry(collection, state, { ...common, ...draft }));
+    });
 
-export const latestRevisionIds = (...ids) => [...new Set(ids)].slice(-LIMITS.revisionsRemembered);
+  const reviseEntries = (collection, entries, changes) =>
+    enqueue(collection, async (state) => {
+      const revisions = entries.map((entry) =>
+        nextRevisionOf(state, collection, entry, changes, newId()),
+      );
+      return (await Promise.all(revisions)).filter(Boolean);
+    });
+
+  /** Each change is `{ id, ...only what changed }`. It takes effect now, by the server's clock. */
+  const editDocuments = (collection, changes) =>
+    enqueue(collection, ({ position }) => {
+      const effectiveFrom = toIso(serverTimeAt(position, now()));
+      return changes.map((change) => ({ record: { ...change, changeId: newId(), effectiveFrom } }));
+    });
+
+  /** Drops a failed item, and whatever was waiting for it. One that is on its way again stays. */
+  const discard = (itemId) =>
+    store.update(({ outbox, documents }) => {
+      if (!outbox.some(({ id, failure }) => id === itemId && failure)) return null;
+      const { waiting } = traceDependencies(outbox, documents);
+      return { settle: outbox.filter(({ id }) => id === itemId || waiting.get(id)?.id === itemId) };
+    });
+
+  return {
+    addEntries,
+    reviseEntries,
+    editDocuments,
+    discard,
+
+    removeEntries: (collection, entries) =>
+      reviseEntries(collection, entries, { deletedAt: toIso(now()) }),
+
+    /** A delete is final, so undoing one logs the same entry again under a new id. */
+    restoreEntry: (collection, { syncState, formerMonths, revisionIds, ...entry }) =>
+      enqueue(collection, (state) => [newEntry(collection, state, entry)]),
+
+    removeDocument(collection, id) {
+      const { outbox, documents } = store.getState();
+      const first = outbox.find((item) => item.collection === collection && item.record.id === id);
+      const serverRefusedIt = first?.failure && !documents[collection][id];
+      if (serverRefusedIt) return discard(first.id);
+      return editDocuments(collection, [{ id, deletedAt: toIso(now()) }]);
+    },
+
+    retry: (itemId) =>
+      store.update(({ outbox }) => ({
+        queue: outbox.filter(({ id }) => id === itemId).map(withoutFailure),
+      })),
+  };
+}
 
 /** Whether the server's entry is newer than the one that this phone revised, and both live. */
 const hasMovedOn = ({ record, baseRevision }, pulled) =>
   pulled?.revision > baseRevision && !pulled.deletedAt && !record.deletedAt;
-
-/** The item with its changes made again on top of a revision that reached the server first. */
-function redo(item, pulled) {
-  const { collection, record, changes } = item;
-  const revised = reviseEntry(collection, pulled, {
-    ...pulled,
-    ...changes,
-    revision: Math.max(pulled.revision, record.revision) + 1,
-    revisionIds: latestRevisionIds(...(pulled.revisionIds ?? []), ...record.revisionIds),
-  });
-  return withoutFailure({ ...item, record: revised, baseRevision: pulled.revision });
-}
 
 /** The change to the outbox, `{ settle, queue }`, once a pull has shown what the server holds. */
 export function settle(outbox, answer) {
@@ -81,26 +144,6 @@ export function settle(outbox, answer) {
   return change;
 }
 
-/**
- * Later edits of a new slot wait for the item that adds it. If the server refuses that item, they
- * could never put it right. So they are folded into it, and it goes again.
- */
-export function mendRefusedSlots(item, outbox, documents) {
-  const { collection, record, order } = item;
-  if (!item.failure || !record.slots) return item;
-  const heldSlots = documents[collection][record.id]?.slots ?? [];
-  const laterEdits = outbox
-    .filter((other) => other.order > order && other.record.id === record.id)
-    .flatMap((other) => other.record.slots ?? []);
-  const slots = record.slots.map((slot) =>
-    findSlot(heldSlots, slot.id)
-      ? slot
-      : Object.assign({}, slot, ...laterEdits.filter(({ id }) => id === slot.id)),
-  );
-  if (isSameValue(slots, record.slots)) return item;
-  return withoutFailure({ ...item, record: { ...record, slots } });
-}
-
 const slotIdsOf = (record) =>
   ((record.copy ?? record).slots ?? []).flatMap(({ id, aliases = [] }) => [id, ...aliases]);
 
@@ -108,7 +151,7 @@ const slotIdsOf = (record) =>
 const subjectsOf = (item) => (isEntryItem(item) ? [] : [item.record.id, ...slotIdsOf(item.record)]);
 
 /** Names the document of an edit, whose edits must apply in order. Deletes and copies need none. */
-function sequenceOf({ collection, record }) {
+export function sequenceOf({ collection, record }) {
   const isEdit = record.changeId && !record.copy && !record.deletedAt;
   return isEdit ? `${collection}.${record.id}` : null;
 }
@@ -145,39 +188,4 @@ export function traceDependencies(outbox, documents) {
     }
   }
   return { ready, waiting, knownIds };
-}
-
-function recordToSend(item, documents, knownIds) {
-  const { record } = item;
-  if (sequenceOf(item)) return withEarlierStamps(item, documents);
-  if (!isEntryItem(item)) return record;
-  // The server takes only so many former months from a phone, and adds those that it knows itself.
-  const formerMonths = record.formerMonths?.slice(-LIMITS.formerMonths);
-  const entry = { ...record, formerMonths, baseRevision: item.baseRevision };
-  if (!entry.slotId || knownIds.has(entry.slotId)) return entry;
-  // An entry must not wait for a slot that was refused. Sent with none, it is matched by its time.
-  const { slotId, mealDate, doseDate, ...unmatched } = entry;
-  return unmatched;
-}
-
-/** The next request's worth of the outbox, in order, or null when there is none to send. */
-export function nextBatch({ outbox, documents }, wasSent) {
-  if (outbox.every(wasSent)) return null;
-  const { ready, knownIds } = traceDependencies(outbox, documents);
-  const unsent = ready.filter((item) => !wasSent(item));
-  if (unsent.length === 0) return null;
-
-  const { collection } = unsent[0];
-  const recordOf = (item) => recordToSend(item, documents, knownIds);
-  const fresh = [];
-  let characters = 0;
-  for (const item of unsent.slice(0, MOST_RECORDS_A_PUSH)) {
-    characters += JSON.stringify(recordOf(item)).length;
-    const isFull = fresh.length > 0 && characters > MOST_CHARACTERS_A_PUSH;
-    if (isFull || item.collection !== collection) break;
-    fresh.push(item);
-  }
-
-  const items = withUnconfirmedEdits(fresh, ready.filter(wasSent), sequenceOf)?.sort(byOrder);
-  return items ? { collection, items, records: items.map(recordOf) } : null;
 }

@@ -5,7 +5,7 @@ import {
   FORMAT_VERSION,
   FROM_THE_NEWEST,
   KEYS,
-  outboxKey,
+  OUTBOX_PREFIX,
   ROOT,
   SaveError,
   StaleStorageError,
@@ -32,12 +32,12 @@ import { buildView } from "./view.js";
 /** What a change writes: key → JSON, or null to remove the key. */
 function writesOf({ queue = [], settle = [], shards = new Map(), ...values }) {
   const saved = [
-    ...queue.map((item) => [outboxKey(item), item]),
+    ...queue.map((item) => [OUTBOX_PREFIX + item.id, item]),
     ...shards,
     ...Object.entries(values).map(([name, value]) => [KEYS[name], value]),
   ];
   return new Map([
-    ...settle.map((item) => [outboxKey(item), null]),
+    ...settle.map((item) => [OUTBOX_PREFIX + item.id, null]),
     ...saved.map(([key, value]) => [key, value === null ? null : JSON.stringify(value)]),
   ]);
 }
