@@ -21,6 +21,9 @@ function parseShard(key, text) {
   return Array.isArray(rows) && rows.every(isRow) ? rows : null;
 }
 
+/** Quotes inside a JSON string are escaped, so only a real field can match. */
+const STORED_NOTE = /"note":("(?:[^"\\]|\\.)+")/g;
+
 /** Shard key → rows, for the shards that change when these entries are filed. */
 async function file(collection, entries, { read, monthsOf }) {
   /** Shard key → id → row. */
@@ -76,6 +79,8 @@ export function createArchive(storage, storedKeys, onDamage) {
   const index = new Map();
   /** Shard key → rows, least recently used first. */
   const cache = new Map();
+  /** Shard key → notes, once searched, so that the next word typed reads no storage. */
+  const notes = new Map();
   const damagedKeys = new Set();
   let cachedRows = 0;
   let commits = 0;
@@ -133,9 +138,30 @@ export function createArchive(storage, storedKeys, onDamage) {
     return entriesIn(await read(petIds.flatMap(keysOf)));
   }
 
+  /** Picking the notes out of the stored text takes a fraction of the time of parsing it. */
+  function notesOf(key, text) {
+    // A value that was cut short goes through the full check, which reports the damage.
+    if (!text.endsWith("]")) return rowsOf(key, text).map(({ note }) => note);
+    return Array.from(text.matchAll(STORED_NOTE), ([, quoted]) => parseStored(quoted));
+  }
+
+  /** The notes in some of a pet's stored months, of deleted entries too. */
+  async function readNotes(collection, petId, months) {
+    const keys = months.map((month) => shardKey(collection, petId, month));
+    const unread = keys.filter((key) => !notes.has(key));
+    if (unread.length > 0) {
+      const commitsBefore = commits;
+      const values = await storage.read(unread);
+      if (commits !== commitsBefore) return readNotes(collection, petId, months);
+      unread.forEach((key, at) => notes.set(key, notesOf(key, values[at] ?? "[]")));
+    }
+    return keys.flatMap((key) => notes.get(key));
+  }
+
   return {
     monthsOf,
     readMonths,
+    readNotes,
     damagedKeys,
 
     async readAll(collection) {
@@ -161,6 +187,7 @@ export function createArchive(storage, storedKeys, onDamage) {
       shards.forEach((rows, key) => {
         addToIndex(key);
         remember(key, rows);
+        notes.delete(key);
         damagedKeys.delete(key);
       });
     },

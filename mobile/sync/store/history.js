@@ -3,7 +3,7 @@ import { isInRange } from "@pet-feeding-log/rules/history/ranges";
 import { byRowTime, listRows } from "@pet-feeding-log/rules/history/rows";
 import { fedAtOf } from "@pet-feeding-log/rules/meals/status";
 import { COLLECTIONS, ENTRY_COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
-import { addDays } from "@pet-feeding-log/rules/time/dates";
+import { addDays, toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
 import {
   isHistoryWhole,
@@ -15,7 +15,7 @@ import {
 
 // History's reads. Filters, rows and logs are described in `rules/src/history`.
 
-const FIRST_STRETCH_DAYS = 4;
+const FIRST_STRETCH_DAYS = 2;
 const LONGEST_STRETCH_DAYS = 128;
 
 /** Instants that hold a range of dates in any zone, with every entry of its meals and doses. */
@@ -34,8 +34,8 @@ async function readWithLeadIn(state, collection, { petIds, from, to }) {
 }
 
 /** The `pets` and `medications` that a filter covers. Without Pro, medications are hidden. */
-function subjectsOf({ view }, { petId, isPro }) {
-  const isCovered = (id) => !petId || id === petId;
+function subjectsOf({ view }, { petId, petIds = petId && [petId], isPro }) {
+  const isCovered = (id) => !petIds || petIds.includes(id);
   return {
     pets: view.pets.filter(({ id }) => isCovered(id)),
     medications: isPro ? view.medications.filter((one) => isCovered(one.petId)) : [],
@@ -77,14 +77,21 @@ function stretchesOf(state, filter, now) {
   }
 }
 
-/** Reads each pet apart, so that one pet's months are parsed while storage fetches the next's. */
-async function holdsAny(state, filter, where) {
-  const reads = subjectsOf(state, filter).pets.flatMap(({ id }) =>
-    ENTRY_COLLECTIONS.map((name) =>
-      readEntries(state, name, { petIds: [id], ...instantsAround(filter) }),
-    ),
-  );
-  return (await Promise.all(reads)).some((entries) => entries.some(where));
+/** The pets that may have a note that passes `where`, judged by whole months and without parsing. */
+async function petIdsWithNote(state, filter, where) {
+  const { from = 0, to } = instantsAround(filter);
+  const [first, last] = [toIso(from).slice(0, 7), to ? toIso(to) : "9999"];
+  const readStored = (petId, collection) => {
+    const months = [...state.archive.monthsOf(collection, petId)];
+    const wanted = months.filter((month) => first <= month && month < last);
+    return state.archive.readNotes(collection, petId, wanted);
+  };
+  const reads = subjectsOf(state, filter).pets.map(async ({ id }) => {
+    const stored = await Promise.all(ENTRY_COLLECTIONS.map((name) => readStored(id, name)));
+    const isUnsent = state.outbox.some(({ record }) => record?.petId === id && where(record));
+    return isUnsent || stored.flat().some((note) => where({ note })) ? [id] : [];
+  });
+  return (await Promise.all(reads)).flat();
 }
 
 /**
@@ -98,9 +105,10 @@ export async function readRows(state, filter, { count, floor, now, signal }) {
   let rows = [];
   for (const range of stretchesOf(state, filter, now)) {
     if (signal?.aborted) break;
-    // Most stretches hold nothing that a search is after, and finding that out is far quicker.
-    if (filter.search && !(await holdsAny(state, { ...filter, ...range }, where))) continue;
-    const scene = await readScene(state, { ...filter, ...range });
+    // Most months hold nothing that a search is after, and finding that out is far quicker.
+    const stretch = { ...filter, ...range };
+    if (filter.search) stretch.petIds = await petIdsWithNote(state, stretch, where);
+    const scene = await readScene(state, stretch);
     // A meal whose feeding is still on its way would read as missed.
     const conditions = { where, unloggedWhere: scene.isWhole ? unloggedWhere : undefined };
     rows = rows.concat(listRows({ ...scene, ...conditions, now }).reverse());

@@ -1,3 +1,4 @@
+import { hasNoteMatching } from "@pet-feeding-log/rules/history/search";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { millisecondsInDay } from "date-fns/constants";
@@ -70,6 +71,32 @@ test("pages of History hold each entry once, newest first, also at one instant",
   }
   expect(lengths).toEqual([50, 100, 150, 200, 250, 300, 350, 400, 450, 500, 520]);
   expect(read.rows.map(({ entry }) => entry)).toEqual((await logOf(phone)).reverse());
+});
+
+test("a search finds the notes that reading every entry finds, sent or not", async () => {
+  const { phone } = await phoneOf({ ...LARGE_HOUSEHOLD, feedings: 400 });
+  const add = (note, daysAgo) => {
+    const fedAt = toIso(now - daysAgo * millisecondsInDay);
+    const draft = { petId: petOf(phone).id, kind: "fed", fedAt, slotId: null, note };
+    return phone.queueing.addEntries("events", [draft]);
+  };
+  await sync(phone);
+  await add('Said "ugh" \\ then\nvomited the Pâté', 900);
+  await add("Vomited again", 1);
+  const find = (search) =>
+    readRows(phone.store.getState(), { kinds: [], search }, { count: 50, now });
+  expect((await find("vomit")).rows).toHaveLength(2);
+  await sync(phone);
+  await add("Vomited, and is not sent yet", 500);
+
+  const log = (await logOf(phone)).reverse();
+  const counts = [];
+  for (const search of ["vomit", '"ugh" pate', "kibble", "nothing"]) {
+    const { rows } = await find(search);
+    expect(rows.map(({ entry }) => entry)).toEqual(log.filter(hasNoteMatching(search)));
+    counts.push(rows.length);
+  }
+  expect(counts).toEqual([3, 1, expect.any(Number), 0]);
 });
 
 test("a pet not fed for months still has its last feeding at hand", async () => {
