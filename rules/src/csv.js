@@ -22,13 +22,21 @@ function memberOf({ memberId, fedBy, buttonId }, names) {
   return buttonId ? fedBy : `${fedBy} (logged by ${names.get(memberId)})`;
 }
 
+/** Slot id → label, for the slots that were never renamed. Any other label depends on the date. */
+function steadyLabelsOf(pets) {
+  const isSteady = (slot) => slot.versions.every(({ label = slot.label }) => label === slot.label);
+  const slots = pets.flatMap((pet) => pet.slots).filter(isSteady);
+  return new Map(slots.map(({ id, label }) => [id, label]));
+}
+
 /** One row for each event, in the order given. `names` maps member ids to names. */
 export function toCsv({ events, pets, names, calendar }) {
   const petsById = new Map(pets.map((pet) => [pet.id, pet]));
+  const steadyLabels = steadyLabelsOf(pets);
   const rows = events.map((event) => {
     const pet = petsById.get(event.petId);
     const { date, time } = calendar.wallClockOf(fedAtOf(event));
-    const slot = mealOfEvent(pet, event, calendar)?.label;
+    const slot = steadyLabels.get(event.slotId) ?? mealOfEvent(pet, event, calendar)?.label;
     return [date, time, pet.name, slot, memberOf(event, names), noteOf(event)];
   });
   return `${BYTE_ORDER_MARK}${Papa.unparse([COLUMNS, ...rows], { escapeFormulae: FORMULA })}\r\n`;

@@ -8,7 +8,7 @@ const WALL_CLOCK_PARTS = ["year", "month", "day", "hour", "minute"];
 /** Offsets are sampled this far apart. No zone changes its clocks and back again in less. */
 const SAMPLE_GAP = 14 * millisecondsInDay;
 
-/** Requests choose the zones and the instants, so both caches have a limit. */
+/** Requests choose the zones and the instants, so every cache has a limit. */
 const MOST_ZONES = 64;
 const MOST_SAMPLES = 4096;
 
@@ -76,10 +76,19 @@ export function offsetAt(zone, instant) {
   return instant < changedAt ? before : after;
 }
 
+// Formatting every entry's instant afresh was the largest cost of a long export.
+const dateTexts = new Map();
+const timeTexts = new Map();
+
 /** What a wall clock in the zone shows: `{ date: "2027-03-14", time: "07:40" }`. */
 export function toWallClock(instant, zone) {
-  const shown = toIso(instant + offsetAt(zone, instant));
-  return { date: shown.slice(0, 10), time: shown.slice(11, 16) };
+  const shown = instant + offsetAt(zone, instant);
+  const midnight = Math.floor(shown / millisecondsInDay) * millisecondsInDay;
+  const minute = toMinute(shown - midnight);
+  return {
+    date: remember(dateTexts, midnight, MOST_SAMPLES, () => toIso(midnight).slice(0, 10)),
+    time: remember(timeTexts, minute, MOST_SAMPLES, () => toIso(minute).slice(11, 16)),
+  };
 }
 
 /** A skipped clock time moves forward by the gap, and a repeated one takes its first turn. */
