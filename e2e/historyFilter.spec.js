@@ -9,7 +9,8 @@ const calendarDay = (page, day) => page.getByTestId(`react-native-paper-dates-da
 
 /** Runs in the page: how much further the calendar around a day can be scrolled. */
 function distanceToTheEnd(day) {
-  const list = day.closest('[style*="overflow: auto"]');
+  let list = day;
+  while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
   return list.scrollHeight - list.scrollTop - list.clientHeight;
 }
 
@@ -60,24 +61,23 @@ test("a pet and dates take one opening, and a long name leaves the dates in view
   await expect(button(page, "Dates: 90 days")).toBeInViewport({ ratio: 1 });
 });
 
-test("the calendar opens on the past, ends with this year, and takes either end first", async ({
+test("the calendar ends with this week, opens there, and takes either end first", async ({
   world,
 }) => {
   const { sam } = await morning(world);
   const page = await sam.open("/history");
   await button(page, "Dates: All dates").click();
   await radio(page, "Pick dates…").click();
+  const today = calendarDay(page, "2027-0-12");
+  await expect(today).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => today.evaluate(distanceToTheEnd)).toBeLessThan(2);
   await expect(calendarDay(page, "2026-11-14")).toBeInViewport();
+  await expect(calendarDay(page, "2027-0-13")).toBeDisabled();
+  await expect(calendarDay(page, "2027-0-18")).not.toBeInViewport();
+
   await calendarDay(page, "2027-0-8").click();
   await calendarDay(page, "2026-11-14").click();
   await expect(shown(page, "14 Dec 2026 – 8 Jan 2027")).toBeVisible();
-
-  await expect(async () => {
-    await page.mouse.wheel(0, 600);
-    await expect(calendarDay(page, "2027-11-15")).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
-  await expect(calendarDay(page, "2027-11-15")).toBeDisabled();
-  expect(await calendarDay(page, "2027-11-15").evaluate(distanceToTheEnd)).toBeLessThan(1000);
   await button(page, "Apply").click();
   await expect(page).toHaveURL(/period=2026-12-14_2027-01-08/);
 });
