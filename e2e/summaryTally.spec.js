@@ -1,6 +1,7 @@
 import { printedPages } from "./support/printing.js";
 import { liveSeededMonths } from "./support/seededMonths.js";
 import { expect, shown, test } from "./support/test.js";
+import { TODAY } from "./support/world.js";
 
 const MEAL_WORDS = {
   fed: "Fed on time",
@@ -15,6 +16,14 @@ const APPETITE_WORDS = { all: "Ate all", some: "Ate some", refused: "Refused" };
 const count = (list, value) => list.filter((one) => one === value).length;
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const times = (number) => (number === 1 ? "Once" : `${number} times`);
+
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+
+/** Words a day's date, with its year unless that is the `impliedYear`. */
+const datesWithout = (impliedYear) => (day) => {
+  const [year, month, dayOfMonth] = day.date.split("-").map(Number);
+  return `${dayOfMonth} ${MONTHS[month - 1]}${year === impliedYear ? "" : ` ${year}`}`;
+};
 
 /** Label → count, of the ways in which meals went. */
 function mealFigures(days) {
@@ -57,23 +66,61 @@ function dosePhrases(days) {
   return [counts.filter(Boolean).join(" · "), amounts.join(", ")];
 }
 
+/** "3 times, last on 4 Jan" after each label, for what happened `countOn(day)` times on a day. */
+function lastTimePhrases(days, show) {
+  const eaten = (appetite) => (day) =>
+    count(
+      day.feedings.map((one) => one.appetite),
+      appetite,
+    );
+  const counters = [
+    ...Object.entries(APPETITE_WORDS).map(([appetite, label]) => [label, eaten(appetite)]),
+    ["Withheld", (day) => count(day.doses, "withheld")],
+    ["Missed", (day) => count(day.doses, "missed")],
+    ["Treats Given", (day) => day.treats],
+  ];
+  return counters.flatMap(([label, countOn]) => {
+    const total = sum(days.map(countOn));
+    if (total === 0) return [];
+    return `${label} ${times(total)}, ${total > 1 ? "last " : ""}on ${show(days.findLast(countOn))}`;
+  });
+}
+
+/** The opening sentences: the first two that apply of the latest change, weight and refusals. */
+function leadOf(days, show) {
+  const changed = days.findLast((day) => day.change);
+  const [first, last] = [days.find((day) => day.weight), days.findLast((day) => day.weight)];
+  const refusals = days.flatMap((day) =>
+    day.feedings.filter(({ appetite }) => appetite === "refused").map(() => day),
+  );
+  const often = refusals.length === 1 ? "once, on" : `${refusals.length} times, last on`;
+  const sentences = [
+    changed && `${changed.change.lead} on ${show(changed)}.`,
+    first?.weight !== last?.weight &&
+      `Weight went from ${first.weight} kg on ${show(first)} to ${last.weight} kg on ${show(last)}.`,
+    refusals.length > 0 && `Food was refused ${often} ${show(refusals.at(-1))}.`,
+  ];
+  return sentences.filter(Boolean).slice(0, 2).join(" ");
+}
+
+/** Each weight and each change, as `[text, date]`. */
+const datedLines = (days, show) =>
+  days.flatMap((day) =>
+    [day.weight && `${day.weight} kg`, day.change?.shown]
+      .filter(Boolean)
+      .map((text) => [text, show(day)]),
+  );
+
 /** Every other figure, worded as both the summary and the report word it. */
 function phrases(days) {
   const meals = days.flatMap((day) => day.meals);
   const given = count(meals, "fed") + count(meals, "late") + count(meals, "twice");
-  const appetites = days.flatMap((day) => day.feedings.map(({ appetite }) => appetite));
   const weights = days.map((day) => day.weight).filter(Boolean);
   return [
     `${given} of ${meals.length} meals fed`,
     ...foodPhrases(days),
-    ...Object.entries(APPETITE_WORDS)
-      .filter(([appetite]) => appetites.includes(appetite))
-      .map(([appetite, label]) => `${label} ${times(count(appetites, appetite))},`),
     ...dosePhrases(days),
-    `Treats Given ${times(sum(days.map((day) => day.treats)))},`,
     `Latest ${weights.at(-1)} kg Between ${Math.min(...weights)} kg and ${Math.max(...weights)} kg`,
-    ...weights.map((weight) => `${weight} kg`),
-    ...days.map((day) => day.change).filter(Boolean),
   ];
 }
 
@@ -83,7 +130,7 @@ for (const seed of ["autumn", "winter"]) {
     const lived = await liveSeededMonths(sam, seed);
     const page = await sam.open();
 
-    for (const days of [lived, lived.slice(25, 55), lived.slice(-45)]) {
+    for (const days of [lived, lived.slice(25, 55), lived.slice(-45), lived.slice(-14)]) {
       await page.goto(`/history?view=summary&period=${days[0].date}_${days.at(-1).date}`);
       // The headline comes right only once the older months have arrived.
       await expect(shown(page, phrases(days)[0])).toBeVisible();
@@ -93,6 +140,24 @@ for (const seed of ["autumn", "winter"]) {
       for (const phrase of phrases(days)) {
         expect(onScreen).toContain(` ${phrase}`);
         expect(onPaper).toContain(` ${phrase}`);
+      }
+      const thisYear = Number(TODAY.slice(0, 4));
+      const [firstYear, lastYear] = [days[0], days.at(-1)].map(({ date }) => parseInt(date));
+      const screenDate = datesWithout(thisYear);
+      const paperDate = datesWithout(firstYear === lastYear && firstYear);
+      for (const [text, show] of [
+        [onScreen, screenDate],
+        [onPaper, paperDate],
+      ]) {
+        for (const phrase of [leadOf(days, show), ...lastTimePhrases(days, show)]) {
+          expect(text).toContain(` ${phrase} `);
+        }
+      }
+      for (const [text, date] of datedLines(days, screenDate)) {
+        expect(onScreen).toContain(` ${text} ${date} `);
+      }
+      for (const [text, date] of datedLines(days, paperDate)) {
+        expect(onPaper).toContain(` ${date} ${text} `);
       }
       for (const [label, number] of mealFigures(days)) {
         expect(onScreen).toContain(` ${number} ${label.toLowerCase()} `);

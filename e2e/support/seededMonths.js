@@ -22,17 +22,27 @@ const FATES = [
 const APPETITES = [...Array(12).fill(undefined), "all", "some", "refused"];
 const DOSE_FATES = [...Array(12).fill("given"), "twice", "withheld", "missed"];
 
-/** Each edit is made in the first minutes of a day. `shown` is how it reads afterwards. */
+/** Each edit is made in the first minutes of a day. `shown` is its line, and `lead` its sentence. */
 const EDITS = {
-  food: (home, step) => ({ food: `Kibble ${step}`, shown: `Food: ${home.food} → Kibble ${step}` }),
-  portion: ({ grams }) => ({ grams: grams + 5, shown: `Portion: ${grams} g → ${grams + 5} g` }),
+  food: ({ food }, step) => ({
+    food: `Kibble ${step}`,
+    shown: `Food: ${food} → Kibble ${step}`,
+    lead: `Food changed to Kibble ${step}`,
+  }),
+  portion: ({ grams }) => ({
+    grams: grams + 5,
+    shown: `Portion: ${grams} g → ${grams + 5} g`,
+    lead: `The portion changed from ${grams} g to ${grams + 5} g`,
+  }),
   tuna: ({ tuna }) => ({
     tuna: tuna + 10,
     shown: `Breakfast: ${tuna} g of Tuna → ${tuna + 10} g of Tuna`,
+    lead: `Breakfast changed to ${tuna + 10} g of Tuna`,
   }),
   dose: ({ units }) => ({
     units: units + 1,
     shown: `Insulin: ${units} units → ${units + 1} units`,
+    lead: `Insulin changed from ${units} units to ${units + 1} units`,
   }),
 };
 
@@ -115,10 +125,10 @@ function liveDay(life, daysAgo) {
   });
 
   if (daysAgo < DAYS && daysAgo % 11 === 0) {
-    const { shown, ...values } = EDITS[random.pick(Object.keys(EDITS))](life.home, daysAgo);
+    const { shown, lead, ...values } = EDITS[random.pick(Object.keys(EDITS))](life.home, daysAgo);
     Object.assign(life.home, values);
     saveHome(life, date);
-    day.change = shown;
+    day.change = { shown, lead };
   }
   Object.keys(MEALS).forEach((label) => liveMeal(life, day, label));
   DOSE_TIMES.forEach((time) => liveDose(life, day, time));

@@ -1,4 +1,5 @@
 import { APPETITES } from "@pet-feeding-log/rules/input/fields";
+import { daysBetween } from "@pet-feeding-log/rules/time/dates";
 import { describeServings, formatAmount } from "@/utils/describeFood";
 import { joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
@@ -11,7 +12,7 @@ import { formatShortDate, formatWeight } from "./wording";
 // `draw(frame)` gives its shapes.
 
 const LEAD_SENTENCES = 2;
-const MOST_FOODS_CHARTED = 4;
+const MOST_TALL_FOODS = 4;
 
 const FORMAT_BY_KIND = {
   food: String,
@@ -68,24 +69,30 @@ export function describeLead({ changes, weights, appetites: { refused } }, today
 /** Grams and millilitres read best whole, and cups to a hundredth. */
 const roundAverage = (amount) => Number(amount.toFixed(amount >= 20 ? 0 : 2));
 
-/** The foods offered on most days get bars. The others give only their figures. */
+/** A snake's weekly mouse must not read as "1 piece a day". */
+const isOccasional = ({ days }) =>
+  days.length > 1 && daysBetween(days[0].date, days.at(-1).date) >= 2 * (days.length - 1);
+
+/** Only the foods offered on most days get tall bars, so that a rotation of flavours stays short. */
 function foodLanes(foods) {
-  const byDays = [...foods].sort((a, b) => b.days.length - a.days.length);
-  const charted = byDays.slice(0, MOST_FOODS_CHARTED);
+  const tall = [...foods].sort((a, b) => b.days.length - a.days.length).slice(0, MOST_TALL_FOODS);
   // Foods in one unit share a scale, so that a smaller portion never looks the same size.
   const fullFor = ({ unit }) =>
-    Math.max(...charted.filter((one) => one.unit === unit).map(mostOffered));
+    Math.max(...foods.filter((one) => one.unit === unit).map(mostOffered));
   return foods.map((food) => {
     const show = (amount) => ({ amount: formatAmount({ amount, unit: food.unit }) });
     return {
       title: food.food || t("history.food.unnamed"),
-      figure: t("history.food.daily", show(roundAverage(food.dailyAverage))),
+      figure: t(
+        `history.food.${isOccasional(food) ? "occasional" : "daily"}`,
+        show(roundAverage(food.dailyAverage)),
+      ),
       detail: joinDetails(
         t("history.food.total", { ...show(food.total), count: food.days.length }),
         t("history.food.most", show(mostOffered(food))),
       ),
-      isTall: true,
-      draw: charted.includes(food) ? (frame) => foodBars(food, fullFor(food), frame) : undefined,
+      isTall: tall.includes(food),
+      draw: (frame) => foodBars(food, fullFor(food), frame),
     };
   });
 }

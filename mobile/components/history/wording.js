@@ -6,7 +6,7 @@ import { t } from "@/utils/translate";
 /** `pattern` is a key of `history.date`. */
 export const formatAs = (pattern, date) => format(toLocalDate(date), t(`history.date.${pattern}`));
 
-/** "3 Jan – 9 Jan", with the years unless both are this one. */
+/** "3 Jan – 9 Jan", with the years unless both are that of `today`, which may be just a year. */
 export function formatSpan({ from, to }, today) {
   const isThisYear = [from, to].every((date) => date.slice(0, 4) === today?.slice(0, 4));
   const show = (date) => formatAs(isThisYear ? "day" : "dayOfYear", date);

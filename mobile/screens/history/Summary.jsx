@@ -10,7 +10,6 @@ import { chartsOf, describeLead, listChanges, listWeights } from "@/components/h
 import { Lanes } from "@/components/history/Lanes";
 import { LatestFew } from "@/components/history/LatestFew";
 import { MealGrid } from "@/components/history/MealGrid";
-import { CardLine } from "@/components/history/StripedCard";
 import { formatShortDate, formatSpan } from "@/components/history/wording";
 import { PetAvatar } from "@/components/pets/PetAvatar";
 import { COLUMN, SPACE } from "@/constants/theme";
@@ -51,10 +50,10 @@ const ListSection = ({ title, items, render }) =>
 
 const DatedLines = ({ items, today }) =>
   items.map(({ date, text }, index) => (
-    <CardLine key={index}>
-      <Text style={styles.shrinks}>{text}</Text>
+    <View key={index} style={styles.dated}>
+      <Text style={styles.fill}>{text}</Text>
       <Text tone="secondary">{formatShortDate(date, today)}</Text>
-    </CardLine>
+    </View>
   ));
 
 const Notes = ({ notes, scene }) =>
@@ -107,5 +106,6 @@ const styles = StyleSheet.create({
   subject: { gap: SPACE.m, padding: SPACE.l },
   pet: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
   petText: { flex: 1, gap: 1 },
-  shrinks: { flexShrink: 1 },
+  dated: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.s },
+  fill: { flexGrow: 1, flexBasis: "50%" },
 });

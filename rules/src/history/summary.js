@@ -115,6 +115,8 @@ export function summarize(scene) {
   const dateOfEach = (eventsOf) => days.flatMap((day) => eventsOf(day).map(() => day.date));
   const datesWith = (appetite) =>
     dateOfEach((day) => day.feedings.filter((event) => event.appetite === appetite));
+  const isCovered = ({ medicationId }) =>
+    !medicationId || medications.some(({ id }) => id === medicationId);
 
   return {
     span,
@@ -132,6 +134,6 @@ export function summarize(scene) {
       .filter(({ given, withheld, missed }) => given.length + withheld.length + missed.length > 0),
     /** These two are rows of `listEntries`. */
     weights,
-    notes: listEntries(scene, (entry) => Boolean(entry.note)),
+    notes: listEntries(scene, (entry) => Boolean(entry.note) && isCovered(entry)),
   };
 }

@@ -115,3 +115,21 @@ test("the CSV keeps its six columns for treats, buttons and people without a pho
     `2027-01-12,18:00,Milo,Dinner,"'=Button",`,
   ]);
 });
+
+test("the CSV names a renamed meal as it was named on the day", () => {
+  const home = createHousehold();
+  home.feed(`${MONDAY} 07:30`);
+  home.editSlot("Breakfast", { label: "Morning" }, "00:05");
+  home.feed("07:30");
+  const csv = toCsv({ ...home, pets: [home.pet], names: new Map() });
+  expect(csv.match(/(?<=Milo,)\w+/g)).toEqual(["Breakfast", "Morning"]);
+});
+
+test("a summary without its medications counts none of their notes", () => {
+  const home = createHousehold();
+  const scene = sceneOf(home);
+  const at = new Date(home.at("08:00")).toISOString();
+  const withheld = { id: "w", petId: home.pet.id, medicationId: "m", scheduledAt: at, note: "Ill" };
+  scene.log.withheldDoses.push(withheld);
+  expect(summarize(scene).notes).toEqual([]);
+});

@@ -24,7 +24,6 @@ const LANE_HEIGHTS = { tall: 44, short: 9 };
 const GRID_COLUMNS = 31;
 const GRID_ROW_HEIGHT = 14;
 const MARK = { width: 10, height: 10 };
-const MOST_NOTES = 100;
 
 const draw = (shapes, { width, height }) =>
   html`<svg viewBox="0 0 ${width} ${height}" aria-hidden="true">
@@ -45,10 +44,12 @@ const section = (title, body) =>
   </section>`;
 
 /** Each item is `{ date, text }`. */
-const datedList = (items, today) =>
+const datedList = (items, impliedYear) =>
   items.map(
     ({ date, text }) =>
-      html`<p class="dated"><span>${formatShortDate(date, today)}</span> <span>${text}</span></p>`,
+      html`<p class="dated">
+        <span>${formatShortDate(date, impliedYear)}</span> <span>${text}</span>
+      </p>`,
   );
 
 function laneHtml({ title, figure, detail, isTall, draw: shapesIn }, span) {
@@ -58,17 +59,17 @@ function laneHtml({ title, figure, detail, isTall, draw: shapesIn }, span) {
   return line(words, html`<div class="chart">${draw(shapesIn({ span, ...size }), size)}</div>`);
 }
 
-function chartHtml({ key, title, hint, lanes }, summary, today) {
+function chartHtml({ key, title, hint, lanes }, summary, impliedYear) {
   const { span } = summary;
   const ends = [span.from, span.to].map(
-    (date) => html`<span>${formatShortDate(date, today)}</span> `,
+    (date) => html`<span>${formatShortDate(date, impliedYear)}</span> `,
   );
   return section(title, [
     lanes.map((lane) => laneHtml(lane, span)),
     lanes.at(-1).draw && line(null, html`<p class="ends">${ends}</p>`),
     html`<p>${hint}</p>`,
     key === "weight" &&
-      html`<div class="narrow-columns">${datedList(listWeights(summary), today)}</div>`,
+      html`<div class="narrow-columns">${datedList(listWeights(summary), impliedYear)}</div>`,
   ]);
 }
 
@@ -115,28 +116,27 @@ function mealsHtml(summary) {
   return section(describeMealsFed(totals), [html`<p>${key}</p>`, grids]);
 }
 
-function notesHtml({ notes, scene }, today) {
-  const items = judgeRows(notes.slice(-MOST_NOTES), scene).map((row) => {
+function notesHtml({ notes, scene }, impliedYear) {
+  const items = judgeRows(notes, scene).map((row) => {
     const label = nameRow(row, row.date);
     return { date: row.date, text: t("history.labelled", { label, value: row.entry.note }) };
   });
-  const leftOut = notes.length - items.length;
-  return section(t("history.summary.notes"), [
-    leftOut > 0 && html`<p>${t("history.report.earlierNotes", { count: leftOut })}</p>`,
-    html`<div class="columns">${datedList(items, today)}</div>`,
-  ]);
+  const list = html`<div class="columns">${datedList(items, impliedYear)}</div>`;
+  return section(t("history.summary.notes"), list);
 }
 
 /** One pet's summary as HTML for a printer: black and white, and one page for a usual month. */
 export function toReportHtml(summary) {
   const { pet, span, changes, foods, notes, scene } = summary;
   const { calendar, now, isWhole } = scene;
-  const today = calendar.dateOf(now);
+  // Paper outlives the year, so a date leaves its year out only if the heading has no other.
+  const impliedYear =
+    span.from.slice(0, 4) === span.to.slice(0, 4) ? span.to.slice(0, 4) : undefined;
   const footnotes = [
     t("history.summary.missedMeans"),
     foods.length > 0 && t("history.report.amountsMean"),
     t("history.report.made", {
-      date: formatShortDate(today),
+      date: formatShortDate(calendar.dateOf(now)),
       zone: formatZone(calendar.zoneAt(now)),
     }),
   ];
@@ -146,11 +146,11 @@ export function toReportHtml(summary) {
         <h1>${t("history.report.title", { pet: pet.name })}</h1>
         <p>${formatSpan(span)}</p>
         ${!isWhole && html`<p class="lead"><b>${t("history.report.incomplete")}</b></p>`}
-        <p class="lead">${describeLead(summary, today)}</p>
-        ${changes.length > 0 && section(t("history.changes.title"), datedList(listChanges(summary), today))}
+        <p class="lead">${describeLead(summary, impliedYear)}</p>
+        ${changes.length > 0 && section(t("history.changes.title"), datedList(listChanges(summary), impliedYear))}
         ${mealsHtml(summary)}
-        ${chartsOf(summary, today).map((chart) => chartHtml(chart, summary, today))}
-        ${notes.length > 0 && notesHtml(summary, today)}
+        ${chartsOf(summary, impliedYear).map((chart) => chartHtml(chart, summary, impliedYear))}
+        ${notes.length > 0 && notesHtml(summary, impliedYear)}
         <footer>${footnotes.filter(Boolean).join(" ")}</footer>
       </article>`,
   );
