@@ -66,7 +66,10 @@ export default {
       ],
     },
     infoPlist: {
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsHttp },
+      // A debug build loads its code over local HTTP. iOS ignores the wider key beside that one.
+      NSAppTransportSecurity: allowsHttp
+        ? { NSAllowsArbitraryLoads: true }
+        : { NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: "Your household's server may be on your home network.",
     },
   },

@@ -117,12 +117,12 @@ describe("a release build", () => {
     assert.match(project.read(provider), /updatePeriodMillis="1800000"/);
   });
 
-  test("iOS asks for the camera and background time, and not the microphone or HTTP", () => {
+  test("iOS asks for the camera and background time, and not the microphone or remote HTTP", () => {
     const info = project.readPlist("PetFeedingLog/Info.plist");
     assert.match(info.NSCameraUsageDescription, /scans invites/);
     assert.equal(info.NSMicrophoneUsageDescription, undefined);
     assert.deepEqual(info.UIBackgroundModes, ["processing"]);
-    assert.deepEqual({ ...info.NSAppTransportSecurity }, { NSAllowsArbitraryLoads: false });
+    assert.deepEqual({ ...info.NSAppTransportSecurity }, { NSAllowsLocalNetworking: true });
   });
 
   test("iOS needs no push entitlement, and its widget no newer system than the app", () => {
@@ -174,7 +174,7 @@ describe("a build with ALLOW_HTTP=1 and ML_KIT=0", () => {
     const { application } = await project.readManifest();
     assert.equal(application.$["android:usesCleartextTraffic"], "true");
     const { NSAppTransportSecurity } = project.readPlist("PetFeedingLog/Info.plist");
-    assert.equal(NSAppTransportSecurity.NSAllowsArbitraryLoads, true);
+    assert.deepEqual({ ...NSAppTransportSecurity }, { NSAllowsArbitraryLoads: true });
     assert.equal(project.readConfig().extra.allowsHttp, true);
   });
 
