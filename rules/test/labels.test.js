@@ -163,6 +163,30 @@ test.each([
   expect(read(line)).toMatchObject({ brand, product });
 });
 
+describe("a misread front", () => {
+  test.each([
+    ["HEALTHYKITTEN", "Healthy Kitten"],
+    ["GRAINFREE TUNAFLAVOR", "Grain Free Tuna Flavor"],
+    ["SAVORY STEWWITH", "Savory Stew"],
+    ["Tuna&Rice", "Tuna & Rice"],
+    ["Whitefish Catch", "Whitefish Catch"],
+  ])("gives %j as the food %j", (text, product) => {
+    expect(read(["Quillby", 60], [text, 15])).toMatchObject({ brand: "Quillby", product });
+  });
+
+  test("keeps a brand that is made of food words in one piece", () => {
+    expect(read(["Biofood", 60], ["Lamb Stew", 30]).brand).toBe("Biofood");
+  });
+
+  test("offers a small word alone only if it describes the food", () => {
+    expect(read(["PCG", 14], ["Quillby", 40], ["KITTEN", 14]).product).toBe("Kitten");
+  });
+
+  test.each(["Tona In Gravy", "quiLlquillby"])("does not take %j for a brand", (text) => {
+    expect(read([text, 60], ["Lamb Stew", 30])).toMatchObject({ brand: "", product: "Lamb Stew" });
+  });
+});
+
 describe("a pack's back", () => {
   test("is named by its statement of adequacy, across lines", () => {
     const label = read(

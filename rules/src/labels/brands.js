@@ -5,7 +5,7 @@ const BRANDS = `
   Acana, Almo Nature, Animonda, Applaws, Blue Buffalo, Canidae, Cesar, Edgard & Cooper, Eukanuba
   Fancy Feast, Felix, Friskies, Hill's, Iams, James Wellbeloved, Lily's Kitchen, Meow Mix, Merrick
   Natural Balance, Nutro, Orijen, Pedigree, Purina, Purina One, Purina Pro Plan, Pro Plan
-  Rachael Ray, Royal Canin, Sheba, Taste of the Wild, Tiki Cat, Whiskas
+  Rachael Ray, Royal Canin, Science Diet, Sheba, Taste of the Wild, Tiki Cat, Whiskas
 `;
 
 /** These also describe other makers' foods, so they count only where a pack's brand would stand. */

@@ -1,13 +1,18 @@
 import { joinBrandLines, splitAtEverydayBrand, splitAtKnownBrand } from "./brands.js";
+import { restoreSpaces } from "./spaces.js";
 import { BRAND_OPENER, DESCRIPTION, RUNNING_TEXT, SLOGAN, splitSentences } from "./vocabulary.js";
 
 const PACK_SIZE =
-  /(?:net\s*(?:wt|weight)\.?:?\s*)?\(?(?:\d+\s*[x×]\s*)?\d+(?:[.,]\d+)?\s*(?:kg|g|oz|lbs?|ml)\b\.?\)?/gi;
+  /(?:net\s*(?:wt|weight)\.?:?\s*)?\(?(?:\d+\s*[x×]\s*)?\d+(?:[.,]\d+)?\s*(?:kg|gr?|oz|lbs?|ml)\b\.?\)?/gi;
 const ADEQUACY =
   /(?:substantiate that\s+)?([^.:;]+?)\s+(?:is formulated to meet|provides complete)/i;
 const MARKED_BRAND = /^(.+?)(?:[®™]|\s[-–—|:]\s)(.+)$/;
 const ANIMAL = /^(?:cat|dog)[®™]?$/i;
 const AFTER_ANIMAL = /^(?:food|treats?|biscuits?|litter|&|and)$/i;
+/** Such as "Tuna in Gravy". */
+const DISH = /\s(?:in|with)\s/i;
+/** A word that opens in small letters and then has a capital was misread. */
+const GARBLED = /(?:^|\s)\p{Ll}{2,}\p{Lu}/u;
 const LONGEST_BRAND_WORDS = 3;
 const LONGEST_NAME_WORDS = 12;
 /** Lines this close in height are set in the same type. */
@@ -15,6 +20,8 @@ const SAME_TYPE = 0.8;
 /** A line this much smaller than the product's tallest is not part of its name. */
 const PART_OF_NAME = 0.55;
 const MOST_PRODUCT_LINES = 3;
+/** Beside the tallest line, one this small may be a maker's mark or a misreading. */
+const SMALL_TYPE = 0.4;
 /** A line read with less confidence is usually misspelt. Logos score lower than plain type. */
 const LEAST_CONFIDENCE = { brand: 0.85, product: 0.93 };
 
@@ -92,15 +99,24 @@ function brandLinesOf(lines) {
   return wordsOf(textOf(run)).length <= LONGEST_BRAND_WORDS ? run : [tallest];
 }
 
-const isSure = (kind) => (line) => line.confidence >= LEAST_CONFIDENCE[kind];
+const isSure = (kind) => (line) =>
+  line.confidence >= LEAST_CONFIDENCE[kind] && !GARBLED.test(line.text);
 
-function productOf(lines, brand) {
+/** Whether a line says enough to be offered: a small word alone must describe the food. */
+const isTelling = ({ text, height }, tallest) =>
+  height >= tallest * SMALL_TYPE || wordsOf(text).length > 1 || DESCRIPTION.test(text);
+
+/** `tallest` is the height of the pack's tallest name. */
+function productOf(lines, brand, tallest) {
   // Packs repeat their brand, and a multipack repeats everything.
   const isRepeat = ({ text }, index) =>
     [brand, ...lines.slice(0, index).map((line) => line.text)].some(
       (earlier) => earlier.toLowerCase() === text.toLowerCase(),
     );
-  const usable = lines.filter((line, index) => isSure("product")(line) && !isRepeat(line, index));
+  const usable = lines
+    .filter((line, index) => isSure("product")(line) && !isRepeat(line, index))
+    .map((line) => ({ ...line, text: restoreSpaces(line.text) }))
+    .filter((line) => isTelling(line, tallest));
   if (usable.length === 0) return "";
   const least = tallestOf(usable).height * PART_OF_NAME;
   return textOf(usable.filter(({ height }) => height >= least).slice(0, MOST_PRODUCT_LINES));
@@ -110,7 +126,7 @@ function productOf(lines, brand) {
 function readAround(lines, branded, split) {
   const { brand, product: text } = split(branded.text);
   const rest = lines.map((line) => (line === branded ? { ...line, text } : line));
-  return { brand, product: productOf(rest.filter(couldBeName), brand) };
+  return { brand, product: productOf(rest.filter(couldBeName), brand, tallestOf(lines).height) };
 }
 
 /** `logoHeight` is that of the tallest line that was misread, which is usually a drawn logo. */
@@ -130,12 +146,13 @@ function readFront(lines, logoHeight) {
     return readAround(lines, brandLines[0], splitAtEverydayBrand);
   }
   const rest = lines.filter((line) => !brandLines.includes(line));
-  if (brandLines.every(couldBeBrand)) {
-    return { brand: textOf(brandLines), product: productOf(rest, textOf(brandLines)) };
-  }
+  const isBrand = brandLines.every(couldBeBrand) && !DISH.test(textOf(brandLines));
+  const brand = isBrand ? textOf(brandLines) : "";
+  const product = productOf(rest, brand, tallestOf(lines).height);
+  if (brand) return { brand, product };
   // The next tallest line is no brand either, and is worth offering only if it describes a food.
-  const product = productOf(rest, "");
-  return { brand: "", product: DESCRIPTION.test(product) ? product : "" };
+  const namesFood = DESCRIPTION.test(product) && wordsOf(product).length > 1;
+  return { brand, product: namesFood ? product : "" };
 }
 
 /** `{ brand, product }` as printed. Either may be "". */

@@ -8,6 +8,9 @@ const LOOSE_ENDS = /^[^\p{L}\d(]+|[^\p{L}\d)+]+$/gu;
 const JOINED_FIGURE = /(?<=\p{L}{3})(?=\d)|(?<=\d)(?=\p{L}{3})/gu;
 const SMALL_WORDS = /^(?:and|for|in|of|the|with)$/;
 
+/** What is left of a name whose next line was not read. */
+const DANGLING_WORD = /\s(?:and|for|of|with)$/i;
+
 const capitalize = (word, index) =>
   index > 0 && SMALL_WORDS.test(word) ? word : word.replace(/(^|-)\p{L}/gu, (s) => s.toUpperCase());
 
@@ -16,6 +19,7 @@ function tidy(printed) {
   const words = printed
     .replace(/[®™©*]/g, " ")
     .replace(LOOSE_ENDS, "")
+    .replace(DANGLING_WORD, "")
     .split(/\s+/);
   const typed = words.map((word, index) =>
     word === word.toUpperCase() ? capitalize(word.toLowerCase(), index) : word,
