@@ -6,6 +6,7 @@ import { households } from "./households";
 import { preferences } from "./preferences";
 import { refresh } from "./refresh";
 import { reminderAccess } from "./reminderAccess";
+import { forgetStoppedTaps } from "./widget";
 
 /** Long enough for a tap's result to be drawn first, and for a burst of changes to count as one. */
 const REFRESH_DELAY_MS = 300;
@@ -58,6 +59,7 @@ export function followPresence() {
       rearm ||= !isAwake;
       isAwake = true;
       households.start();
+      forgetStoppedTaps();
       refreshSoon();
     },
     onSleep() {

@@ -9,11 +9,17 @@ const SYNC_LIMIT_MS = 10 * millisecondsInSecond;
 /** How long the widget says that a tap logged nothing. */
 const NOTICE_MS = 2 * millisecondsInMinute;
 
-/** The pets whose tap is being handled, so that a double tap does one thing. */
-const tapsUnderWay = new Set();
+/** A button stays on the Home Screen for a moment after its tap has been handled. */
+const REDRAW_MS = 3 * millisecondsInSecond;
 
-/** Pet id → when the guard last stopped a tap on its button. */
+/** Pet id → the `performance.now()` until which another tap is part of a double tap. */
+const busyUntil = new Map();
+
+/** Pet id → when a tap on its button last logged nothing. */
 const stoppedAt = new Map();
+
+/** Once the app is open, the user may log the meal there, and "Not logged" would be wrong. */
+export const forgetStoppedTaps = () => stoppedAt.clear();
 
 export function updateWidget(logs) {
   const isRecent = (petId) => Date.now() - stoppedAt.get(petId) < NOTICE_MS;
@@ -39,10 +45,16 @@ async function logUnlessGuarded(petId) {
 
 /**
  * A tap on "Fed" in Android's widget. A widget cannot ask a question, so where the guard would ask,
- * it logs nothing, says so, and offers to open the app.
+ * it logs nothing, says so, and offers to open the app. So it does when the feeding cannot be saved.
  */
 export async function feedFromWidget(petId) {
-  if (tapsUnderWay.has(petId)) return;
-  tapsUnderWay.add(petId);
-  await logUnlessGuarded(petId).finally(() => tapsUnderWay.delete(petId));
+  if (performance.now() < busyUntil.get(petId)) return;
+  busyUntil.set(petId, Infinity);
+  try {
+    await logUnlessGuarded(petId);
+  } catch (error) {
+    console.warn(error);
+    stoppedAt.set(petId, Date.now());
+  }
+  busyUntil.set(petId, performance.now() + REDRAW_MS);
 }

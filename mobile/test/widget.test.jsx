@@ -1,8 +1,10 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { TODAY_LINK } from "@/platform/server";
-import { readWidget } from "./device/homeScreen";
+import { setAppState } from "./device/appState";
+import { findWidgetButton, readWidget } from "./device/homeScreen";
 import { findButton, openApp, openTab, tap } from "./support/app";
+import { onlyOn, tapWidgetButton } from "./support/background";
 import { setUpWorld } from "./support/world";
 
 const world = setUpWorld();
@@ -39,6 +41,17 @@ test("acceptance 2: the widget updates when Milo is fed, and again on Undo", asy
 test("the widget follows another phone's feeding", async () => {
   await (await sam.invite("Alex")).feed(milo, "07:40");
   await widgetReads(...fedBy("Alex"));
+});
+
+onlyOn("android", () => {
+  test("Not logged leaves the widget once the app has been opened", async () => {
+    act(() => setAppState("background"));
+    await (await sam.invite("Alex")).feed(milo, "07:40");
+    await act(() => tapWidgetButton(findWidgetButton("Fed Milo")));
+    expect(readWidget()).toContain("Not logged: check the log first");
+    act(() => setAppState("active"));
+    await widgetReads(...fedBy("Alex"));
+  });
 });
 
 test("the widget's link opens Today from any screen", async () => {

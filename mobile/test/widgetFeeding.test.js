@@ -1,4 +1,5 @@
 // The widget's "Fed" button, with the app closed.
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { refresh } from "@/runtime/refresh";
 import { findWidgetButton, readWidget } from "./device/homeScreen";
 import { network } from "./device/networking";
@@ -47,6 +48,27 @@ onlyOn("android", () => {
       "Breakfast · 07:30",
       expect.stringMatching(/^Last fed 07:35 by Alex/),
     ]);
+  });
+
+  test("a second tap just after the first was handled does not say Not logged", async () => {
+    const button = findWidgetButton("Fed Milo");
+    const clock = jest.spyOn(performance, "now").mockReturnValue(performance.now());
+    await tapWidgetButton(button);
+    await tapWidgetButton(button);
+    clock.mockRestore();
+    expect(await feedingsOnServer(sam)).toHaveLength(1);
+    expect(readWidget()).toContain("Breakfast · 07:30");
+  });
+
+  test("a feeding that cannot be saved says Not logged", async () => {
+    const warn = jest.spyOn(console, "warn").mockImplementation(() => {});
+    const write = AsyncStorage.multiSet.getMockImplementation();
+    AsyncStorage.multiSet.mockRejectedValue(new Error("database or disk is full"));
+    await tapWidgetButton(findWidgetButton("Fed Milo"));
+    AsyncStorage.multiSet.mockImplementation(write);
+    warn.mockRestore();
+    expect(await feedingsOnServer(sam)).toEqual([]);
+    expect(readWidget()).toContain("Not logged: check the log first");
   });
 
   test("a feeding that the sleeping phone had not heard of stops the tap", async () => {

@@ -17,7 +17,7 @@ export const requestCameraPermissionsAsync = jest.fn(async () => ({ granted: tru
 export const launchCameraAsync = picking("camera");
 export const launchImageLibraryAsync = picking("library");
 
-export const SaveFormat = { JPEG: "jpeg" };
+export const SaveFormat = { PNG: "png" };
 
 const contextOf = (description) => ({
   resize: ({ width }) => contextOf(`${description}, ${width} wide`),
