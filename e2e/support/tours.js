@@ -43,6 +43,13 @@ export const TOURS = {
   ...HOUSEHOLD_TOURS,
   ...HISTORY_TOURS,
 
+  async "the offer of notifications, and the banner without them"(world, stop) {
+    const page = await (await couple(world)).alex.open();
+    await stop(page, "Today, offering reminders", button(page, "Allow notifications"));
+    await button(page, "Not now").click();
+    await stop(page, "Today, reminding", shown(page, "Mealtime for Luna"));
+  },
+
   async "starting out"(world, stop) {
     const page = await world.newPhone();
     await page.goto("/");

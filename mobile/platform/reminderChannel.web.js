@@ -7,8 +7,9 @@ const TOO_LATE_MS = 10 * millisecondsInMinute;
 const pending = new Map();
 let leadKeys = [];
 
-// Read at once, because the navigator rewrites the address.
+// Taken out of the address before the navigator reads it, so that a reload is not another tap.
 const openedFor = new URLSearchParams(location.search).get("household");
+if (openedFor) history.replaceState(null, "", location.pathname);
 
 // Phone browsers show notifications only through a service worker. Plain HTTP has neither.
 const getWorker = async () => navigator.serviceWorker?.getRegistration();

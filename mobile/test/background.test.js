@@ -57,7 +57,7 @@ test("pets that eat together share a reminder, which names only those still open
     { title: "Mealtime for Luna", body: "Check the log before feeding.\nBreakfast · 07:30" },
   ]);
   expect((await deliverAt("18:00"))[1]).toEqual({
-    title: "Mealtime for Milo, Luna",
+    title: "Mealtime for Milo and Luna",
     body: "Check the log before feeding.\nMilo · Dinner · 18:00\nLuna · Dinner · 18:00",
   });
 });

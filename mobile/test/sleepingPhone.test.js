@@ -87,7 +87,7 @@ onlyOn("android", () => {
 test("when one of two pets is fed, their showing reminder quietly names the other", async () => {
   await sam.addPet("Luna");
   await runTaskAt("07:00");
-  expect(await titlesAt("07:30")).toEqual(["Mealtime for Milo, Luna"]);
+  expect(await titlesAt("07:30")).toEqual(["Mealtime for Milo and Luna"]);
   await sam.feed(milo, "07:32");
   await runTaskAt("07:33");
   expect(await titlesAt("07:33")).toEqual(["Mealtime for Luna"]);

@@ -1,5 +1,5 @@
 import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
-import { formatTime, joinDetails } from "@/utils/format";
+import { formatList, formatTime, joinDetails } from "@/utils/format";
 import { describeFeeder } from "@/utils/guardWording";
 import { t } from "@/utils/translate";
 
@@ -33,7 +33,7 @@ export function describeReminder(
   );
   const advice = [t(`reminders.advice.${calls[0].kind}`), isLast && t("reminders.advice.last")];
   const title = t(`reminders.title.${occasions.length > 1 ? "mealtime" : occasions[0]}`, {
-    pets: pets.map(({ name }) => name).join(", "),
+    pets: formatList(pets.map(({ name }) => name)),
   });
 
   return {
