@@ -16,6 +16,16 @@ test("after buying Pro for a third pet, the Pet Editor opens", async ({ world })
   await expect(field(page, "Pet name")).toBeVisible();
 });
 
+test("after restoring Pro for a third pet, the Pet Editor opens too", async ({ world }) => {
+  const { sam, alex } = await morning(world);
+  await sam.addPet("Luna");
+  const page = await sam.open();
+  await button(page, "Add pet").click();
+  await buyPro(alex);
+  await button(page, "Restore purchase").click();
+  await expect(field(page, "Pet name")).toBeVisible();
+});
+
 test("a renewal keeps the days left, and one that changes nothing says so", async ({ world }) => {
   const { sam } = await morning(world);
   await buyPro(sam);

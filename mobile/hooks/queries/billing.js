@@ -48,11 +48,12 @@ export const usePurchase = () =>
     return isBought;
   });
 
+/** Its result is whether there was a purchase to restore. */
 export const useRestorePurchase = () =>
   useAction(async () => {
-    showToast(
-      t((await billingOf(activeClient()).restore()) ? "pro.restored" : "pro.nothingToRestore"),
-    );
+    const isRestored = await billingOf(activeClient()).restore();
+    showToast(t(isRestored ? "pro.restored" : "pro.nothingToRestore"));
+    return isRestored;
   });
 
 export const useEndTestPurchase = () =>

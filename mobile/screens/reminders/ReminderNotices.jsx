@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { Notice } from "@/components/common/Notice";
 import { describeReminder } from "@/utils/reminderWording";
 import { useAction } from "@/hooks/queries/action";
@@ -45,6 +46,7 @@ function NotificationsPrompt() {
   return (
     <Notice
       icon="bell"
+      style={styles.prompt}
       title={t("reminders.prompt.title")}
       actions={[allow, { label: t("reminders.prompt.dismiss"), onPress: endReminderPrompt }]}
     />
@@ -61,6 +63,7 @@ function ExactAlarmsPrompt() {
   return (
     <Notice
       icon="clock-outline"
+      style={styles.prompt}
       title={t("reminders.punctual.title")}
       actions={[
         { label: t("reminders.punctual.allow"), onPress: () => openSwitch() },
@@ -77,3 +80,8 @@ export function ReminderPrompt() {
   if (answer === "undecided") return <NotificationsPrompt />;
   return answer === "granted" && <ExactAlarmsPrompt />;
 }
+
+const styles = StyleSheet.create({
+  // Short enough to leave three pets' "Fed" buttons on the screen.
+  prompt: { paddingTop: 5, paddingBottom: 0 },
+});
