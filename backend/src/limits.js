@@ -1,8 +1,10 @@
 /** The limits that only the server needs to know. The product's own are in the rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
-  /** Of the pushes of one household that have not been answered yet. */
-  bytesUnderWay: 4 * 1024 * 1024,
+  /** Of any request but a push. */
+  shortBodyBytes: 16 * 1024,
+  /** Of one household's pushes that are not yet answered, and its syncs that are not yet read. */
+  bytesUnderWay: 20 * 1024 * 1024,
   /** In one record, however they are nested. Validation takes time for each of them. */
   valuesPerRecord: 12_000,
   recordsPerCommit: 100,

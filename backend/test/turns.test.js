@@ -1,4 +1,3 @@
-import { SERVER_LIMITS } from "../src/limits.js";
 import { createTurns } from "../src/services/turns.js";
 
 function heldJob() {
@@ -21,17 +20,4 @@ test("a household's jobs wait for each other, even for one that fails, and for n
   first.reject(new Error("The disk is full"));
   second.resolve("fed");
   expect(await results).toMatchObject([{ status: "rejected" }, { value: "fed" }]);
-});
-
-test("a household cannot pile up more than its share of memory", async () => {
-  const inTurn = createTurns();
-  const large = heldJob();
-  const running = inTurn("sam", large.run, SERVER_LIMITS.bytesUnderWay);
-  const feedAs = (household) => inTurn(household, async () => "fed", 300);
-
-  await expect(feedAs("sam")).rejects.toMatchObject({ status: 429, retryAfterSeconds: 1 });
-  expect(await feedAs("kim")).toBe("fed");
-  large.resolve();
-  await running;
-  expect(await feedAs("sam")).toBe("fed");
 });

@@ -2,7 +2,8 @@ import { number } from "@pet-feeding-log/rules/input/bounded";
 import { LIMITS } from "@pet-feeding-log/rules/limits";
 import Joi from "joi";
 import { invalid, Refusal } from "../errors/refusal.js";
-import { sendJson } from "../middlewares/json.js";
+import { mostBytesOf, parseObject, readLongBody, sendJson } from "../middlewares/json.js";
+import { createReservations } from "../middlewares/underWay.js";
 import { parseCursor, parseOlder } from "../services/sync/cursor.js";
 import { parse } from "../validation/check.js";
 
@@ -40,6 +41,8 @@ function holdOpen(res, endHold) {
 }
 
 export function createSyncController({ pulls, pushes }) {
+  const reserve = createReservations();
+
   function readAnswer(caller, { since, older, recent, wait }, onHold) {
     if (older) return pulls.pullOlder(caller, older);
     if (recent && !since) return pulls.pullRecent(caller);
@@ -49,12 +52,18 @@ export function createSyncController({ pulls, pushes }) {
   return {
     async pull(req, res) {
       const query = parse(SYNC_QUERY, req.query);
-      sendJson(res, await readAnswer(res.locals.caller, query, (end) => holdOpen(res, end)));
+      const answer = await readAnswer(res.locals.caller, query, (end) => holdOpen(res, end));
+      reserve(res, answer.length);
+      sendJson(res, answer);
     },
 
     pushTo: (collection) => async (req, res) => {
-      const records = recordsOf(req.body, collection);
-      const results = await pushes.push(res.locals.caller, collection, records, req.bodyBytes);
+      reserve(res, mostBytesOf(req));
+      const text = await readLongBody(req, res);
+      reserve(res, text.length);
+      // A phone that has hung up no longer has a reservation, so its push is dropped unread.
+      const readRecords = () => (res.closed ? [] : recordsOf(parseObject(text), collection));
+      const results = await pushes.push(res.locals.caller, collection, readRecords);
       sendJson(res, JSON.stringify({ results }));
     },
   };

@@ -22,26 +22,48 @@ export function agreeOnVersion(req, res, next) {
   next(stated === OUR_VERSION ? undefined : refusalOfVersion(stated));
 }
 
-const readJson = express.json({
-  limit: SERVER_LIMITS.bodyBytes,
-  type: ["application/json", VERSIONED_JSON],
-  // Its size once unzipped, which Content-Length does not tell.
-  verify: (req, _res, body) => (req.bodyBytes = body.length),
-});
-
 // The parser's own errors quote the body, which may hold a code or a key, so they go no further.
-function refusalOfBody(error) {
-  if (error?.status === 413) {
-    return new Refusal("too_large", { message: "A request can be at most 1 MB" });
-  }
-  return invalid("body", "The body must be a JSON object, sent as application/json");
+const notAnObject = () =>
+  invalid("body", "The body must be a JSON object, sent as application/json");
+
+/** Gives `read(req, res)`, which resolves to the text of a JSON body of at most `limit` bytes. */
+function readerUpTo(limit, size) {
+  const readText = express.text({ limit, type: ["application/json", VERSIONED_JSON] });
+  const message = `This request can be at most ${size}`;
+  return (req, res) =>
+    new Promise((resolve, reject) => {
+      readText(req, res, (error) => {
+        if (error?.status === 413) reject(new Refusal("too_large", { message }));
+        else if (error || req.body === undefined) reject(notAnObject());
+        else resolve(req.body);
+      });
+    });
 }
 
-export function jsonBody(req, res, next) {
-  readJson(req, res, (error) => {
-    const isObject = req.body !== undefined && !Array.isArray(req.body);
-    next(error || !isObject ? refusalOfBody(error) : undefined);
-  });
+export const readLongBody = readerUpTo(SERVER_LIMITS.bodyBytes, "1 MB");
+const readShortBody = readerUpTo(SERVER_LIMITS.shortBodyBytes, "16 kB");
+
+/** The most that `readLongBody` can give. A body sent in chunks or zipped does not state its size. */
+export function mostBytesOf({ headers }) {
+  const isUnstated = headers["transfer-encoding"] || headers["content-encoding"];
+  const stated = isUnstated ? Infinity : Number(headers["content-length"] ?? 0);
+  return Math.min(stated, SERVER_LIMITS.bodyBytes);
+}
+
+export function parseObject(text) {
+  if (text === "") return {};
+  if (!/^\s*\{/.test(text)) throw notAnObject();
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw notAnObject();
+  }
+}
+
+/** For every body but a push's. It is parsed at once, so it must be short. */
+export async function jsonBody(req, res, next) {
+  req.body = parseObject(await readShortBody(req, res));
+  next();
 }
 
 // A log repeats itself so much that the quickest settings already shrink it several times over.

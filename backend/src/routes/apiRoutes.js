@@ -21,7 +21,7 @@ export function addApiRoutes(app, { services, rateLimits }) {
 
   app.get("/sync", member, sync.pull);
   for (const [collection, { method, path }] of Object.entries(COLLECTIONS)) {
-    app[method](path, member, jsonBody, sync.pushTo(collection));
+    app[method](path, member, sync.pushTo(collection));
   }
 
   app.post("/households", anyone, jsonBody, signIn.create);

@@ -1,6 +1,4 @@
 import { setImmediate as letOthersRun, setTimeout as sleep } from "node:timers/promises";
-import { Refusal } from "../errors/refusal.js";
-import { SERVER_LIMITS } from "../limits.js";
 
 // All households share the server's one thread. These keep any one of them from holding it.
 
@@ -9,48 +7,53 @@ const SLICE_MS = 8;
 /** Long enough for another request to get from its first byte to its answer. */
 export const pause = () => sleep(2);
 
-/**
- * Gives `inTurn(key, job, bytes?)`, which runs the jobs of one key one at a time, with pauses
- * between. `bytes` is the memory that a job holds while it waits, which is limited for each key.
- */
-export function createTurns() {
-  const queues = new Map();
+export const hasRunLong = (startedAt) => performance.now() - startedAt > SLICE_MS;
 
-  return async function inTurn(key, job, bytes = 0) {
-    const queue = queues.get(key) ?? { last: null, bytes: 0 };
-    if (queue.bytes + bytes > SERVER_LIMITS.bytesUnderWay) {
-      const message = "Too much is being sent at once. Wait for the earlier answers.";
-      throw new Refusal("rate_limited", { message, retryAfterSeconds: 1 });
+/** Gives `inTurn(key, job)`, which runs the jobs of one key one at a time, with others between. */
+export function createTurns() {
+  /** Key → a promise that resolves when the next job may start. */
+  const lastTurns = new Map();
+
+  return function inTurn(key, job) {
+    let startedAt;
+    function start() {
+      startedAt = performance.now();
+      return job();
     }
-    const running = queue.last ? queue.last.then(letOthersRun, letOthersRun).then(job) : job();
-    queues.set(key, Object.assign(queue, { last: running, bytes: queue.bytes + bytes }));
-    try {
-      return await running;
-    } finally {
-      queue.bytes -= bytes;
-      if (queue.last === running) queues.delete(key);
+    // A long job is followed by a pause even if none waits, since the next may be about to arrive.
+    async function end() {
+      if (hasRunLong(startedAt)) await pause();
+      else if (lastTurns.get(key) !== turn) await letOthersRun();
+      if (lastTurns.get(key) === turn) lastTurns.delete(key);
     }
+
+    const running = lastTurns.get(key)?.then(start) ?? start();
+    const turn = running.then(end, end);
+    lastTurns.set(key, turn);
+    return running;
   };
 }
 
 /** Maps as many of the first items as fit in a few milliseconds, and at least one. */
 export async function mapSlice(items, change) {
-  const endsAt = performance.now() + SLICE_MS;
+  const startedAt = performance.now();
   const results = [];
   for (const item of items) {
     results.push(await change(item));
-    if (performance.now() > endsAt) break;
+    if (hasRunLong(startedAt)) break;
   }
   return results;
 }
 
 /** Maps all the items, with a pause after each slice of time. */
 export async function mapInSlices(items, change) {
+  let startedAt = performance.now();
   const results = [];
-  while (results.length < items.length) {
-    const startedAt = performance.now();
-    results.push(...(await mapSlice(items.slice(results.length), change)));
-    if (performance.now() - startedAt > SLICE_MS) await pause();
+  for (const item of items) {
+    results.push(await change(item));
+    if (!hasRunLong(startedAt)) continue;
+    await pause();
+    startedAt = performance.now();
   }
   return results;
 }

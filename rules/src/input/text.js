@@ -15,18 +15,24 @@ function exceeds(value, limit) {
   return value.length > limit * LONGEST_CHARACTER || splitCharacters(value).length > limit;
 }
 
+// The messages belong to the type, since joi merges those of a schema again for every value.
+const Typed = Joi.extend({
+  type: "string",
+  base: Joi.string(),
+  messages: {
+    "string.empty": "{#label} is required",
+    "text.tooLong": "{#label} can have at most {#limit} characters",
+    "text.unstorable": "{#label} has a character that cannot be saved",
+  },
+});
+
 /** Typed text in any script: trimmed, kept, and limited in characters. */
 export function text(limit) {
-  return Joi.string()
+  return Typed.string()
     .trim()
     .custom((value, helpers) => {
       if (UNSTORABLE.test(value)) return helpers.error("text.unstorable");
       return exceeds(value, limit) ? helpers.error("text.tooLong", { limit }) : value;
-    })
-    .messages({
-      "string.empty": "{#label} is required",
-      "text.tooLong": "{#label} can have at most {#limit} characters",
-      "text.unstorable": "{#label} has a character that cannot be saved",
     });
 }
 

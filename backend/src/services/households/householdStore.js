@@ -8,6 +8,7 @@ import { SERVER_LIMITS } from "../../limits.js";
 import * as households from "../../repositories/householdRepository.js";
 import * as records from "../../repositories/recordRepository.js";
 import { newMark } from "../secrets.js";
+import { createTurns } from "../turns.js";
 import { assertAdmitted, hasOverdueGuest } from "./admission.js";
 import { removeOverdueGuests } from "./memberService.js";
 
@@ -142,12 +143,14 @@ async function save(draft, head) {
 }
 
 /**
- * The one way in to a household's data: it locks, checks the caller, saves and wakes.
+ * The one way in to a household's data: it locks, checks the caller, saves and wakes. A
+ * household's requests take turns here, so that many at once keep nobody else waiting.
  *
  * A state is cached, and used only while the database shows the mark that it was read under. So a
  * removal through any server holds on all of them at once.
  */
 export function createHouseholdStore({ database, now }) {
+  const inTurn = createTurns();
   const states = new LRUCache({
     maxSize: CACHED_JSON_BYTES,
     sizeCalculation: ({ bytes }) => BYTES_PER_STATE + bytes,
@@ -204,15 +207,18 @@ export function createHouseholdStore({ database, now }) {
   const admit = async (caller) =>
     admitAt(caller, await records.findHead(database.db, caller.householdId));
 
+  const change = (householdId, options, work) =>
+    inTurn(householdId, () => transact(householdId, options, work));
+
   return {
     admitAt,
-    admit,
-    readAs: (caller, read) => admit(caller).then(read),
+    admit: (caller) => inTurn(caller.householdId, () => admit(caller)),
+    readAs: (caller, read) => inTurn(caller.householdId, () => admit(caller).then(read)),
 
     /** Each runs `work(draft)` in a transaction, and resolves with its result once on disk. */
-    changeAs: (caller, work) => transact(caller.householdId, { caller }, work),
-    changeAsNewcomer: (householdId, work) => transact(householdId, {}, work),
-    changeForRestore: (householdId, work) => transact(householdId, { isRestoring: true }, work),
-    create: (householdId, work) => transact(householdId, { create: true }, work),
+    changeAs: (caller, work) => change(caller.householdId, { caller }, work),
+    changeAsNewcomer: (householdId, work) => change(householdId, {}, work),
+    changeForRestore: (householdId, work) => change(householdId, { isRestoring: true }, work),
+    create: (householdId, work) => change(householdId, { create: true }, work),
   };
 }

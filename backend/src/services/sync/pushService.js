@@ -19,7 +19,7 @@ import { SERVER_LIMITS } from "../../limits.js";
 import { findEntries } from "../../repositories/recordRepository.js";
 import { refusalOfLongCopy } from "../../restore/copies.js";
 import { check } from "../../validation/check.js";
-import { createTurns, mapInSlices, mapSlice, pause } from "../turns.js";
+import { createTurns, hasRunLong, mapInSlices, mapSlice, pause } from "../turns.js";
 import { prepareDocumentEdits } from "./documentEdits.js";
 import { readIntervalEvents } from "./recentEntries.js";
 import { assertRoomInLog } from "./storageLimits.js";
@@ -180,7 +180,10 @@ export function createPushService({ store }) {
       return mapSlice(batch, ({ value, refusal }) => refusal ?? refusalOf(apply, value));
     });
 
-  async function applyAll(caller, collection, sent) {
+  async function applyAll(caller, collection, readRecords) {
+    const startedAt = performance.now();
+    const sent = readRecords();
+    if (hasRunLong(startedAt)) await pause();
     const checked = await mapInSlices(sent, (record) => checkRecord(collection, record));
     const refusals = await commitSlice(caller, collection, checked);
     while (refusals.length < checked.length) {
@@ -191,8 +194,11 @@ export function createPushService({ store }) {
   }
 
   return {
-    /** Applies the records in order, and gives a result for each once all are on disk. */
-    push: (caller, collection, sent, bytes) =>
-      inTurn(caller.householdId, () => applyAll(caller, collection, sent), bytes),
+    /**
+     * Applies the records in order, and gives a result for each once all are on disk. Parsing them
+     * is itself work, so `readRecords()` is called only in the household's turn.
+     */
+    push: (caller, collection, readRecords) =>
+      inTurn(caller.householdId, () => applyAll(caller, collection, readRecords)),
   };
 }
