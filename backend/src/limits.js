@@ -13,7 +13,9 @@ export const SERVER_LIMITS = {
   marksKeptOfDeleted: 1000,
   entriesPerPage: 4000,
   /** Fewer, since these pages share a slow link with the app's other requests. */
-  olderEntriesPerPage: 1000,
+  olderEntriesPerPage: 3000,
+  /** That a pet's day is judged by. */
+  entriesOfPetAtOnce: 1000,
   pageBytes: 2e6,
   heldSyncsPerPhone: 32,
   /** How far a stamp that a phone reports can be ahead of this clock: about a century. */

@@ -36,10 +36,11 @@ export function prepared(build) {
     if (!queriesByDatabase.has(adapter)) {
       queriesByDatabase.set(adapter, new LRUCache({ max: LENGTHS_KEPT, memoMethod: compile }));
     }
-    const query = queriesByDatabase.get(adapter).memo(rows.length, { context: db });
-    const parameters = query.parameters.map((parameter) =>
+    const compiled = queriesByDatabase.get(adapter).memo(rows.length, { context: db });
+    const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Placeholder ? parameter.read(values, rows) : parameter,
     );
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    const { query, queryId, sql: text } = compiled;
+    return (await db.executeQuery({ query, queryId, sql: text, parameters })).rows;
   };
 }

@@ -1,9 +1,10 @@
 import { sql } from "kysely";
 import { SERVER_LIMITS } from "../limits.js";
 import { householdTable } from "./householdTable.js";
+import { JOINED_ENTRIES } from "./recordRepository.js";
 
 // Entries by pet and time. Times are ISO text, and a place in the log is `{ time, seq }`,
-// with an `upToSeq` that leaves out later changes. Rows are `{ collection, seq, body }`.
+// with an `upToSeq` that leaves out later changes. Rows are `{ collection, time, seq, body }`.
 
 const entries = householdTable("entries");
 
@@ -19,31 +20,21 @@ const beforePlace = (db, householdId, { time, seq, upToSeq }) =>
 
 const newestFirst = (query) => query.orderBy("time", "desc").orderBy("seq", "desc");
 
-/** The first rows of a query that fit in a page. Their sizes are read first, which is cheap. */
-async function readPage(db, householdId, query, limit) {
-  const candidates = await query
-    .select(["time", "seq", sql`octet_length(body)`.as("bytes")])
-    .limit(limit)
-    .execute();
-  const places = [];
-  let bytes = 0;
-  for (const candidate of candidates) {
-    if (bytes >= SERVER_LIMITS.pageBytes) break;
-    places.push(candidate);
-    bytes += candidate.bytes;
-  }
-  if (places.length === 0) return { rows: [], isFull: false };
+/** `limit`, or less if that many of a query's first rows would be too large for a page. */
+async function fitToPage(db, query, limit) {
+  const sizes = query.select(sql`octet_length(body)`.as("bytes")).limit(limit);
+  const { bytes } = await db
+    .selectFrom(sizes.as("sizes"))
+    .select(sql`sum(bytes)`.as("bytes"))
+    .executeTakeFirst();
+  return bytes > SERVER_LIMITS.pageBytes ? fitToPage(db, query, Math.floor(limit / 2)) : limit;
+}
 
-  const found = await entries
-    .select(db, householdId)
-    .select(["collection", "seq", "body"])
-    .where("seq", "in", sql`(${sql.raw(places.map(({ seq }) => seq).join())})`)
-    .execute();
-  // An entry that was revised between the two reads has a new seq, and comes with the next pull.
-  const bySeq = new Map(found.map((row) => [row.seq, row]));
-  const rows = places.flatMap(({ seq }) => bySeq.get(seq) ?? []);
-  const isFull = places.length === limit || bytes >= SERVER_LIMITS.pageBytes;
-  return { rows, isFull, last: places.at(-1) };
+async function readPage(db, query, most) {
+  const limit = await fitToPage(db, query, most);
+  const rows = await query.select(["collection", "time", "seq", "body"]).limit(limit).execute();
+  const { time, seq } = rows.at(-1) ?? {};
+  return { rows, isFull: rows.length === limit, last: { time, seq } };
 }
 
 export async function hasAnyBefore(db, householdId, place) {
@@ -54,19 +45,34 @@ export async function hasAnyBefore(db, householdId, place) {
 /** `{ rows, isFull, last }`: the newest entries from a time on, deleted ones included. */
 export function findPageFrom(db, householdId, { time, upToSeq }) {
   const query = upTo(db, householdId, upToSeq).where("time", ">=", time);
-  return readPage(db, householdId, newestFirst(query), SERVER_LIMITS.entriesPerPage);
+  return readPage(db, newestFirst(query), SERVER_LIMITS.entriesPerPage);
 }
 
-/** `{ rows, isFull, last }`: the newest entries before a place, deleted ones included. */
-export function findPageBefore(db, householdId, place) {
-  const query = beforePlace(db, householdId, place);
-  return readPage(db, householdId, newestFirst(query), SERVER_LIMITS.olderEntriesPerPage);
+/**
+ * The newest entries before a place, deleted ones included. `lists` has the JSON of each collection,
+ * joined by commas. `last` is the place where the page ends, if it is full.
+ */
+export async function findPageBefore(db, householdId, place) {
+  const before = newestFirst(beforePlace(db, householdId, place));
+  const limit = await fitToPage(db, before, SERVER_LIMITS.olderEntriesPerPage);
+  const last = await before
+    .select(["time", "seq"])
+    .offset(limit - 1)
+    .limit(1)
+    .executeTakeFirst();
+  // Read by place and not by count, so that an entry revised meanwhile cannot shift the page's end.
+  const page = last ? before.where(sql`("time", seq) >= (${last.time}, ${last.seq})`) : before;
+  const lists = await db
+    .selectFrom(page.select(["collection", "body"]).as("page"))
+    .select(JOINED_ENTRIES)
+    .executeTakeFirst();
+  return { lists, last };
 }
 
 /** `seqs` is a list, or a query that selects them. */
 async function readBySeq(db, householdId, seqs, limit) {
   const query = entries.select(db, householdId).where("seq", "in", seqs).orderBy("seq", "desc");
-  return (await readPage(db, householdId, query, limit)).rows;
+  return (await readPage(db, query, limit)).rows;
 }
 
 export const findBySeq = async (db, householdId, seqs) =>
@@ -74,7 +80,7 @@ export const findBySeq = async (db, householdId, seqs) =>
 
 /** A pet's live entries between two times, both included. `slotIds` keeps to those slots. */
 export function findOfPet(db, householdId, petId, { from, until, slotIds }) {
-  const limit = SERVER_LIMITS.olderEntriesPerPage;
+  const limit = SERVER_LIMITS.entriesOfPetAtOnce;
   const inRange = ofPet(db, householdId, petId)
     .select("seq")
     .where("time", ">=", from)

@@ -81,16 +81,16 @@ const documentRowOf = ({ collection, record, seq, body }) => ({
   body,
 });
 
-function entryRowOf(changed) {
-  const { collection, record } = changed;
-  return {
-    ...documentRowOf(changed),
-    pet_id: record.petId,
-    time: record[COLLECTIONS[collection].time],
-    kind: record.deletedAt ? "deleted" : (record.kind ?? collection),
-    slot_id: record.slotId ?? record.medicationId ?? null,
-  };
-}
+const entryRowOf = ({ collection, record, seq, body }) => ({
+  collection,
+  id: record.id,
+  seq,
+  body,
+  pet_id: record.petId,
+  time: record[COLLECTIONS[collection].time],
+  kind: record.deletedAt ? "deleted" : (record.kind ?? collection),
+  slot_id: record.slotId ?? record.medicationId ?? null,
+});
 
 /** `changed` is a list of `{ collection, record, body, seq }`. */
 export const saveDocuments = (db, householdId, changed) =>
@@ -135,8 +135,11 @@ export async function findChangeIds(db, householdId, ids) {
 
 const eachCollection = (columnFor) => sql.join(ENTRY_COLLECTIONS.map(columnFor));
 const NO_ENTRIES = eachCollection((name) => sql`null as ${sql.id(name)}`);
-const JOINED_ENTRIES = eachCollection(
-  (name) => sql`string_agg(body, ',') filter (where collection = ${sql.lit(name)})`,
+
+/** A column for each collection of entries, which joins their bodies with commas. */
+export const JOINED_ENTRIES = eachCollection(
+  (name) =>
+    sql`string_agg(body, ',') filter (where collection = ${sql.lit(name)}) as ${sql.id(name)}`,
 );
 
 // One statement, so that all its parts are of one moment. Each part is a range of one index. The
@@ -144,15 +147,12 @@ const JOINED_ENTRIES = eachCollection(
 // entries are filtered into a column each, since grouping them would sort the whole page.
 const readPage = prepared(
   (_, $) => sql`
-    with page_end as (
-      select max(seq) as seq from (
-        select seq, sum(bytes) over (order by seq) - bytes as bytes_before from (
-          select seq, octet_length(body) as bytes
-            from entries where household_id = ${$.householdId} and seq > ${$.entrySeq}
-            order by seq limit ${$.limit}
-        ) as candidates
-      ) as sized
-      where bytes_before < ${sql.lit(SERVER_LIMITS.pageBytes)}
+    with next_entries as (
+      select max(seq) as last_seq, sum(bytes) as bytes from (
+        select seq, octet_length(body) as bytes
+          from entries where household_id = ${$.householdId} and seq > ${$.entrySeq}
+          order by seq limit ${$.limit}
+      ) as sizes
     )
     select 'head' as part, seq, mark || ' ' || state_mark as body, ${NO_ENTRIES}
       from households where id = ${$.householdId}
@@ -178,7 +178,9 @@ const readPage = prepared(
       from (
         select collection, seq, body
           from entries where household_id = ${$.householdId}
-           and seq > ${$.entrySeq} and seq <= (select seq from page_end)
+           and seq > ${$.entrySeq} and seq <= (
+             select last_seq from next_entries where bytes <= ${sql.lit(SERVER_LIMITS.pageBytes)}
+           )
           order by seq
       ) as page
   `,
@@ -193,6 +195,10 @@ export async function findPage(db, householdId, { seq, entrySeq }, limit) {
   const rows = await readPage(db, { householdId, seq, entrySeq, limit });
   const parts = Object.fromEntries(rows.map((row) => [row.part, row]));
   const { head, commit, newest, entries, ...others } = parts;
+  // The statement gives no entries at all if they are too large for one page.
+  if (entries.seq === null && newest.seq > entrySeq && limit > 1) {
+    return findPage(db, householdId, { seq, entrySeq }, Math.floor(limit / 2));
+  }
   const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, entries[name]]));
   for (const { part, body } of Object.values(others)) lists[part] = body;
   const [mark, stateMark] = head?.body.split(" ") ?? [];

@@ -126,7 +126,7 @@ async function save(draft, head) {
   let { seq, mark, stateMark, logBytes } = head;
   if (isCommit) {
     // Each record has a number of its own, so that a page of a sync can end anywhere.
-    const numbered = (changed) => [...changed.values()].map((row) => ({ ...row, seq: ++seq }));
+    const numbered = (changed) => Array.from(changed.values(), (row) => ({ seq: ++seq, ...row }));
     await records.saveDocuments(db, householdId, numbered(documents));
     await records.saveEntries(db, householdId, numbered(entries));
     if (changeIds.size > 0) await records.saveChangeIds(db, householdId, [...changeIds], ++seq);

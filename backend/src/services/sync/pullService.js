@@ -167,9 +167,9 @@ export function createPullService({ database, store, waitingRoom, now }) {
     pullOlder: (caller, place) =>
       inTurn(caller.householdId, async () => {
         const { db, id } = await store.admit(caller);
-        const { rows, isFull, last } = await findPageBefore(db, id, place);
-        const older = isFull ? formatOlder({ ...place, ...last }) : null;
-        return toJson({ older }, ENTRY_COLLECTIONS, listsOf(rows), now());
+        const { lists, last } = await findPageBefore(db, id, place);
+        const older = last ? formatOlder({ ...place, ...last }) : null;
+        return toJson({ older }, ENTRY_COLLECTIONS, lists, now());
       }),
   };
 }
