@@ -15,8 +15,9 @@ function planOf(file, text) {
 
 test("no everyday request reads through a household's whole log", async () => {
   const server = await start({ memory: true, now: () => Date.parse(START) });
-  const prepare = jest.spyOn(Sqlite.prototype, "prepare");
   const sam = await newSam(server);
+  // By now the server has finished the queries of its own start.
+  const prepare = jest.spyOn(Sqlite.prototype, "prepare");
   const snake = await sam.addPet({ slots: [{ ...newSlot("Mouse", "18:00"), everyDays: 10 }] });
   await sam.save("events", newEvent(snake, { fedAt: "2027-02-01T18:00Z" }));
   const { body } = await sam.send("GET", "/sync?recent=1");
