@@ -6,7 +6,8 @@ import { createWorld, ZONE } from "./support/world.js";
 
 /** Runs in the page. Gives the middle of the control whose name starts so, once a tap would hit it. */
 function findControl(name) {
-  const nameOf = (control) => control.getAttribute("aria-label") ?? control.textContent;
+  // An icon is a character of the private-use area.
+  const nameOf = (one) => one.getAttribute("aria-label") ?? one.textContent.replace(/\p{Co}/gu, "");
   const controls = [...document.querySelectorAll("button, [role=button], input")];
   for (const control of controls.filter((one) => nameOf(one).startsWith(name))) {
     const { left, top, width, height } = control.getBoundingClientRect();
