@@ -18,7 +18,7 @@ test("Back closes the guard, logs nothing, and stays in the app", async ({ world
   await expect(dialog(page, "Already fed")).toBeVisible();
   await pressBack(page);
   await expect(dialog(page)).toHaveCount(0);
-  await expect(shown(page, "Last fed 07:35 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 07:35")).toBeVisible();
 });
 
 test("once a sheet has been closed, one Back still leaves the app", async ({ world }) => {

@@ -33,7 +33,7 @@ test("a screen that cannot load offers a way back and another try", async ({ wor
   await expect(shown(page, "This screen hit a problem")).toBeVisible();
 
   await page.getByRole("link", { name: /back/i }).click();
-  await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 07:40")).toBeVisible();
 
   await page.getByRole("button", { name: /^Milo/ }).click();
   await expect(button(page, "Try again")).toBeVisible();
@@ -52,13 +52,13 @@ test("two tabs lose nothing, and guard each other even offline", async ({ world 
 
   await first.context().setOffline(true);
   await Promise.all([button(first, "Fed Milo").click(), button(second, "Fed Luna").click()]);
-  for (const tab of [first, second]) await expect(shown(tab, "Last fed 07:40")).toHaveCount(2);
+  for (const tab of [first, second]) await expect(shown(tab, "Fed by Sam at 07:40")).toHaveCount(2);
   await button(second, "Fed Milo").click();
   await expect(second.getByRole("dialog")).toContainText("Already fed by Sam");
 
   await first.close();
   await second.context().setOffline(false);
-  await expect(shown(await alex.open(), "Last fed 07:40")).toHaveCount(2);
+  await expect(shown(await alex.open(), "Fed by Sam at 07:40")).toHaveCount(2);
 });
 
 test("a phone that cannot save says so, and does not show the pet as fed", async ({ world }) => {

@@ -1,4 +1,5 @@
 import { buyPro, givingsOf, markButton, onMedication } from "./support/pro.js";
+import { mealLine, openEditor } from "./support/petEditor.js";
 import { logOf, morning, withPets } from "./support/scenes.js";
 import { openSized, overlap, PHONES } from "./support/sizes.js";
 import { button, card, expect, field, mealRow, row, shown, test } from "./support/test.js";
@@ -47,6 +48,38 @@ test("a double tap in a sheet logs once, and feeds no pet beneath it", async ({ 
   await button(page, "More for Pip").click();
   await expect(page.getByRole("dialog", { name: "Log for Pip" })).toBeVisible();
   await expect.poll(() => logOf(sam)).toHaveLength(1);
+});
+
+test("a double tap on Remove this meal removes one, and opens no other", async ({ world }) => {
+  const meals = { Breakfast: "07:30", Lunch: "12:30", Dinner: "18:00" };
+  const page = await openEditor((await morning(world, { meals })).sam);
+  await mealLine(page, "Lunch").click();
+  await doubleTap(button(page, "Remove this meal"), () => expect(page.getByRole("dialog")).toBeHidden());
+  await button(page, "Save").click();
+  await expect(row(card(page, "Milo"), /· \d\d:\d\d/)).toHaveText([/Breakfast/, /Dinner/]);
+});
+
+test("quick taps on each pet's Fed all count, and a deliberate second tap asks", async ({ world }) => {
+  const names = ["Milo", "Bartholomew", "Clementine"];
+  const food = { portionAmount: 1.5, foodBrand: "Bramblewick Farm", foodName: "Chicken and Rice Recipe" };
+  const { sam } = await withPets(world, names.slice(1), food);
+  const page = await openSized(sam, PHONES[0], { permissions: [] });
+  await shown(page, /^Mealtime for/).waitFor();
+  await button(page, "Fed Milo").click({ trial: true });
+  const boxes = await Promise.all(names.map((name) => button(page, `Fed ${name}`).boundingBox()));
+  const tap = ({ x, y }) => page.mouse.click(x + 20, y + 20);
+
+  await stopClock(page);
+  for (const [index, box] of boxes.entries()) {
+    await tap(box);
+    await expect(button(page, "Undo")).toHaveCount(index + 1);
+    await page.clock.runFor(200);
+  }
+  await page.clock.runFor(400);
+  await tap(boxes[2]);
+  await page.clock.resume();
+  await button(page, "Log again").click();
+  await expect.poll(() => logOf(sam)).toHaveLength(4);
 });
 
 test("a double tap on Export CSV gives one file", async ({ world }) => {

@@ -26,7 +26,7 @@ test("acceptance 11: a removed member's phone returns to Onboarding after sync",
   await expect(button(alexsPhone, "Create household")).toBeVisible();
   await expect(shown(alexsPhone, "You were removed from Sam's household")).toBeVisible();
   await page.goto("/");
-  await expect(shown(page, "Last fed 07:40 by Alex")).toBeVisible();
+  await expect(shown(page, "Fed by Alex at 07:40")).toBeVisible();
 });
 
 test("namesakes are told apart, and a full household offers no invite", async ({ world }) => {

@@ -35,7 +35,7 @@ test("acceptance 4: a second device enters the code, and sees Milo and Sam's fee
   await button(page, "Join").click();
 
   await expect(button(page, "Fed Milo")).toBeVisible();
-  await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 07:40")).toBeVisible();
   await expect(page).toHaveURL("/");
 });
 

@@ -174,5 +174,5 @@ test("typed text stays text", async ({ world }) => {
   await world.setTime("07:40");
   const page = await sam.open();
   await button(page, "Fed <img src=x> %{pet}").click();
-  await expect(shown(page, "Last fed 07:40 by %{time} $& <i>")).toBeVisible();
+  await expect(shown(page, "Fed by %{time} $& <i> at 07:40")).toBeVisible();
 });

@@ -13,7 +13,7 @@ test("plain HTTP on a home network works", async ({ world }) => {
   await field(page, "Pet name").fill("Milo");
   await button(page, "Save").click();
   await button(page, "Fed Milo").click();
-  await expect(shown(page, "Last fed 05:00 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 05:00")).toBeVisible();
   await page.reload();
   await expect(shown(page, /^Fed by Sam at 05:00$/)).toBeVisible();
 });

@@ -25,7 +25,7 @@ async function reconnectWith(page, code) {
 }
 
 async function expectSyncing(page) {
-  await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 07:40")).toBeVisible();
   await expect(shown(page, "This phone is not syncing")).toHaveCount(0);
 }
 
@@ -46,7 +46,7 @@ test("a recovery key restores a member on a new phone, and signs the old one out
   expect(await readCode(newPhone)).not.toBe(key);
   await expect(shown(await joinWith(world, key, ""), "recovery key is not valid")).toBeVisible();
   await expect(shown(page, "This phone is not syncing")).toBeVisible();
-  await expect(shown(page, "Last fed 07:40 by Sam")).toBeVisible();
+  await expect(shown(page, "Fed by Sam at 07:40")).toBeVisible();
 });
 
 test("a household of one is prompted once", async ({ world }) => {
@@ -88,7 +88,7 @@ test("a signed-out phone reconnects with an invite, and sends what it logged", a
   await reconnectWith(page, await inviteOf(sam));
 
   await expect(button(page, "Fed Milo")).toBeVisible();
-  await expect(shown(await sam.open(), "Last fed 18:05 by Sam")).toBeVisible();
+  await expect(shown(await sam.open(), "Fed by Sam at 18:05")).toBeVisible();
 });
 
 test("a phone gives its log back to a server that has lost everything", async ({ world }) => {

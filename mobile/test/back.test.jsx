@@ -79,12 +79,12 @@ describe("a fault", () => {
     act(() => navigationRef.navigate("PetDetail"));
     await screen.findByText("This screen hit a problem");
     act(() => navigationRef.goBack());
-    expect(await screen.findByText("Last fed 07:40 by Sam")).toBeOnTheScreen();
+    expect(await screen.findByText("Fed by Sam at 07:40")).toBeOnTheScreen();
   });
 
   test("in a sheet is left behind by trying again", async () => {
     act(() => openSheet("skip", {}));
     await tap("Try again");
-    expect(await screen.findByText("Last fed 07:40 by Sam")).toBeOnTheScreen();
+    expect(await screen.findByText("Fed by Sam at 07:40")).toBeOnTheScreen();
   });
 });

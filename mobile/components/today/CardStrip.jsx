@@ -4,11 +4,12 @@ import { millisecondsInHour } from "date-fns/constants";
 import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { IconButton } from "@/components/common/Button";
+import { KeepsRoom } from "@/components/common/KeepsRoom";
 import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { TapShield } from "@/components/overlays/TapShield";
 import { Toasts } from "@/components/overlays/Toasts";
-import { HAS_LARGE_TEXT, SPACE, TOUCH_TARGET, TYPE } from "@/constants/theme";
+import { HAS_LARGE_TEXT, SPACE } from "@/constants/theme";
 import { isOnCard, useOverlays } from "@/hooks/store/overlays";
 import { t } from "@/utils/translate";
 import { describeWhatToGive } from "./headline";
@@ -38,10 +39,29 @@ const AppetiteChoices = ({ onChoose }) => (
   </View>
 );
 
+function FoodLines({ lastFed, food, needsFeeding }) {
+  return (
+    <>
+      {Boolean(food) && (
+        <Text
+          variant={needsFeeding ? "strong" : "caption"}
+          tone={needsFeeding ? "text" : "secondary"}
+        >
+          {food}
+        </Text>
+      )}
+      {Boolean(lastFed) && (
+        <Text variant="caption" tone="secondary">
+          {lastFed}
+        </Text>
+      )}
+    </>
+  );
+}
+
 /**
- * The lines below "Fed": any `lastFed` and `note`, then one that says what to give, holds the Undo
- * of what was just logged, or asks how much was eaten. It keeps room for the tallest of those, so
- * that no other pet's button moves.
+ * What is below "Fed": what to give and any `lastFed`, then any `note`. The Undo of a new entry
+ * takes the place of the first two, and so does the question of how much was eaten.
  */
 export function CardStrip({ day, lastFed, note, needsFeeding, context, onAppetite, onMore }) {
   const { pet, lastFeeding } = day;
@@ -52,31 +72,22 @@ export function CardStrip({ day, lastFed, note, needsFeeding, context, onAppetit
   );
   const asksAppetite = !needsFeeding && awaitsAppetite(lastFeeding, context);
   const food = describeWhatToGive(day, context);
-  const minHeight = TOUCH_TARGET + [lastFed, note].filter(Boolean).length * TYPE.caption.lineHeight;
 
   return (
     <View style={styles.strip}>
-      <View style={[styles.content, { minHeight }]}>
-        {Boolean(lastFed) && (
-          <Text variant="caption" tone="secondary">
-            {lastFed}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <KeepsRoom style={styles.room}>
+          <Toasts toasts={toasts} style={styles.toasts} />
+          {toasts.length === 0 && asksAppetite && (
+            <AppetiteChoices onChoose={(appetite) => onAppetite(lastFeeding, appetite)} />
+          )}
+          {toasts.length === 0 && !asksAppetite && (
+            <FoodLines {...{ lastFed, food, needsFeeding }} />
+          )}
+        </KeepsRoom>
         {Boolean(note) && (
-          <Text variant="caption" numberOfLines={HAS_LARGE_TEXT ? 3 : 1}>
+          <Text variant="caption" numberOfLines={HAS_LARGE_TEXT ? 3 : 1} style={styles.note}>
             {note}
-          </Text>
-        )}
-        <Toasts toasts={toasts} style={styles.toasts} />
-        {toasts.length === 0 && asksAppetite && (
-          <AppetiteChoices onChoose={(appetite) => onAppetite(lastFeeding, appetite)} />
-        )}
-        {toasts.length === 0 && !asksAppetite && Boolean(food) && (
-          <Text
-            variant={needsFeeding ? "strong" : "caption"}
-            tone={needsFeeding ? "text" : "secondary"}
-          >
-            {food}
           </Text>
         )}
       </View>
@@ -91,7 +102,9 @@ export function CardStrip({ day, lastFed, note, needsFeeding, context, onAppetit
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "center", paddingLeft: SPACE.m, paddingVertical: 3 },
-  content: { flex: 1, justifyContent: "center" },
+  content: { flex: 1 },
+  room: { justifyContent: "center" },
+  note: { paddingBottom: SPACE.xs },
   toasts: { marginLeft: -SPACE.xs },
   choices: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.xl },
   choice: { justifyContent: "center" },

@@ -59,13 +59,18 @@ function findAnswer(day, context, isChecking) {
   return answer("fed", isFedToday ? "fed" : "secondary", { ago });
 }
 
-/** `{ text, tone, lastFed, needsFeeding }`. How long ago the pet was fed is in one of the two lines. */
+/** Whether one of the card's cells says who gave the last feeding, and when. */
+const listsLastFeeding = ({ meals, extras, lastFeeding }) =>
+  [...meals.flatMap(({ feedings }) => feedings), ...extras.map(({ event }) => event)].some(({ id }) => id === lastFeeding.id);
+
+/** `{ text, tone, lastFed, needsFeeding }`. `lastFed` is empty when the card says all of it elsewhere. */
 export function describeHeadline(day, context, isChecking) {
   const { lastFeeding } = day;
   const { key, text, tone } = findAnswer(day, context, isChecking);
-  const ago =
-    lastFeeding && key !== "fed" && key !== "refused" && describeAgo(lastFeeding, context);
-  const lastFed = joinDetails(describeLastFeeding(lastFeeding, context), ago);
+  const saysAgo = key === "fed" || key === "refused";
+  const ago = lastFeeding && !saysAgo && describeAgo(lastFeeding, context);
+  const isRepeat = saysAgo && listsLastFeeding(day);
+  const lastFed = isRepeat ? "" : joinDetails(describeLastFeeding(lastFeeding, context), ago);
   return { text, tone, lastFed, needsFeeding: !isChecking && isWaiting(day, context.now) };
 }
 

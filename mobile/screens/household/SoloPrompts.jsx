@@ -20,12 +20,11 @@ function RecoveryPrompt() {
 
   const show = () => navigation.navigate("RecoveryKey");
   const dismiss = () => usePreferences.setState({ recoveryPromptedFor: [...dismissed, occasion] });
-  const words = keyHasEnded ? "household.recovery.ended" : "household.recovery.prompt";
   return (
     <Notice
       icon="key"
-      title={t(`${words}Title`)}
-      message={t(`${words}Message`)}
+      title={t(keyHasEnded ? "household.recovery.endedTitle" : "household.recovery.promptTitle")}
+      message={keyHasEnded && t("household.recovery.endedMessage")}
       actions={[
         { label: t("household.recovery.promptShow"), onPress: show },
         { label: t("household.recovery.promptDismiss"), onPress: dismiss },

@@ -1,3 +1,4 @@
+import { doseGivenOn } from "@pet-feeding-log/rules/medications/matching";
 import { isInWindow } from "@pet-feeding-log/rules/schedule/windows";
 import { Card } from "@/components/common/Card";
 import { Row } from "@/components/common/Row";
@@ -33,6 +34,7 @@ export default function DoseSheet({ petId, medicationId, slotId, date, onClose }
   const entries = [...dose.withholdings, ...dose.givings];
   const myLatest = entries.filter((entry) => canChange(entry, myId)).pop();
   const isGiven = dose.givings.length > 0;
+  const canGiveNow = date === today || isInWindow(dose, now) || (Boolean(dose.everyDays) && date > today);
   const closeAnd = (act) => () => {
     onClose();
     act();
@@ -60,12 +62,12 @@ export default function DoseSheet({ petId, medicationId, slotId, date, onClose }
             onPress={closeAnd(() => logGiving({ medication, dose, at: dose.at }))}
           />
         )}
-        {(date === today || isInWindow(dose, now)) && (
+        {canGiveNow && (
           <Row
             icon="check"
             title={t(isGiven ? "today.dose.givenAgain" : "today.dose.givenNow")}
             trailing={null}
-            onPress={closeAnd(() => logGiving({ medication, dose }))}
+            onPress={closeAnd(() => logGiving({ medication, dose: doseGivenOn(today, dose, { medication, pet, calendar }) }))}
           />
         )}
         {entries.length === 0 && (

@@ -1,8 +1,9 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { StyleSheet, View } from "react-native";
+import { KeepsRoom } from "@/components/common/KeepsRoom";
 import { Text } from "@/components/common/Text";
 import { describeHouseholdTime } from "@/components/today/wording";
-import { ems, HAS_LARGE_TEXT, SPACE, TOUCH_TARGET } from "@/constants/theme";
+import { ems, HAS_LARGE_TEXT, SPACE } from "@/constants/theme";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useIsChecking } from "@/hooks/useIsChecking";
 import { formatLongDate } from "@/utils/format";
@@ -25,7 +26,7 @@ export function DayLine({ children }) {
   const remarks = [describeHouseholdTime(context), describeClock(context)].filter(Boolean);
 
   return (
-    <View style={styles.line}>
+    <KeepsRoom style={styles.line}>
       <View style={styles.text}>
         <Text variant="strong" tone={isChecking ? "attention" : "secondary"} aria-live="polite">
           {isChecking ? t("today.checking") : formatLongDate(calendar.dateOf(now))}
@@ -37,7 +38,7 @@ export function DayLine({ children }) {
         ))}
       </View>
       {children}
-    </View>
+    </KeepsRoom>
   );
 }
 
@@ -47,7 +48,6 @@ const styles = StyleSheet.create({
     flexWrap: HAS_LARGE_TEXT ? "wrap" : "nowrap",
     alignItems: "center",
     gap: SPACE.s,
-    minHeight: TOUCH_TARGET,
     marginBottom: -SPACE.xs,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: ems(9) },
