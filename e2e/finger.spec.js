@@ -54,14 +54,22 @@ test("a double tap on Remove this meal removes one, and opens no other", async (
   const meals = { Breakfast: "07:30", Lunch: "12:30", Dinner: "18:00" };
   const page = await openEditor((await morning(world, { meals })).sam);
   await mealLine(page, "Lunch").click();
-  await doubleTap(button(page, "Remove this meal"), () => expect(page.getByRole("dialog")).toBeHidden());
+  await doubleTap(button(page, "Remove this meal"), () =>
+    expect(page.getByRole("dialog")).toBeHidden(),
+  );
   await button(page, "Save").click();
   await expect(row(card(page, "Milo"), /· \d\d:\d\d/)).toHaveText([/Breakfast/, /Dinner/]);
 });
 
-test("quick taps on each pet's Fed all count, and a deliberate second tap asks", async ({ world }) => {
+test("quick taps on each pet's Fed all count, and a deliberate second tap asks", async ({
+  world,
+}) => {
   const names = ["Milo", "Bartholomew", "Clementine"];
-  const food = { portionAmount: 1.5, foodBrand: "Bramblewick Farm", foodName: "Chicken and Rice Recipe" };
+  const food = {
+    portionAmount: 1.5,
+    foodBrand: "Bramblewick Farm",
+    foodName: "Chicken and Rice Recipe",
+  };
   const { sam } = await withPets(world, names.slice(1), food);
   const page = await openSized(sam, PHONES[0], { permissions: [] });
   await shown(page, /^Mealtime for/).waitFor();

@@ -154,7 +154,9 @@ test("a meal every 10 days says when it is next due, asks until then, and stays 
   await expect(card(page, "Milo")).toContainText(/Mouse is due.*Due since Fri 22 Jan/);
 });
 
-test("a medication that comes every 30 days says when it is next due, and asks before then", async ({ world }) => {
+test("a medication that comes every 30 days says when it is next due, and asks before then", async ({
+  world,
+}) => {
   const slots = [{ id: crypto.randomUUID(), timeOfDay: "08:00", everyDays: 30 }];
   const page = await (await onMedication(world, { times: undefined, slots })).sam.open();
   await markButton(page, "08:00").click();
@@ -166,7 +168,10 @@ test("a medication that comes every 30 days says when it is next due, and asks b
   await button(page, "Log as given now").click();
   await expect(page.getByRole("dialog")).toContainText(/Already given by Sam.*Next due Thu 11 Feb/);
   await button(page, "Log again").click();
-  await expect(row(page, /^Thyroxine/)).toHaveText([/Given by Sam at 12:00/, /Next due Fri 19 Feb/]);
+  await expect(row(page, /^Thyroxine/)).toHaveText([
+    /Given by Sam at 12:00/,
+    /Next due Fri 19 Feb/,
+  ]);
 });
 
 test("the feeder's meal is not claimed as fed, and a person who feeds near it is asked", async ({

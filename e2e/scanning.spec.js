@@ -2,6 +2,7 @@ import QRCode from "qrcode";
 import { packFront, test, WITH_CAMERA } from "./support/camera.js";
 import { inviteOf } from "./support/joining.js";
 import { button, expect, field, shown } from "./support/test.js";
+import { doubleTap } from "./support/timing.js";
 
 const READING = { timeout: 40_000 };
 
@@ -89,7 +90,9 @@ test("acceptance 8: a label's brand and product fill the editor only once confir
   await button(page, "Scan label").click();
   await button(page, "Read label").click();
   await textbox(page, "Food name").fill("Chicken and Rice", READING);
-  await button(page, "Use these details").click();
+  // The editor's Save comes to lie under this button.
+  await doubleTap(button(page, "Use these details"), () => button(page, "Save").waitFor());
+  await button(page, "Save").click({ trial: true });
 
   await expect(textbox(page, "Pet name")).toHaveValue("Milo");
   await expect(textbox(page, "Food brand")).toHaveValue("Bramblewick");

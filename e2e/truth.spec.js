@@ -105,12 +105,16 @@ test("a meal that was skipped and also fed is flagged with the reason", async ({
   );
 });
 
-test("an extra beside a skipped meal is flagged with the reason, and can be removed", async ({ world }) => {
+test("an extra beside a skipped meal is flagged with the reason, and can be removed", async ({
+  world,
+}) => {
   const { sam, alex, milo } = await morning(world);
   const page = await skip(sam, milo, "Fasting for the vet");
   await world.setTime("09:30");
   await alex.feed(milo, "09:30");
-  await expect(row(page, /^Extra feeding/)).toContainText("Fed though Breakfast was skipped · Fasting for the vet");
+  await expect(row(page, /^Extra feeding/)).toContainText(
+    "Fed though Breakfast was skipped · Fasting for the vet",
+  );
   await button(await alex.open(), "Remove my entry").click();
   await expect(row(page, /^Extra feeding/)).toBeHidden();
 });

@@ -61,7 +61,9 @@ function findAnswer(day, context, isChecking) {
 
 /** Whether one of the card's cells says who gave the last feeding, and when. */
 const listsLastFeeding = ({ meals, extras, lastFeeding }) =>
-  [...meals.flatMap(({ feedings }) => feedings), ...extras.map(({ event }) => event)].some(({ id }) => id === lastFeeding.id);
+  [...meals.flatMap(({ feedings }) => feedings), ...extras.map(({ event }) => event)].some(
+    ({ id }) => id === lastFeeding.id,
+  );
 
 /** `{ text, tone, lastFed, needsFeeding }`. `lastFed` is empty when the card says all of it elsewhere. */
 export function describeHeadline(day, context, isChecking) {

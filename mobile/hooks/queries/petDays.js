@@ -1,4 +1,4 @@
-import { findReasonToAsk } from "@pet-feeding-log/rules/meals/guard";
+import { findExtraBefore } from "@pet-feeding-log/rules/meals/guard";
 import { describePetDay } from "@pet-feeding-log/rules/meals/petDay";
 import { judgeDay } from "@pet-feeding-log/rules/meals/status";
 import { judgeDoses } from "@pet-feeding-log/rules/medications/status";
@@ -71,8 +71,7 @@ export function useMeal(pet, slotId, date) {
   const [events] = useEntriesAround(pet.id, date, ["events"]) ?? [];
   if (!events) return undefined;
   const meal = judgeDay({ pet, date, events, now, calendar }).find((one) => one.slotId === slotId);
-  const reason = meal && findReasonToAsk({ pet, events, calendar, at: meal.at, countAs: meal });
-  return { meal, nearbyFeeding: reason?.type === "fed" ? reason.event : null };
+  return { meal, nearbyFeeding: meal && findExtraBefore({ pet, meal, events, calendar }) };
 }
 
 /** `{ dose }` on any date. `dose` is undefined if it has left the schedule. */

@@ -34,7 +34,8 @@ export default function DoseSheet({ petId, medicationId, slotId, date, onClose }
   const entries = [...dose.withholdings, ...dose.givings];
   const myLatest = entries.filter((entry) => canChange(entry, myId)).pop();
   const isGiven = dose.givings.length > 0;
-  const canGiveNow = date === today || isInWindow(dose, now) || (Boolean(dose.everyDays) && date > today);
+  const canGiveNow =
+    date === today || isInWindow(dose, now) || (Boolean(dose.everyDays) && date > today);
   const closeAnd = (act) => () => {
     onClose();
     act();
@@ -67,7 +68,12 @@ export default function DoseSheet({ petId, medicationId, slotId, date, onClose }
             icon="check"
             title={t(isGiven ? "today.dose.givenAgain" : "today.dose.givenNow")}
             trailing={null}
-            onPress={closeAnd(() => logGiving({ medication, dose: doseGivenOn(today, dose, { medication, pet, calendar }) }))}
+            onPress={closeAnd(() =>
+              logGiving({
+                medication,
+                dose: doseGivenOn(today, dose, { medication, pet, calendar }),
+              }),
+            )}
           />
         )}
         {entries.length === 0 && (

@@ -26,12 +26,13 @@ function DayCells({ day, context }) {
     ...extras.map((extra) => ({ ...extra, at: fedAtOf(extra.event) })),
   ].sort((a, b) => a.at - b.at);
 
-  function cellOf({ meal, dose, medication, event, choices }) {
+  function cellOf({ meal, dose, medication, event, choices, skipped }) {
     if (meal) {
       const isOpen = Boolean(openMeal) && isSameOccurrence(meal, openMeal);
       return <MealCell key={meal.slotId + meal.date} {...{ meal, isOpen, doubles, context }} />;
     }
-    if (event) return <ExtraCell key={event.id} {...{ event, choices, doubles, context }} />;
+    if (event)
+      return <ExtraCell key={event.id} {...{ event, choices, skipped, doubles, context }} />;
     const key = medication.id + dose.slotId + dose.date;
     return (
       <DoseCell key={key} doubles={doseDoubles} {...{ dose, medication, lastFeeding, context }} />

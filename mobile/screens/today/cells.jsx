@@ -87,9 +87,13 @@ export const MealCell = memo(function MealCell({ meal, isOpen, doubles = [], sho
 });
 
 /** A feeding outside every window. Its author may count it as a meal that nobody logged. */
-export function ExtraCell({ event, choices, doubles, context }) {
-  const isFlagged = isDoubled([event], doubles);
+export function ExtraCell({ event, choices, skipped, doubles, context }) {
+  const isNearAnother = isDoubled([event], doubles);
+  const isFlagged = isNearAnother || Boolean(skipped);
   const look = statusLook(isFlagged ? "tooClose" : isRefused(event) ? "refused" : "fed");
+  const despiteSkip =
+    skipped &&
+    joinDetails(t("today.despiteSkip", { meal: skipped.meal.label }), skipped.event.note);
   const countAs = (canChange(event, context.myId) ? choices : []).map((meal) => ({
     label: t("today.countAs", { meal: meal.label }),
     onPress: () => countAsMeal(event, meal),
@@ -99,7 +103,8 @@ export function ExtraCell({ event, choices, doubles, context }) {
       look={look}
       title={t("today.extra")}
       lines={[describeEvent(event, context)]}
-      status={statusOf(look)}
+      status={(isNearAnother || !skipped) && statusOf(look)}
+      remark={despiteSkip}
       actions={[...(isFlagged ? [] : countAs), ...mendsOf("events", [event], isFlagged, context)]}
       onPress={() => openSheet("entry", { event })}
     />

@@ -8,6 +8,7 @@ import {
 import { servingsAt } from "@pet-feeding-log/rules/meals/schedule";
 import { fedAtOf, isFeeding } from "@pet-feeding-log/rules/meals/status";
 import { isSameValue } from "@pet-feeding-log/rules/records/declared";
+import { loggedAtOf } from "@pet-feeding-log/rules/schedule/clock";
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { toIso } from "@pet-feeding-log/rules/time/dates";
 import { wrongClockOffset } from "../clock.js";
@@ -35,8 +36,6 @@ export async function guardEach({ store, engine, now }, wanted, guard) {
     (reason, at) => reason ?? (wanted[at].accepted?.includes("damaged") ? null : DAMAGED),
   );
 }
-
-const loggedAtOf = (entry) => Date.parse(entry.createdAt) + (entry.clockOffsetMs ?? 0);
 
 /** Of two phones that log at once, only the later one would have been asked. */
 export const wasLoggedBefore = (entry) => (other) =>

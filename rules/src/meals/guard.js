@@ -1,4 +1,4 @@
-import { correctedTime, likelyTimeOf } from "../schedule/clock.js";
+import { correctedTime, likelyTimeOf, loggedAtOf } from "../schedule/clock.js";
 import {
   coversTap,
   findDoubled,
@@ -7,7 +7,7 @@ import {
   nextDueAfter,
   pairDoubles,
 } from "../schedule/doubles.js";
-import { lookBackMs } from "../schedule/intervals.js";
+import { hasComeRound, lookBackMs, withDueDate } from "../schedule/intervals.js";
 import { datesAround, isInWindow } from "../schedule/windows.js";
 import {
   matchByPresentWindows,
@@ -24,10 +24,12 @@ import { byFedAt, fedAtOf, isFeeding, isSkip, judgeDayIn } from "./status.js";
 function place(meals, at, countAs) {
   const { pet, calendar } = meals.schedule;
   const inWindow = matchByWindow(meals, at);
+  const matched = inWindow ?? (!countAs && matchIn(meals, at));
+  const hasOwnMeal = countAs || (matched && hasComeRound(matched));
   return {
     at,
-    occurrences: [countAs, inWindow ?? (!countAs && matchIn(meals, at))].filter(Boolean),
-    nearest: inWindow || countAs ? null : nearestMeal(pet, at, calendar),
+    occurrences: [countAs, matched].filter(Boolean),
+    nearest: hasOwnMeal ? null : nearestMeal(pet, at, calendar),
     isOffSchedule: !inWindow,
   };
 }
@@ -36,7 +38,7 @@ function place(meals, at, countAs) {
 function placeFeeding(meals, entry) {
   const { pet, calendar } = meals.schedule;
   const meal = mealOfEvent(pet, entry, calendar);
-  const stated = place(meals, fedAtOf(entry), meal);
+  const stated = place(meals, fedAtOf(entry), meal && withDueDate(meals.schedule, meals.log, meal));
   stated.isOffSchedule ||= !meal;
   // Its meal may have been removed and added again, and then the new one has been fed too.
   const replacement = meal?.isDropped && matchByPresentWindows(meals, stated.at);
@@ -82,14 +84,20 @@ function feedingFindings(meals, events, taps) {
   });
 }
 
-function skipFindings({ schedule: { pet, calendar } }, events, taps) {
-  const skips = events.filter((event) => event.petId === pet.id && isSkip(event));
-  return skips.sort(byFedAt).flatMap((event) => {
-    const meal = mealOfEvent(pet, event, calendar);
-    if (!meal || !taps.some((tap) => coversTap(meal, tap))) return [];
-    return [{ key: event.id, reason: { type: "skipped", event, ...nextDueAfter([meal], taps) } }];
-  });
+/** `{ event, meal }` for each skip of a meal that the taps were meant for. */
+function skipsFor({ schedule: { pet, calendar } }, events, taps) {
+  return events
+    .filter((event) => event.petId === pet.id && isSkip(event))
+    .sort(byFedAt)
+    .map((event) => ({ event, meal: mealOfEvent(pet, event, calendar) }))
+    .filter(({ meal }) => meal && taps.some((tap) => coversTap(meal, tap)));
 }
+
+const skipFindings = (meals, events, taps) =>
+  skipsFor(meals, events, taps).map(({ event, meal }) => ({
+    key: event.id,
+    reason: { type: "skipped", event, ...nextDueAfter([meal], taps) },
+  }));
 
 /** A feeder's meal that nothing has logged is taken to be served at its time. */
 function feederFindings(meals, taps) {
@@ -134,5 +142,22 @@ export function findExtraBefore({ pet, meal, events, calendar }) {
 }
 
 /** Pairs `{ earlier, later }` of a pet's feedings that the guard asks about, or would have. */
-export const findDoubles = ({ pet, events, calendar }) =>
-  pairDoubles(placeFeedings(openMeals(pet, events, calendar), events), lookBackMs(pet));
+export function findDoubles({ pet, events, calendar }) {
+  const meals = openMeals(pet, events, calendar);
+  const { schedule } = meals;
+  const wasFilledInAfter = (meal, extra) =>
+    !extra.entry.slotId &&
+    loggedAtOf(meal.entry) > loggedAtOf(extra.entry) &&
+    isExtraAfterMealOf(meal, extra, schedule);
+  const isDouble = (later, earlier) =>
+    mayDouble(later, earlier) ||
+    mealCountedFrom(later, earlier, schedule) ||
+    wasFilledInAfter(earlier, later);
+  return pairDoubles(placeFeedings(meals, events), lookBackMs(pet), isDouble);
+}
+
+/** `{ event, meal }`: the skip that the guard would have named before an extra feeding, or null. */
+export function findSkipBefore(meals, events, extra) {
+  const loggedBefore = events.filter((event) => loggedAtOf(event) <= loggedAtOf(extra));
+  return skipsFor(meals, loggedBefore, placeFeeding(meals, extra))[0] ?? null;
+}

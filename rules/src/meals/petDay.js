@@ -7,7 +7,7 @@ import { awaySpanOn } from "../schedule/slots.js";
 import { findNextDue, shownAt } from "../schedule/status.js";
 import { datesAround } from "../schedule/windows.js";
 import { toMinute } from "../time/dates.js";
-import { findDoubles } from "./guard.js";
+import { findDoubles, findSkipBefore } from "./guard.js";
 import { matchIn, openMeals } from "./matching.js";
 import { servingsAt } from "./schedule.js";
 import { fedAtOf, isFeeding, isTreat, judgeDayIn, judgeMeal, lastFeedingOf } from "./status.js";
@@ -60,6 +60,7 @@ function describeMeals({ pet, events, now, calendar }, isOfToday) {
     extras: extras.map((event) => ({
       event,
       choices: isMisdated(event) ? [] : choicesFor(event, days.flat(), dates[1]),
+      skipped: findSkipBefore(opened, events, event),
     })),
     doubles: touching(findDoubles({ pet, events, calendar }), [
       ...ofMeals,

@@ -58,7 +58,7 @@ function withDoubt(placings, schedule, date) {
  * The guard for doses: why to ask before logging one as given at `at`, or null.
  *   { type: "given", giving, nextDueDate? }        The closest giving that it may double.
  *   { type: "withheld", withheld, nextDueDate? }   It was withheld on purpose.
- *   { type: "early", dueAt }                       Its window has not opened.
+ *   { type: "early", dueAt }                       Its day or its window has not come.
  * `dose` is as a screen showed it, which may be from before another phone's edit. `clockOffsetMs`
  * and `accepted` are as for meals.
  */
@@ -69,7 +69,9 @@ export function findReasonToAskAboutDose({ dose: shown, at, clockOffsetMs, accep
 
   const doubled = findDoubled(taps, withDoubt(placeGivings(ties), schedule, dose.date));
   const withheld = ties.filter((tie) => !tie.entry.givenAt && coversTap(tie.dose, taps[0]));
-  const isEarly = taps.some((tap) => tap.at < dose.opensAt);
+  const isBeforeItsDay = dose.dueDate > dose.date;
+  const isEarly = isBeforeItsDay || taps.some((tap) => tap.at < dose.opensAt);
+  const dueAt = isBeforeItsDay ? course.calendar.instantOf(dose.dueDate, dose.timeOfDay) : dose.at;
 
   const findings = [
     ...doubled.map(({ entry, occurrences }) => ({
@@ -80,7 +82,7 @@ export function findReasonToAskAboutDose({ dose: shown, at, clockOffsetMs, accep
       key: entry.id,
       reason: { type: "withheld", withheld: entry, ...nextDueAfter([its], taps) },
     })),
-    ...(isEarly ? [{ key: "early", reason: { type: "early", dueAt: dose.at } }] : []),
+    ...(isEarly ? [{ key: "early", reason: { type: "early", dueAt } }] : []),
   ];
   return firstUnanswered(findings, accepted);
 }

@@ -89,6 +89,13 @@ export function matchDoseIn(schedule, { slotId, doseDate, scheduledAt, createdAt
 export const matchDose = (medication, entry, calendar, pet) =>
   matchDoseIn(doseScheduleOf({ medication, pet, calendar }), entry);
 
+/** The dose that a giving on `date` is of. Given early, an every-N-days one is counted anew. */
+export function doseGivenOn(date, dose, course) {
+  if (!dose.lastDate || dose.date <= date) return dose;
+  const schedule = doseScheduleOf(course);
+  return occurrenceOf(schedule, schedule.slotsById.get(dose.slotId), date);
+}
+
 /** A medication's `schedule`, the `log` of its entries, and the `ties` of each to its dose. */
 export function openDoses({ givings, withheldDoses, ...course }) {
   const schedule = doseScheduleOf(course);

@@ -26,3 +26,6 @@ export const likelyTimeOf = (entry) =>
 export const trueTimeOf = (entry) => likelyTimeOf(entry) ?? statedTimeOf(entry);
 
 export const byTrueTime = (a, b) => trueTimeOf(a) - trueTimeOf(b) || compareCodes(a.id, b.id);
+
+/** When an entry was written down, which may be long after the time that it states. */
+export const loggedAtOf = (entry) => Date.parse(entry.createdAt) + (entry.clockOffsetMs ?? 0);

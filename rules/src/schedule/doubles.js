@@ -67,10 +67,11 @@ export function firstUnanswered(findings, accepted = []) {
 }
 
 /**
- * Pairs `{ earlier, later }` of entries where the guard would have asked about the later one. Every
- * such entry is in at least one pair. Placings more than `reachMs` apart are not compared.
+ * Pairs `{ earlier, later }` of entries where the guard would have asked, by
+ * `isDouble(later, earlier)`. Every such entry is in at least one pair.
+ * Placings more than `reachMs` apart are not compared.
  */
-export function pairDoubles(placings, reachMs) {
+export function pairDoubles(placings, reachMs, isDouble = mayDouble) {
   const inOrder = placings.map(({ entry }) => entry).sort(byTrueTime);
   const ranks = new Map(inOrder.map((entry, rank) => [entry, rank]));
   const byRank = (a, b) => ranks.get(a.entry) - ranks.get(b.entry);
@@ -79,7 +80,7 @@ export function pairDoubles(placings, reachMs) {
 
   function compare(a, b) {
     const [earlier, later] = byRank(a, b) < 0 ? [a, b] : [b, a];
-    if (a.entry === b.entry || !mayDouble(later, earlier)) return;
+    if (a.entry === b.entry || !isDouble(later, earlier)) return;
     pairs.push({ earlier: earlier.entry, later: later.entry });
     paired.add(a.entry).add(b.entry);
   }

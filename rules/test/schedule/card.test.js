@@ -113,6 +113,31 @@ test.each([
   expect(home.card("20:00").doubles).toEqual(expected);
 });
 
+test("a missed meal that is filled in after an extra is flagged, though the extra was nearer Dinner", () => {
+  const home = createHousehold();
+  const later = home.feed("14:00");
+  const earlier = home.feed("07:30", { createdAt: home.feed("18:00").createdAt });
+  expect(home.card("20:00").doubles).toEqual([{ earlier, later }]);
+});
+
+test.each([
+  ["before it", "07:00", true],
+  ["after it", "16:00", false],
+])("an extra near a meal that was skipped %s", (_when, skippedAt, isFlagged) => {
+  const home = createHousehold();
+  const createdAt = new Date(home.at(skippedAt)).toISOString();
+  const skip = home.feed("18:00", { kind: "skipped", createdAt });
+  home.feed("15:00");
+  expect(home.card("17:00").extras[0].skipped?.event).toBe(isFlagged ? skip : undefined);
+});
+
+test("a waiting every-N-days meal doubles a daily one only within 3 hours of it", () => {
+  const Mouse = { timeOfDay: "07:00", everyDays: 7 };
+  const home = createHousehold({ meals: { Breakfast: "07:30", Mouse } });
+  const event = home.feed("07:30");
+  expect([home.ask("09:30"), home.ask("12:00")]).toMatchObject([{ event }, null]);
+});
+
 test("Fed all takes the pets whose open meal is due and at most 45 minutes ahead", () => {
   const homes = ["18:00", "18:50", "18:51", "19:30", "16:00", "18:10"].map((Dinner) =>
     createHousehold({ meals: { Dinner } }),

@@ -1,6 +1,5 @@
 import fc from "fast-check";
 import { findDoubles } from "../../src/meals/guard.js";
-import { mealOfEvent } from "../../src/meals/matching.js";
 import { judgeDays, timingOf } from "../../src/meals/status.js";
 import { doseFields } from "../../src/medications/matching.js";
 import { judgeDoses } from "../../src/medications/status.js";
@@ -130,16 +129,11 @@ test("every feeding is in one meal or none, and only an ordinary meal is ever mi
   });
 });
 
-test("only what the guard asked about is flagged, and all of it but a waiting every-N-days meal", () => {
+test("all that the guard asked about is flagged, and nothing else", () => {
   holds(scenes, (scene) => {
     const { home, asked } = stage(scene);
     const flagged = findDoubles(home).map(({ later }) => Date.parse(later.fedAt));
-    const isOfInterval = (at) =>
-      home.events.some(
-        (one) => one.fedAt === toIso(at) && mealOfEvent(home.pet, one, home.calendar)?.everyDays,
-      );
-    expect(asked).toEqual(expect.arrayContaining(flagged));
-    expect(flagged).toEqual(expect.arrayContaining(asked.filter((at) => !isOfInterval(at))));
+    expect(new Set(flagged)).toEqual(new Set(asked));
   });
 });
 
