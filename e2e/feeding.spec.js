@@ -142,6 +142,7 @@ test("Today stays right while it sits open", async ({ world }) => {
   await button(page, "Fed Milo").click();
   await expect(mealRow(page, "Dinner")).toContainText("Fed by Sam at 18:05");
 
+  await page.clock.fastForward("00:10");
   await world.setTime("2027-01-13 00:00");
   await expect(shown(page, "Wednesday 13 January")).toBeVisible();
   await expect(shown(page, "Last fed 18:05 yesterday by Sam")).toBeVisible();

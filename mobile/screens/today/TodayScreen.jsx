@@ -64,11 +64,11 @@ export default function TodayScreen() {
         {refusals.filter(hasNoCard).map((refusal) => (
           <RefusalNotice key={refusal.id} refusal={refusal} />
         ))}
+        {pets.length > 0 && <ReminderPrompt />}
         <PetGrid pets={pets} columns={columns} />
       </Steady>
-      {/* Above the cards, these would move every "Fed" button as they come and go. */}
+      {/* Above the cards, this would move every "Fed" button when the last pet is fed. */}
       <ReminderBanner />
-      {pets.length > 0 && <ReminderPrompt />}
       {pets.length > 0 && <AddButton label={t("today.addPet")} onPress={addPet} />}
       {pets.length > 0 && <SoloPrompts />}
       {pets.length === 0 && (

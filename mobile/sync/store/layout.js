@@ -19,6 +19,7 @@ export const KEYS = {
   account: `${ROOT}account`,
   documents: `${ROOT}documents`,
   position: `${ROOT}position`,
+  slowMonths: `${ROOT}slow`,
   showCount: `${ROOT}shown`,
   farewell: `${ROOT}farewell`,
 };

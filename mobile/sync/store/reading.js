@@ -3,7 +3,12 @@ import { compareCodes } from "@pet-feeding-log/rules/order";
 import { COLLECTIONS } from "@pet-feeding-log/rules/records/collections";
 import { monthOf } from "@pet-feeding-log/rules/records/entries";
 import { findSlot } from "@pet-feeding-log/rules/records/slots";
-import { correctedTime, likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import {
+  correctedTime,
+  likelyTimeOf,
+  statedTimeOf,
+  trueTimeOf,
+} from "@pet-feeding-log/rules/schedule/clock";
 import { intervalSlotsOf } from "@pet-feeding-log/rules/schedule/intervals";
 import { wasGiven } from "@pet-feeding-log/rules/schedule/log";
 import { activeSlots } from "@pet-feeding-log/rules/schedule/slots";
@@ -93,9 +98,28 @@ export async function readNewest(state, collection, { limit, where = () => true,
   return found.slice(0, limit);
 }
 
-/** A wrong clock misfiles an entry: ahead, some days back, or in the year that the clock reset to. */
-const SLOW_CLOCK_MS = 7 * millisecondsInDay;
-const RESET_CLOCK_MS = 3650 * millisecondsInDay;
+/**
+ * A slow clock files an entry under a time that may be years ago. `known` maps each month that
+ * holds such entries to the latest of their likely times. This returns it with `entries` added.
+ */
+export function noteSlowMonths(known, entries) {
+  let months = known;
+  for (const entry of entries.filter(({ clockOffsetMs }) => clockOffsetMs > 0)) {
+    const likelyAt = likelyTimeOf(entry);
+    if (likelyAt === null) continue;
+    const month = toIso(statedTimeOf(entry)).slice(0, 7);
+    if (likelyAt > (months?.[month] ?? 0)) months = { ...months, [month]: likelyAt };
+  }
+  return months;
+}
+
+/** The entries of the months in which a slow clock filed something that happened after `from`. */
+function readSlowMonths(state, collection, { petIds, from }) {
+  const unsent = state.outbox.map(({ record }) => record);
+  const noted = noteSlowMonths(state.slowMonths, unsent) ?? {};
+  const { months, read } = prepare(state, collection, { petIds, to: from });
+  return read(months.filter((month) => noted[month] >= from));
+}
 
 const LOGS_OF_SCHEDULES = { events: "pets", doses: "medications", withheldDoses: "medications" };
 
@@ -129,18 +153,20 @@ export async function readLastOfIntervals(state, collection, { petIds, to }) {
  */
 export async function readAround(state, collection, { petIds, instants, clockOffsetMs }) {
   const corrected = instants.map((at) => correctedTime(at, clockOffsetMs) ?? at);
-  const first = Math.min(...corrected);
+  const from = Math.min(...corrected) - NEARBY_MS;
   const intervals = intervalsOf(state, collection, petIds);
+  // The first range has no end, since a fast clock files an entry in the future.
   const ranges = [
-    { from: first - SLOW_CLOCK_MS },
-    { to: first - RESET_CLOCK_MS },
+    { from },
     ...instants
-      .filter((at) => at - NEARBY_MS < first - SLOW_CLOCK_MS)
+      .filter((at) => at - NEARBY_MS < from)
       .map((at) => ({ from: at - NEARBY_MS, to: at + NEARBY_MS })),
   ];
-  const read = (range) => readEntries(state, collection, { petIds, ...range });
-  const lastOfIntervals = readLastOfIntervals(state, collection, { petIds, to: first - NEARBY_MS });
-  const found = await Promise.all([...ranges.map(read), lastOfIntervals]);
+  const found = await Promise.all([
+    ...ranges.map((range) => readEntries(state, collection, { petIds, ...range })),
+    readSlowMonths(state, collection, { petIds, from }),
+    readLastOfIntervals(state, collection, { petIds, to: from }),
+  ]);
 
   const isNear = (time) =>
     [...instants, ...corrected].some((at) => time !== null && Math.abs(time - at) <= NEARBY_MS);

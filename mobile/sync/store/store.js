@@ -12,7 +12,7 @@ import {
 } from "./layout.js";
 import { loadValues } from "./loading.js";
 import { byOrder, isEntryItem } from "./outbox.js";
-import { latestDamagedMonth } from "./reading.js";
+import { latestDamagedMonth, noteSlowMonths } from "./reading.js";
 import { buildView } from "./view.js";
 
 // The store's state:
@@ -23,6 +23,7 @@ import { buildView } from "./view.js";
 //   view       the documents as the screens show them (`view.js`)
 //   position   `cursor` (null until the first pull), `older` (`backfill.js`), `damagedMonth`,
 //              `mustCompare` (`restore/compare.js`), `heardAt` and `clockOffset` (`clock.js`)
+//   slowMonths where entries from a slow clock are filed (`reading.js`), or null
 //   revision   a number that rises whenever a screen could look different
 //   format     the version of what is on disk, or null if nothing has ever been saved
 //   deviceId   makes a join that is tried twice add one member
@@ -60,6 +61,12 @@ function withRepairs(state, change) {
     shards: new Map([...emptied, ...(change.shards ?? [])]),
     position: { ...(change.position ?? position), older: FROM_THE_NEWEST, damagedMonth },
   };
+}
+
+/** Notes where a slow clock's entries are, in the same write that files them. */
+function withSlowMonths(state, change) {
+  const slowMonths = noteSlowMonths(state.slowMonths, [...(change.shards?.values() ?? [])].flat());
+  return slowMonths === state.slowMonths ? change : { ...change, slowMonths };
 }
 
 function stateAfter(state, { queue = [], settle = [], shards = new Map(), ...values }) {
@@ -147,7 +154,7 @@ export function createStore(storage) {
     return inTurn(async () => {
       const planned = await plan(state);
       if (!planned) return null;
-      const change = withUpgrade(state, withRepairs(state, planned));
+      const change = withUpgrade(state, withRepairs(state, withSlowMonths(state, planned)));
       const next = stateAfter(state, change);
       await write(writesOf(change));
       if (change.shards) state.archive.commit(change.shards);

@@ -14,7 +14,7 @@ const STEPS = 70;
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const YEAR = 365 * 24 * HOUR;
-const CLOCK_ERRORS = [0, 0, 11 * HOUR, -5 * HOUR, 8 * YEAR, -26 * YEAR];
+const CLOCK_ERRORS = [0, 0, 11 * HOUR, -5 * HOUR, 8 * YEAR, -YEAR / 12, -3 * YEAR, -26 * YEAR];
 const ZONES = ["Europe/London", "America/New_York", "Australia/Sydney", "America/Los_Angeles"];
 
 let realNow;
