@@ -1,6 +1,8 @@
 /** The limits that only the server needs to know. The product's own are in the rules. */
 export const SERVER_LIMITS = {
   bodyBytes: 1024 * 1024,
+  /** Parsing cannot be done in slices, and takes time for each of them. */
+  valuesPerBody: 150_000,
   /** Of any request but a push. */
   shortBodyBytes: 16 * 1024,
   /** Of one household's pushes that are not yet answered, and its syncs that are not yet read. */

@@ -50,6 +50,16 @@ test("a caller with no token cannot have a long body parsed", async () => {
   expect(outcome(answer)).toBe("413 too_large");
 });
 
+test("a push of too many values is refused, and text that only looks like them is not", async () => {
+  const { sam } = await newFamily(await start({ memory: true }));
+  const pushWith = async (padding) =>
+    outcome(await sam.send("POST", "/events", { events: [], padding }));
+  const zeros = times(SERVER_LIMITS.valuesPerBody, () => 0);
+
+  expect(await pushWith(["\\", ...zeros])).toBe("413 too_large");
+  expect(await pushWith(`"${zeros}`)).toBe("200");
+});
+
 test("a household has one transaction under way at a time, whatever the route", async () => {
   const transact = jest.fn(() => new Promise(() => {}));
   const store = createHouseholdStore({ database: { transact }, now: Date.now });

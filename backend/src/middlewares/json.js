@@ -50,7 +50,24 @@ export function mostBytesOf({ headers }) {
   return Math.min(stated, SERVER_LIMITS.bodyBytes);
 }
 
+/** About how many values some JSON holds. Counting takes a small part of the time of parsing. */
+function countValues(text) {
+  let [count, isInString] = [0, false];
+  for (let at = 0; at < text.length; at += 1) {
+    const character = text[at];
+    if (character === "\\") at += 1;
+    else if (character === '"') isInString = !isInString;
+    else if (!isInString && (character === "," || character === "[" || character === "{"))
+      count += 1;
+  }
+  return count;
+}
+
 export function parseObject(text) {
+  const most = SERVER_LIMITS.valuesPerBody;
+  if (text.length > most && countValues(text) > most) {
+    throw new Refusal("too_large", { message: `A request can hold at most ${most} values` });
+  }
   if (text === "") return {};
   if (!/^\s*\{/.test(text)) throw notAnObject();
   try {
