@@ -163,7 +163,7 @@ test("a lapse is announced, keeps every pet, and hides medications until Pro is 
   await world.setTime("2027-02-10 12:00");
   const page = await sam.open();
   await expect(shown(page, /Pro ends at 07:4\d tomorrow/)).toBeVisible();
-  await expect(doseRow(page, "20:00")).toBeVisible();
+  await expect(doseRow(page, "20:00")).toHaveText([/yesterday.*Missed/i, /Due/]);
 
   await world.setTime("2027-02-11 12:00");
   await expect(shown(page, "Medication reminders have stopped")).toBeVisible();
