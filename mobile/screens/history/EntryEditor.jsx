@@ -19,8 +19,8 @@ import { TextField } from "@/components/forms/TextField";
 import { nameMeal } from "@/components/history/wording";
 import { Sheet } from "@/components/overlays/Sheet";
 import { describeWrongClock } from "@/components/today/wording";
-import { takeLikelyTime } from "@/hooks/queries/entries";
-import { removeEvent, useReviseEvent } from "@/hooks/queries/feedings";
+import { takeLikelyTime, useReviseEvent } from "@/hooks/queries/corrections";
+import { removeEntry } from "@/hooks/queries/entries";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useRecent } from "@/hooks/queries/petDays";
 import { useKnownFoods } from "@/hooks/queries/pets";
@@ -130,7 +130,7 @@ export function EntryEditor({ pet, event: latest, heading, onClose }) {
 
   function remove() {
     onClose();
-    removeEvent(latest);
+    removeEntry("events", latest);
   }
 
   return (

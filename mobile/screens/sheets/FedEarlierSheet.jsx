@@ -10,7 +10,7 @@ import { PastMomentFields, pastMomentKeys } from "@/components/forms/PastMomentF
 import { SubmitButton } from "@/components/forms/SubmitButton";
 import { Sheet } from "@/components/overlays/Sheet";
 import { describeHouseholdTime } from "@/components/today/wording";
-import { logFeedings } from "@/hooks/queries/feedings";
+import { logFeedings } from "@/hooks/queries/entries";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useCloseGuard } from "@/hooks/useLeaveGuard";

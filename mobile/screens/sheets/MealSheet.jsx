@@ -4,7 +4,7 @@ import { Row } from "@/components/common/Row";
 import { Text } from "@/components/common/Text";
 import { Sheet } from "@/components/overlays/Sheet";
 import { canChange, describeEvent, eventsOf } from "@/components/today/wording";
-import { logFeedings, removeEvent } from "@/hooks/queries/feedings";
+import { logFeedings, removeEntry } from "@/hooks/queries/entries";
 import { usePet } from "@/hooks/queries/household";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { useMeal } from "@/hooks/queries/petDays";
@@ -112,7 +112,7 @@ export default function MealSheet({ petId, slotId, date, onClose }) {
             icon="undo"
             title={t(myLatest.buttonId ? "today.removeButtons" : "today.removeMine")}
             trailing={null}
-            onPress={closeAnd(() => removeEvent(myLatest))}
+            onPress={closeAnd(() => removeEntry("events", myLatest))}
           />
         )}
       </Card>

@@ -3,7 +3,7 @@ import { Stack } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
 import { Heading } from "@/components/common/Text";
 import { Sheet } from "@/components/overlays/Sheet";
-import { logFeedings, logTreat } from "@/hooks/queries/feedings";
+import { logFeedings, logTreat } from "@/hooks/queries/entries";
 import { useMealContext } from "@/hooks/queries/mealContext";
 import { usePetDay } from "@/hooks/queries/petDays";
 import { openSheet } from "@/hooks/store/overlays";

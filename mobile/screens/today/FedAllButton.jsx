@@ -4,7 +4,7 @@ import { Text } from "@/components/common/Text";
 import { Touchable } from "@/components/common/Touchable";
 import { HAS_LARGE_TEXT, RADIUS, SPACE } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { tapFed } from "@/hooks/queries/feedings";
+import { tapFed } from "@/hooks/queries/entries";
 import { usePetDays } from "@/hooks/queries/petDays";
 import { useNow } from "@/hooks/useNow";
 import { formatList } from "@/utils/format";

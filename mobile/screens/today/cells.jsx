@@ -11,9 +11,8 @@ import {
   mealLook,
   statusLook,
 } from "@/components/today/wording";
-import { removeEntry, takeLikelyTime } from "@/hooks/queries/entries";
-import { countAsMeal } from "@/hooks/queries/feedings";
-import { tapGiven } from "@/hooks/queries/givings";
+import { countAsMeal, takeLikelyTime } from "@/hooks/queries/corrections";
+import { removeEntry, tapGiven } from "@/hooks/queries/entries";
 import { openSheet } from "@/hooks/store/overlays";
 import { formatDate, formatDay, formatMoment, formatTime, joinDetails } from "@/utils/format";
 import { t } from "@/utils/translate";
