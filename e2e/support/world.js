@@ -24,16 +24,20 @@ const PHONE = {
 };
 
 /** Puts a member's sign-in into a browser, which then syncs like a reinstalled app. */
-export async function signIn(page, credentials) {
+export async function signIn(page, credentials, place = 0) {
   await page.goto(`${credentials.serverUrl}/icon-192.png`);
-  await page.evaluate(async (value) => {
-    const opening = indexedDB.open("pet-feeding-log-keychain");
-    opening.onupgradeneeded = () => opening.result.createObjectStore("keychain");
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const writing = opening.result.transaction("keychain", "readwrite");
-    writing.objectStore("keychain").put(value, "credentials");
-    await new Promise((resolve) => (writing.oncomplete = resolve));
-  }, credentials);
+  const item = place === 0 ? "credentials" : `credentials.${place}`;
+  await page.evaluate(
+    async ([key, value]) => {
+      const opening = indexedDB.open("pet-feeding-log-keychain");
+      opening.onupgradeneeded = () => opening.result.createObjectStore("keychain");
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction("keychain", "readwrite");
+      writing.objectStore("keychain").put(value, key);
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+    },
+    [item, credentials],
+  );
 }
 
 /** A real server and any number of phones, all on one clock that a test can set. */

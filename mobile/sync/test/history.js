@@ -62,7 +62,7 @@ export async function pushAll(api, collection, records) {
  */
 export async function fillHousehold(serverUrl, size) {
   const { feedings: count, petCount, mealsADay, timeZone = "UTC", now = Date.now() } = size;
-  const random = createRandom("history");
+  const random = createRandom(size.seed ?? "history");
   const anyone = createApi({ serverUrl });
   const [founder, ...others] = MEMBERS.map((displayName) => ({
     displayName,
