@@ -13,6 +13,7 @@ import { createStore } from "./store/store.js";
 /**
  * One household on one phone, without its screens. Call `session.open()` first, then `engine.start()`.
  * `storage` is described in `store/layout.js`; `keychain` has `read`, `write` and `clear`.
+ * With `untilDrawn`, a change is shown before it is sent, so that sending never delays the screen.
  */
 export function createClient({
   storage,
@@ -22,12 +23,13 @@ export function createClient({
   isOnline,
   createApi: createAnyApi = createHttpApi,
   retryDelay = backOff,
+  untilDrawn,
 }) {
   const createApi = (server) => createAnyApi({ ...server, isOnline });
   const store = createStore(storage);
   const session = createSession({ store, keychain, createApi, now });
   const recoveryKey = createRecoveryKey({ store, session });
-  const engine = createEngine({ store, session, recoveryKey, now, newId, retryDelay });
+  const engine = createEngine({ store, session, recoveryKey, now, newId, retryDelay, untilDrawn });
   const queueing = createQueueing({ store, now, newId });
   const feedings = createFeedings({ store, engine, queueing, now });
   const doses = createDoses({ store, engine, queueing, now });

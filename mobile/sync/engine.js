@@ -26,7 +26,7 @@ async function pushAndPull(link) {
  * - `trouble`: null, an `UnreachableError`'s, "unrecognised" (the sign-in is refused or cannot be
  *   read), "cannotSave" or "unexpected"
  */
-export function createEngine({ store, session, recoveryKey, now, newId, retryDelay }) {
+export function createEngine({ store, session, recoveryKey, now, newId, retryDelay, untilDrawn }) {
   const listeners = new Set();
   const shared = { store, session, now, newId, sent: new Set() };
   let troubles = {};
@@ -117,11 +117,12 @@ export function createEngine({ store, session, recoveryKey, now, newId, retryDel
       if (isCurrent) await recoveryKey.keepAlive(link);
     }
     const untilNextPoll = () => isCurrent && pollMs && backOff.sleep(pollMs);
+    const untilNextPush = () => toSend.sleep().then(untilDrawn);
     // On a slow link, older months must not hold up today's news.
     const backfillRound = (link) => status.isCatchingUp || backfill(link);
 
     repeat("pull", { round: pullRound, rest: untilNextPoll }, { signal, backOff });
-    repeat("push", { round: push, rest: toSend.sleep }, { signal, backOff });
+    repeat("push", { round: push, rest: untilNextPush }, { signal, backOff });
     repeat("backfill", { round: backfillRound, rest: toBackfill.sleep }, { signal, backOff });
   }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { SPACE } from "@/constants/theme";
 import { usePetDay } from "@/hooks/queries/petDays";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
@@ -16,12 +17,22 @@ export const PetCard = memo(function PetCard({ petId }) {
   if (!day) return null;
 
   return (
-    <MealCard day={day} photo={photo} onOpenPet={() => navigation.navigate("PetDetail", { petId })}>
-      {refusals.map((refusal) => (
-        <RefusalNotice key={refusal.id} refusal={refusal} style={styles.inCard} />
-      ))}
-    </MealCard>
+    <View style={styles.contained}>
+      <MealCard
+        day={day}
+        photo={photo}
+        onOpenPet={() => navigation.navigate("PetDetail", { petId })}
+      >
+        {refusals.map((refusal) => (
+          <RefusalNotice key={refusal.id} refusal={refusal} style={styles.inCard} />
+        ))}
+      </MealCard>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ inCard: { borderTopLeftRadius: 0, borderTopRightRadius: 0 } });
+const styles = StyleSheet.create({
+  // A browser then paints only the card that changed. It also clips, so the shadow is given room.
+  contained: Platform.select({ web: { contain: "content", margin: -SPACE.s, padding: SPACE.s } }),
+  inCard: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+});
