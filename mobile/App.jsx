@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import IconSet from "@/assets/icons";
 import { ErrorBoundary, ErrorPage } from "@/components/common/ErrorBoundary";
 import { OverlayHost } from "@/components/overlays/OverlayHost";
 import { GestureRoot } from "@/components/overlays/SwipeAway";
@@ -26,6 +27,8 @@ function Launch() {
   useEffect(() => {
     if (isPending) return;
     SplashScreen.hide();
+    // The Join form has no icon, so the font for Today can arrive while a name is typed.
+    IconSet.loadFont().catch(console.warn);
     // Without it the app still works, only not from a cold start offline.
     watchForUpdates(offerUpdate).catch(console.warn);
   }, [isPending]);

@@ -1,4 +1,5 @@
 import { loadedLater } from "@/components/common/loadedLater";
+import JoinScreen from "@/screens/onboarding/JoinScreen";
 import OnboardingScreen from "@/screens/onboarding/OnboardingScreen";
 import TodayScreen from "@/screens/today/TodayScreen";
 
@@ -30,11 +31,7 @@ export const TABS = {
   },
 };
 
-const Join = {
-  screen: loadedLater(() => import("@/screens/onboarding/JoinScreen")),
-  title: "joining.title",
-  path: "join/:code?",
-};
+const Join = { screen: JoinScreen, title: "joining.title", path: "join/:code?" };
 
 /** Before this phone belongs to a household. */
 export const OUTSIDE = {

@@ -1,11 +1,18 @@
 import { useQuery } from "@tanstack/react-query";
+import { loadSharedCode } from "@/platform/sharedCode";
 
 let lastId = 0;
+
+const SHARED_CODE = {
+  queryKey: ["code", "shared"],
+  queryFn: () => loadSharedCode().then(() => true),
+  gcTime: Infinity,
+};
 
 /** The query that fetches a module once, and gives a failure to the screen's error boundary. */
 export const codeQuery = (load) => ({
   queryKey: ["code", ++lastId],
-  queryFn: load,
+  queryFn: ({ client }) => client.fetchQuery(SHARED_CODE).then(load),
   gcTime: Infinity,
   throwOnError: true,
 });

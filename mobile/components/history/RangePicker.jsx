@@ -5,6 +5,7 @@ import { Button } from "@/components/common/Button";
 import { Sheet } from "@/components/overlays/Sheet";
 import { SPACE } from "@/constants/theme";
 import { t } from "@/utils/translate";
+import { PaperTheme } from "./PaperTheme";
 import { PastCalendar } from "./PastCalendar";
 import { formatPeriod } from "./wording";
 
@@ -24,7 +25,9 @@ export default function RangePicker({ range, today, onPick, onClose }) {
       onClose={onClose}
     >
       <View style={styles.calendar}>
-        <PastCalendar {...{ from, to, today }} onPressDay={tap} />
+        <PaperTheme>
+          <PastCalendar {...{ from, to, today }} onPressDay={tap} />
+        </PaperTheme>
       </View>
       <Button label={t("history.filter.apply")} disabled={!period} onPress={() => onPick(period)} />
     </Sheet>

@@ -1,8 +1,8 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { Glyph } from "@/components/common/Glyph";
 import { RADIUS } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { Photo } from "./Photo";
 
 export const SPECIES_ICONS = { dog: "dog", cat: "cat", other: "paw" };
 
@@ -13,7 +13,7 @@ export function PetAvatar({ species, photo, size = 52 }) {
   return (
     <View aria-hidden style={frame}>
       {photo ? (
-        <Image source={photo} accessibilityLabel="" style={styles.photo} />
+        <Photo uri={photo} style={styles.photo} />
       ) : (
         <Glyph name={SPECIES_ICONS[species]} size={Math.round(size * 0.6)} color={colors.accent} />
       )}

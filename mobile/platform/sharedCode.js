@@ -1,0 +1,2 @@
+/** On a phone, all the code is in one bundle. */
+export async function loadSharedCode() {}
