@@ -57,6 +57,14 @@ describeServer("A button", (server) => {
     expect(outcome(await press(button, { force: true }))).toBe("201");
   });
 
+  test.each([-365, 365])("is asked about a feeding by a clock %i days off", async (days) => {
+    const { sam, milo, button } = await newKitchen();
+    const clockOffsetMs = days * 86_400_000;
+    const fedAt = new Date(server.time - clockOffsetMs).toISOString();
+    await sam.save("events", newEvent(milo, { fedAt, clockOffsetMs }));
+    expect(outcome(await press(button))).toBe("409 already_fed");
+  });
+
   test("is asked about a skipped meal, and about a snake that is not due", async () => {
     const { sam, milo, button } = await newKitchen();
     await sam.save("events", newEvent(milo, { kind: "skipped", note: "Blood test" }));

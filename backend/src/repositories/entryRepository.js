@@ -89,6 +89,17 @@ export function findOfPet(db, householdId, petId, { from, until, slotIds }) {
   return readBySeq(db, householdId, newestFirst(inRange).limit(limit), limit);
 }
 
+/** A pet's live entries that were stored or revised after a `seq`, whatever their times. */
+export function findChangedOfPet(db, householdId, petId, afterSeq) {
+  // The `||` keeps the database from choosing the index by pet, and reading the pet's whole log.
+  const changed = entries
+    .select(db, householdId)
+    .where("seq", ">", afterSeq)
+    .where(sql`pet_id || ''`, "=", petId)
+    .where("kind", "!=", "deleted");
+  return readBySeq(db, householdId, changed.select("seq"), SERVER_LIMITS.olderEntriesPerPage);
+}
+
 /** The `seq` of a pet's last feeding before a time, in a list that is empty if it has none. */
 export function findLastFeeding(db, householdId, petId, before) {
   return ofPet(db, householdId, petId)

@@ -1,4 +1,4 @@
-import { trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
+import { likelyTimeOf, trueTimeOf } from "@pet-feeding-log/rules/schedule/clock";
 import { isSameOccurrence } from "@pet-feeding-log/rules/schedule/occurrences";
 import { isDueNow, isInWindow } from "@pet-feeding-log/rules/schedule/windows";
 import { millisecondsInMinute, minutesInDay, minutesInHour } from "date-fns/constants";
@@ -27,10 +27,16 @@ const dueAnswer = (what, isChecking) =>
 /** Statuses that say why the latest meal has no feeding, with their tones. */
 const UNFED_TONES = { missed: "attention", skipped: "secondary", automatic: "secondary" };
 
-/** A meal that is due does not call for food while an extra feeding may have been that very meal. */
-function isWaiting({ openMeal, extras }, now) {
+/**
+ * A meal that is due does not call for food while another feeding may have been that very meal: an
+ * extra, or one that a wrong clock filed elsewhere.
+ */
+function isWaiting({ openMeal, extras, lastFeeding }, now) {
+  if (!isDueNow(openMeal, now)) return false;
+  const likelyAt = lastFeeding && likelyTimeOf(lastFeeding);
+  if (likelyAt && isInWindow(openMeal, likelyAt)) return false;
   const mayBeIt = ({ choices }) => choices.some((meal) => isSameOccurrence(meal, openMeal));
-  return isDueNow(openMeal, now) && !extras.some(mayBeIt);
+  return !extras.some(mayBeIt);
 }
 
 /** The one thing that someone holding the bowl most needs to know, the most urgent first. */

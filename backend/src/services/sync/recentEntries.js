@@ -9,6 +9,8 @@ import { mapInSlices } from "../turns.js";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RECENT_MS = 4 * DAY_MS;
+/** A wrong clock can file an entry at any time, so it is looked for among this many last changes. */
+const LATEST_CHANGES = 100;
 /** A slot whose last entry is older than this is due, whatever its interval. */
 const LONGEST_INTERVAL_MS = LIMITS.everyDays.max * DAY_MS;
 
@@ -63,9 +65,11 @@ export async function readRecentOfPet(draft, pet, at) {
   const rows = [
     ...(await entries.findOfPet(draft.db, draft.id, pet.id, range)),
     ...(await findLastBefore(draft, [pet], at - RECENT_MS)),
+    ...(await entries.findChangedOfPet(draft.db, draft.id, pet.id, draft.seq - LATEST_CHANGES)),
   ];
+  const distinct = new Map(rows.map((row) => [row.seq, row]));
   const lists = Object.fromEntries(ENTRY_COLLECTIONS.map((name) => [name, []]));
-  for (const { collection, body } of rows) lists[collection].push(JSON.parse(body));
+  for (const { collection, body } of distinct.values()) lists[collection].push(JSON.parse(body));
   return lists;
 }
 
