@@ -53,7 +53,7 @@ test("Back closes a sheet first, asks about its edits, and then leaves the scree
 test("Back closes the date picker and leaves the filter beneath it open", async ({ world }) => {
   const page = await (await morning(world)).sam.open();
   await page.getByRole("tab", { name: "History" }).click();
-  await button(page, "Pet: All pets").click();
+  await button(page, "Dates: All dates").click();
   await page.getByRole("radio", { name: "Pick dates…" }).click();
   await expect(dialog(page, "Dates")).toBeVisible();
   await pressBack(page);

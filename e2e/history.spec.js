@@ -107,7 +107,7 @@ test("the summary gives its figures in words, and a tap goes to the day", async 
   await sam.feed(pet, "2027-01-11 07:40");
   const page = await sam.open(`/pet/${pet.id}`);
   await row(page, /^History/).click();
-  await expect(button(page, "Pet: Milo")).toBeVisible();
+  await expect(page).toHaveURL(new RegExp(`petId=${pet.id}`));
   await expect(row(page, /Milo · Breakfast/)).toBeVisible();
   await radio(page, "Summary").click();
   await expect(shown(page, "1 of 8 meals fed")).toBeVisible();

@@ -95,7 +95,8 @@ test("the log shows doses as given, treats, and on request what was missed", asy
   await expect(row(page, /^Milo · Thyroxine 08:02 2 units · Given by Sam/)).toBeVisible();
   await expect(row(page, /Missed/)).toHaveCount(0);
 
-  await button(page, "Pet: All pets").click();
+  await expect(row(page, /^Pet:/)).toHaveCount(0);
+  await button(page, "Dates: All dates").click();
   await page.getByRole("checkbox", { name: "Missed" }).click();
   await page.getByRole("checkbox", { name: "Treats" }).click();
   await button(page, "Done").click();

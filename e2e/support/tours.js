@@ -134,7 +134,7 @@ export const TOURS = {
     await buyPro(sam);
     const page = await sam.open("/history");
     await stop(page, "History", row(page, /^Luna · Extra feeding/));
-    await button(page, "Pet: All pets").click();
+    await button(page, "Dates: All dates").click();
     await stop(page, "Filter", radio(page, "Luna"));
     await radio(page, "Pick dates…").click();
     await stop(page, "Date picker", dialog(page, "Dates"));

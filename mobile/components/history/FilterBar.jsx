@@ -25,12 +25,14 @@ function FilterChip({ name, value, style, onPress }) {
  * The filter as it stands. A long name is cut short, so that the dates stay in view. With
  * `onSearch`, it offers a search.
  */
-export function FilterBar({ pet, period, today, onPress, onSearch }) {
+export function FilterBar({ pets, pet, period, today, onPress, onSearch }) {
   const petName = pet?.name ?? t("history.filter.allPets");
   return (
     <View style={styles.bar}>
       <View style={styles.chips}>
-        <FilterChip name="pet" value={petName} style={styles.pet} onPress={onPress} />
+        {pets.length > 1 && (
+          <FilterChip name="pet" value={petName} style={styles.pet} onPress={onPress} />
+        )}
         <FilterChip
           name="dates"
           value={formatPeriod(period, today)}

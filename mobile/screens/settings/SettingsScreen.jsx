@@ -25,7 +25,8 @@ export default function SettingsScreen({ navigation }) {
   const serverUrl = useServerUrl();
   const renameMe = useRenameMe();
   const theme = usePreferences((preferences) => preferences.theme);
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = () => setSheet(null);
 
   return (
     <Page>
@@ -34,7 +35,7 @@ export default function SettingsScreen({ navigation }) {
           icon="account"
           title={t("settings.name.label")}
           detail={me.displayName}
-          onPress={() => setIsRenaming(true)}
+          onPress={() => setSheet("name")}
         />
       </Card>
       <ReminderSettings />
@@ -47,8 +48,8 @@ export default function SettingsScreen({ navigation }) {
         />
       </Section>
       <ProStatus />
-      <WidgetHelp />
       <Card>
+        <Row icon="widgets" title={t("settings.widget.title")} onPress={() => setSheet("widget")} />
         <Row
           icon="home"
           title={t("households.add")}
@@ -63,13 +64,14 @@ export default function SettingsScreen({ navigation }) {
           />
         )}
       </Card>
-      {isRenaming && (
+      {sheet === "widget" && <WidgetHelp onClose={closeSheet} />}
+      {sheet === "name" && (
         <RenameSheet
           {...t("settings.name")}
           rule={displayName}
           name={me.displayName}
           onRename={renameMe}
-          onClose={() => setIsRenaming(false)}
+          onClose={closeSheet}
         />
       )}
     </Page>

@@ -1,17 +1,16 @@
 import { Platform } from "react-native";
 import { Card } from "@/components/common/Card";
-import { Text } from "@/components/common/Text";
-import { Section } from "@/components/common/Page";
 import { Row } from "@/components/common/Row";
+import { Sheet } from "@/components/overlays/Sheet";
 import { t } from "@/utils/translate";
 
 const IS_WEB = Platform.OS === "web";
 const SYSTEMS = IS_WEB ? ["ios", "android"] : [Platform.OS];
 
-export function WidgetHelp() {
+export function WidgetHelp({ onClose }) {
+  const subtitle = t(`settings.widget.${IS_WEB ? "phoneOnly" : "what"}`);
   return (
-    <Section title={t("settings.widget.title")}>
-      <Text tone="secondary">{t(`settings.widget.${IS_WEB ? "phoneOnly" : "what"}`)}</Text>
+    <Sheet title={t("settings.widget.title")} subtitle={subtitle} onClose={onClose}>
       <Card>
         {SYSTEMS.map((system) => (
           <Row
@@ -22,6 +21,6 @@ export function WidgetHelp() {
           />
         ))}
       </Card>
-    </Section>
+    </Sheet>
   );
 }
