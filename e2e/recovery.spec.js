@@ -88,7 +88,7 @@ test("a signed-out phone reconnects with an invite, and sends what it logged", a
   await reconnectWith(page, await inviteOf(sam));
 
   await expect(button(page, "Fed Milo")).toBeVisible();
-  await expect(shown(await sam.open(), "Fed by Sam at 18:05")).toBeVisible();
+  await expect(shown(await sam.open(), "Fed by Sam (2) at 18:05")).toBeVisible();
 });
 
 test("a phone gives its log back to a server that has lost everything", async ({ world }) => {
