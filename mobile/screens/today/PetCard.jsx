@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { SPACE } from "@/constants/theme";
 import { usePetDay } from "@/hooks/queries/petDays";
 import { usePetPhoto } from "@/hooks/queries/pets";
 import { useRefusals } from "@/hooks/queries/sync";
@@ -31,8 +30,12 @@ export const PetCard = memo(function PetCard({ petId }) {
   );
 });
 
+const SHADOW_ROOM = 6;
+
 const styles = StyleSheet.create({
   // A browser then paints only the card that changed. It also clips, so the shadow is given room.
-  contained: Platform.select({ web: { contain: "content", margin: -SPACE.s, padding: SPACE.s } }),
+  contained: Platform.select({
+    web: { contain: "content", margin: -SHADOW_ROOM, padding: SHADOW_ROOM },
+  }),
   inCard: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
 });
