@@ -125,7 +125,7 @@ test.describe("a pet that loses the offline race for the last free place", () =>
 
     const card = page.getByRole("group", { name: "Pip" });
     await expect(card).toContainText("The free plan has room for 2 pets");
-    await expect(card).toContainText("Not sent");
+    await expect(card).toContainText("A change to this pet was not sent");
     return { sam, page, card };
   }
 

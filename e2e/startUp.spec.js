@@ -34,3 +34,15 @@ test("a page whose storage never answers says the same", async ({ world }) => {
   await page.goto("/");
   await expect(shown(page, NOT_STARTED)).toBeVisible();
 });
+
+test("a screen whose code is slow to arrive shows that it is loading", async ({ world }) => {
+  const page = await (await morning(world)).sam.open();
+  const held = [];
+  await page.route(/PetDetailScreen/, (route) => held.push(route));
+  await page.getByRole("button", { name: /^Milo/ }).click();
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+  await expect(button(page, "Edit pet")).toBeVisible();
+});

@@ -1,5 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { loadSharedCode } from "@/platform/sharedCode";
+import { t } from "@/utils/translate";
+
+/** Most code is there at once, and a spinner would only flicker. */
+const SPINNER_DELAY_MS = 400;
 
 let lastId = 0;
 
@@ -17,6 +23,15 @@ export const codeQuery = (load) => ({
   throwOnError: true,
 });
 
+function LateSpinner() {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsShown(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isShown && <ActivityIndicator aria-label={t("common.loading")} style={styles.spinner} />;
+}
+
 /**
  * A component whose code is fetched when it is first shown, or earlier through its `query`. Unlike
  * with `lazy`, it shows as soon as it has loaded, and a fetch that failed can be tried again.
@@ -26,7 +41,9 @@ export function loadedLater(load) {
 
   function Loaded(props) {
     const Component = useQuery(query).data?.default;
-    return Component ? <Component {...props} /> : null;
+    return Component ? <Component {...props} /> : <LateSpinner />;
   }
   return Object.assign(Loaded, { query });
 }
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });
