@@ -59,6 +59,8 @@ export function createSession({ store, keychain, createApi, now }) {
   async function forget(reason) {
     endListeners.forEach((listener) => listener(reason));
     const wasLetGo = reason && reason !== "left";
+    // After Start over the token still works, so a restart halfway would fetch the log again.
+    if (!reason) await keychain.clear();
     await store.clear((state) =>
       wasLetGo && state.account ? farewellOf(state, reason, now()) : state.farewell,
     );
