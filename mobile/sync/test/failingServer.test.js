@@ -41,7 +41,9 @@ describeOnEachDatabase("A phone keeps its feedings pending", ({ newStorage, rest
     await restart(storage, SMALL_DISK);
     const note = "猫".repeat(LIMITS.note);
     const draft = { petId: petOf(sam).id, kind: "fed", fedAt: new Date().toISOString(), note };
-    const events = await sam.queueing.addEntries("events", Array(800).fill(draft));
+    // It takes more of these to fill one of PostgreSQL's files.
+    const count = storage.environment.DATABASE_URL ? 2000 : 800;
+    const events = await sam.queueing.addEntries("events", Array(count).fill(draft));
     await expectPending(sam, events);
 
     await restart(storage);
